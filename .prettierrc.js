@@ -1,0 +1,6 @@
+module.exports = {
+    arrowParens: "avoid",
+    singleQuote: false,
+    tabWidth: 4,
+    trailingComma: "all",
+};
