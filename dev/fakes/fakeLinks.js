@@ -1,0 +1,15 @@
+import { createEmitter } from "./createEmitter";
+
+export const createFakeLinks = () => {
+    const emitter = createEmitter();
+    let initialUrl = null;
+    return {
+        getInitialUrl: async () => initialUrl,
+        subscribe: emitter.subscribe,
+
+        setInitialUrl: url => {
+            initialUrl = url;
+        },
+        openUrl: url => emitter.emit(url),
+    };
+};

@@ -1,0 +1,20 @@
+import { createEmitter } from "./createEmitter";
+
+export const createFakeNetwork = () => {
+    const emitter = createEmitter();
+    let isConnected = true;
+    return {
+        subscribe: listener => {
+            listener(isConnected);
+            return emitter.subscribe(listener);
+        },
+
+        isConnected: () => isConnected,
+        setConnected: value => {
+            if (value !== isConnected) {
+                isConnected = value;
+                emitter.emit(value);
+            }
+        },
+    };
+};
