@@ -1,0 +1,27 @@
+from datetime import timedelta
+
+from sqlalchemy import and_, or_
+
+from aislemark.access.actor import Actor
+from aislemark.access.roles import Module
+from aislemark.audits.models import AWAITING_REVIEW_STATUSES, Audit, AuditStatus
+from aislemark.audits.schemas import AuditSchema
+from aislemark.clock import get_current_time
+from aislemark.sync.collection import Collection, Scope
+
+AUDIT_RETENTION = timedelta(days=30)
+
+
+def build_audit_scope(actor: Actor) -> Scope:
+    is_active = Audit.archived_at.is_(None)
+    conditions = []
+    if actor.has_module(Module.AUDITS):
+        is_recent = Audit.submitted_at >= get_current_time() - AUDIT_RETENTION
+        is_unfinished = and_(Audit.status != AuditStatus.APPROVED, is_active)
+        conditions.append(and_(Audit.auditor_id == actor.id, or_(is_recent, is_unfinished)))
+    if actor.has_module(Module.QC):
+        conditions.append(and_(Audit.status.in_(AWAITING_REVIEW_STATUSES), is_active))
+    return or_(*conditions) if conditions else None
+
+
+AUDITS = Collection("audits", Audit, AuditSchema, build_audit_scope, page_weight=25)

@@ -1,0 +1,60 @@
+"""The catalogue of API errors. The app maps each `code` to the user's words."""
+
+from collections.abc import Mapping
+from typing import Any, NamedTuple
+
+
+class ErrorType(NamedTuple):
+    status: int
+    code: str
+
+
+# Any route
+UNAUTHENTICATED = ErrorType(401, "unauthenticated")
+FORBIDDEN = ErrorType(403, "forbidden")
+NOT_FOUND = ErrorType(404, "not_found")
+ALREADY_EXISTS = ErrorType(409, "already_exists")
+EDIT_CONFLICT = ErrorType(409, "edit_conflict")
+INVALID_TRANSITION = ErrorType(409, "invalid_transition")
+PAYLOAD_TOO_LARGE = ErrorType(413, "payload_too_large")
+VALIDATION_FAILED = ErrorType(422, "validation_failed")
+DATABASE_UNAVAILABLE = ErrorType(503, "database_unavailable")
+
+# Accounts
+INVALID_CREDENTIALS = ErrorType(401, "invalid_credentials")
+DUPLICATE_EMAIL = ErrorType(409, "duplicate_email")
+
+# Stores
+DUPLICATE_STORE_CODE = ErrorType(409, "duplicate_store_code")
+
+# Audits
+VISIT_ALREADY_AUDITED = ErrorType(409, "visit_already_audited")
+
+# Photos
+INVALID_PHOTO = ErrorType(422, "invalid_photo")
+UNKNOWN_PHOTO = ErrorType(422, "unknown_photo")
+PHOTO_ALREADY_ATTACHED = ErrorType(422, "photo_already_attached")
+
+UNIQUE_CONSTRAINT_ERRORS = {
+    "uq_audits_visit_id": VISIT_ALREADY_AUDITED,
+    "uq_stores_organisation_id_code": DUPLICATE_STORE_CODE,
+    "uq_users_email": DUPLICATE_EMAIL,
+}
+
+
+class ApiError(Exception):
+    """Ends the request with `error_type` and rolls its transaction back."""
+
+    def __init__(
+        self,
+        error_type: ErrorType,
+        message: str,
+        *,
+        field_errors: Mapping[str, list[str]] | None = None,
+        details: Mapping[str, Any] | None = None,
+    ) -> None:
+        super().__init__(message)
+        self.error_type = error_type
+        self.message = message
+        self.field_errors = field_errors
+        self.details = details

@@ -1,0 +1,18 @@
+"""Flask extensions, bound to an application by `create_app`."""
+
+from flask_compress import Compress
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+
+from aislemark.models import Base
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+compress = Compress()
+jwt = JWTManager()
+limiter = Limiter(get_remote_address)
+mail = Mail()
+migrate = Migrate()

@@ -1,0 +1,31 @@
+"""Creates the Celery application that runs the features' tasks."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from aislemark.features import FEATURES
+
+
+def create_celery(app: Flask) -> Celery:
+    """Return a Celery application for `app`. Without `REDIS_URL`, tasks run eagerly."""
+
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    redis_url = app.config["REDIS_URL"]
+    celery: Celery[Any] = Celery(app.name, task_cls=AppContextTask, broker=redis_url or "memory://")
+    celery.conf.update(
+        beat_schedule={
+            task.name: {"task": task.name, "schedule": interval}
+            for feature in FEATURES
+            for task, interval in feature.periodic_tasks
+        },
+        task_always_eager=redis_url is None,
+        task_ignore_result=True,
+    )
+    celery.set_default()
+    return celery

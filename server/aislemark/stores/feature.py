@@ -1,0 +1,4 @@
+from aislemark.feature import Feature
+from aislemark.stores.replication import STORES
+
+STORES_FEATURE = Feature(collections=[STORES])

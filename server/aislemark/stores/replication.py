@@ -1,0 +1,5 @@
+from aislemark.stores.models import Store
+from aislemark.stores.schemas import StoreSchema
+from aislemark.sync.collection import Collection, build_unrestricted_scope
+
+STORES = Collection("stores", Store, StoreSchema, build_unrestricted_scope)

@@ -1,0 +1,57 @@
+"""A kind of record that is replicated to phones."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from functools import cached_property
+from typing import Any
+
+from marshmallow import fields
+from sqlalchemy import ColumnElement, Select, select, true
+
+from aislemark.access.actor import Actor
+from aislemark.extensions import db
+from aislemark.models import JsonObject, ReplicatedRecord
+from aislemark.schemas import BaseSchema
+
+# The rows that a user's phone keeps, or None when the user's modules exclude the collection.
+Scope = ColumnElement[bool] | None
+
+
+class RecordSchema(BaseSchema):
+    id = fields.UUID(required=True)
+    updated_at = fields.DateTime(required=True)
+
+
+def build_unrestricted_scope(_actor: Actor) -> Scope:
+    return true()
+
+
+def select_schema_columns(model: type[ReplicatedRecord], schema: type[BaseSchema]) -> Select[Any]:
+    """Select the attribute of `model` for each field of `schema`, labelled with its JSON key.
+
+    The rows are already in their API form, which is several times faster than dumping ORM objects.
+    """
+    return select(
+        *(getattr(model, name).label(field.data_key) for name, field in schema().fields.items())
+    )
+
+
+@dataclass(frozen=True)
+class Collection:
+    name: str
+    model: type[ReplicatedRecord]
+    schema: type[RecordSchema]
+    build_scope: Callable[[Actor], Scope]
+    # The share of a pull's page that one record takes, relative to a small record.
+    page_weight: int = 1
+
+    @cached_property
+    def select_statement(self) -> Select[Any]:
+        return select_schema_columns(self.model, self.schema)
+
+    def read_records(self, actor: Actor, *conditions: ColumnElement[bool]) -> list[JsonObject]:
+        """Return the API form of the rows in the actor's organisation that match `conditions`."""
+        statement = self.select_statement.where(
+            self.model.organisation_id == actor.organisation_id, *conditions
+        )
+        return [dict(row) for row in db.session.execute(statement).mappings()]

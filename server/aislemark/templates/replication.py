@@ -1,0 +1,14 @@
+from aislemark.access.actor import Actor
+from aislemark.access.roles import Module
+from aislemark.sync.collection import Collection, Scope
+from aislemark.templates.models import Template
+from aislemark.templates.schemas import TemplateSchema
+
+
+def build_template_scope(actor: Actor) -> Scope:
+    if actor.has_module(Module.TEMPLATES):
+        return Template.deleted_at.is_(None)
+    return Template.published.is_(True)
+
+
+TEMPLATES = Collection("templates", Template, TemplateSchema, build_template_scope, page_weight=25)

@@ -1,0 +1,10 @@
+"""Runs Alembic on the application's engine."""
+
+from alembic import context
+
+from aislemark.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,56 @@
+import flask_migrate
+import pytest
+
+from aislemark.app import create_app
+from aislemark.auth.sessions import create_session_token
+from aislemark.extensions import db, limiter
+from tests.support.api_client import ApiClient
+from tests.support.database import create_temporary_database
+from tests.support.factories import commit_organisation
+
+
+@pytest.fixture(scope="session")
+def app(tmp_path_factory):
+    with create_temporary_database() as database_url:
+        app = create_app(
+            {
+                "TESTING": True,
+                "SQLALCHEMY_DATABASE_URI": database_url,
+                "SECRET_KEY": "a secret key that only the tests use",
+                "PHOTO_DIRECTORY": tmp_path_factory.mktemp("photos"),
+                "MAIL_DEFAULT_SENDER": "aislemark@example.com",
+            }
+        )
+        app.test_client_class = ApiClient
+        with app.app_context():
+            flask_migrate.upgrade()
+        yield app
+        with app.app_context():
+            db.engine.dispose()
+
+
+@pytest.fixture(autouse=True)
+def organisation_id(app):
+    """Isolate the test in a new organisation, which the factories use by default."""
+    with app.app_context():
+        limiter.reset()
+        db.session.info["default_organisation_id"] = commit_organisation()
+        yield db.session.info["default_organisation_id"]
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def sign_in(app):
+    """Return a function that creates an `ApiClient` with a new session of the given user."""
+
+    def create_client(user):
+        client = app.test_client()
+        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session_token(user.id)}"
+        db.session.commit()
+        return client
+
+    return create_client
