@@ -31,8 +31,11 @@ const CHECK_METHODS = {
 const REQUEST_METHODS = {
     getStatus: request,
     getStatuses: requestMultiple,
+    // The request rejects when iOS declines to show its prompt.
     getAccuracy: () =>
-        requestLocationAccuracy({ purposeKey: ACCURACY_PURPOSE_KEY }),
+        requestLocationAccuracy({ purposeKey: ACCURACY_PURPOSE_KEY }).catch(
+            () => checkLocationAccuracy(),
+        ),
     getNotifications: () => requestNotifications(["alert"]),
 };
 

@@ -68,12 +68,21 @@ describe("permissions on iOS", () => {
 
     it("requests full accuracy after location is granted", async () => {
         request.mockResolvedValue("granted");
+        requestLocationAccuracy.mockResolvedValue("full");
 
         await permissions.request("location");
 
         expect(requestLocationAccuracy).toHaveBeenCalledWith({
             purposeKey: "CheckIn",
         });
+    });
+
+    it("resolves approximate when iOS declines the accuracy prompt", async () => {
+        request.mockResolvedValue("granted");
+        requestLocationAccuracy.mockRejectedValue(new Error("Prompt declined"));
+        checkLocationAccuracy.mockResolvedValue("reduced");
+
+        expect(await permissions.request("location")).toBe("approximate");
     });
 
     it("requests the camera permission", async () => {
