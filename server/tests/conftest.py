@@ -4,8 +4,8 @@ import pytest
 from aislemark.app import create_app
 from aislemark.auth.sessions import create_session_token
 from aislemark.extensions import db, limiter
+from dev.database import create_temporary_database
 from tests.support.api_client import ApiClient
-from tests.support.database import create_temporary_database
 from tests.support.factories import commit_organisation
 
 

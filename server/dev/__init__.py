@@ -1,0 +1,1 @@
+"""Development and test tooling. Production never imports this package."""

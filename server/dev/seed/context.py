@@ -1,0 +1,61 @@
+"""What the seed modules share."""
+
+import json
+from dataclasses import dataclass, field
+from datetime import date
+from typing import Any, TypeVar
+from uuid import UUID, uuid5
+from zoneinfo import ZoneInfo
+
+from aislemark.access.roles import Role
+from aislemark.clock import get_current_time
+from aislemark.extensions import db
+from aislemark.models import OrganisationRecord
+from aislemark.stores.models import Store
+from aislemark.templates.models import Template
+from aislemark.users.models import User
+from dev.config import REPOSITORY_DIRECTORY
+
+SEED_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / "seed"
+
+RecordT = TypeVar("RecordT", bound=OrganisationRecord)
+
+
+def read_seed_file(name: str) -> Any:
+    return json.loads((SEED_DIRECTORY / f"{name}.json").read_bytes())
+
+
+@dataclass
+class SeedContext:
+    """The organisation being filled, inside a write that the caller commits."""
+
+    organisation_id: UUID
+    time_zone: str
+    id_namespace: UUID
+    users: list[User] = field(default_factory=list)
+    stores: list[Store] = field(default_factory=list)
+    templates: list[Template] = field(default_factory=list)
+
+    @property
+    def today(self) -> date:
+        return get_current_time().astimezone(ZoneInfo(self.time_zone)).date()
+
+    def list_users(self, role: Role) -> list[User]:
+        return [user for user in self.users if user.role == role and user.active]
+
+    def add_record(self, model: type[RecordT], key: str, /, **values: Any) -> RecordT:
+        """Return the `model` row that `key` identifies, inserting it with `values` if absent.
+
+        The ID derives from `key`, so a second run finds the row even after a user has edited it.
+        """
+        record_id = derive_id(self.id_namespace, model, key)
+        record = db.session.get(model, record_id)
+        if record is None:
+            record = model(id=record_id, organisation_id=self.organisation_id, **values)
+            db.session.add(record)
+            db.session.flush()
+        return record
+
+
+def derive_id(namespace: UUID, model: type[OrganisationRecord], key: str) -> UUID:
+    return uuid5(namespace, f"{model.__tablename__}/{key}")

@@ -1,0 +1,20 @@
+"""Loads the demo organisation from the repository's dev/seed directory."""
+
+from aislemark.extensions import db
+from dev.seed.context import SeedContext
+from dev.seed.organisation import seed_organisation
+from dev.seed.plans import seed_plans
+from dev.seed.stores import seed_stores
+from dev.seed.templates import seed_templates
+from dev.seed.users import seed_users
+
+
+def load_seed() -> SeedContext:
+    """Add the missing demo records in one transaction, and keep the existing ones unchanged."""
+    context = seed_organisation()
+    seed_users(context)
+    seed_stores(context)
+    seed_templates(context)
+    seed_plans(context)
+    db.session.commit()
+    return context
