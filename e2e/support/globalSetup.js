@@ -1,0 +1,33 @@
+import fs from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+import { ROOT_DIRECTORY } from "../../scripts/environment";
+import { startTestServer } from "./testServer";
+
+/** Serves a build of the preview in front of a test server, and returns the teardown function. */
+const startServers = async () => {
+    const vite = await import("vite");
+    const apiServer = await startTestServer();
+    process.env.API_PORT = new URL(apiServer.url).port;
+    process.env.PREVIEW_PORT = "0";
+
+    const outDir = await fs.mkdtemp(
+        path.join(os.tmpdir(), "aislemark-preview-"),
+    );
+    const viteConfig = {
+        root: path.join(ROOT_DIRECTORY, "dev/preview"),
+        logLevel: "warn",
+        build: { outDir },
+    };
+    await vite.build(viteConfig);
+    const previewServer = await vite.preview(viteConfig);
+    process.env.E2E_BASE_URL = `http://127.0.0.1:${previewServer.httpServer.address().port}`;
+
+    return async () => {
+        await previewServer.close();
+        await apiServer.stop();
+        await fs.rm(outDir, { recursive: true });
+    };
+};
+
+export default startServers;
