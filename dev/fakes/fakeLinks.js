@@ -1,4 +1,4 @@
-import { createEmitter } from "./createEmitter";
+import { createEmitter } from "../../src/Domain/createEmitter";
 
 export const createFakeLinks = () => {
     const emitter = createEmitter();

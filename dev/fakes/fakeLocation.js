@@ -1,5 +1,5 @@
 import { createCodedError } from "./createCodedError";
-import { createEmitter } from "./createEmitter";
+import { createEmitter } from "../../src/Domain/createEmitter";
 
 const METERS_PER_DEGREE_LATITUDE = (2 * Math.PI * 6_371_000) / 360;
 

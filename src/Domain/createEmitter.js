@@ -1,4 +1,4 @@
-/** Creates a listener set whose `subscribe` returns `unsubscribe`, as the services' methods do. */
+/** Creates a listener set whose `subscribe` returns `unsubscribe`. */
 export const createEmitter = () => {
     const listeners = new Set();
     return {

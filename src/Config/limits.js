@@ -1,0 +1,11 @@
+// contract/vectors/limits.json keeps these equal to the server's.
+export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_ROW_COUNT = 50_000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 1000;
+export const MAX_ATTACHED_PHOTO_COUNT = 5;
+export const MAX_CATEGORY_COUNT = 50;
+export const MAX_QUESTION_COUNT = 500;
+export const MAX_PLAN_VISIT_COUNT = 100;
+export const MIN_PASSWORD_LENGTH = 10;
+export const MAX_PASSWORD_LENGTH = 200;

@@ -1,0 +1,34 @@
+export const ROLE_LABELS = {
+    auditor: "Field auditor",
+    qc: "QC reviewer",
+    resolver: "Maintenance resolver",
+    manager: "Manager",
+    admin: "Admin",
+};
+
+const MANAGER_MODULES = [
+    "audits",
+    "qc",
+    "tickets",
+    "insights",
+    "stores",
+    "templates",
+    "beat_plans",
+    "users",
+];
+
+export const DEFAULT_MODULES = {
+    auditor: ["visits", "audits", "tickets"],
+    qc: ["audits", "qc"],
+    resolver: ["tickets"],
+    manager: MANAGER_MODULES,
+    admin: MANAGER_MODULES,
+};
+
+/** Returns whether `user` has at least one of `modules`. */
+export const hasModule = (user, ...modules) =>
+    modules.some(name => user.modules.includes(name));
+
+/** True for managers and admins. */
+export const isManager = user =>
+    user.role === "manager" || user.role === "admin";

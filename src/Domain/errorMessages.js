@@ -1,0 +1,53 @@
+const MESSAGES_BY_CODE = {
+    // The phone and the connection
+    network_error: "Can't reach the server. Check your connection.",
+    timeout: "The server took too long to answer.",
+    unexpected_response:
+        "The answer didn't come from Aislemark. If you're on Wi-Fi, it may need you to sign in.",
+    storage_failed:
+        "Couldn't save on this phone. Free up some space and try again.",
+    storage_format_unsupported:
+        "Your data was saved by a newer Aislemark. Update the app to open it.",
+    dependency_discarded: "This depends on a change that was discarded.",
+    draft_locked: "This has been submitted and can't be changed.",
+    item_in_progress: "This is being sent and can't be changed now.",
+
+    // Any request
+    unauthenticated: "Your session has ended. Sign in again.",
+    forbidden: "Your role doesn't allow this.",
+    not_found: "This record no longer exists.",
+    already_exists: "This has already been saved.",
+    edit_conflict: "Someone else changed this first. What you entered is kept.",
+    invalid_transition: "Its status has changed, so this no longer applies.",
+    payload_too_large: "This is too large for the server.",
+    validation_failed: "The server didn't accept some of the details.",
+    too_many_requests: "Too many attempts. Wait 15 minutes and try again.",
+
+    // Accounts
+    invalid_credentials: "That e-mail or password isn't right.",
+    duplicate_email: "Another account already uses this e-mail.",
+
+    // Stores
+    duplicate_store_code: "Another store already has this code.",
+
+    // Audits
+    visit_already_audited:
+        "An audit has already been submitted for this visit.",
+
+    // Photos
+    invalid_photo: "The photo is damaged. Replace or remove it.",
+    photo_missing:
+        "The photo is no longer on this phone. Replace or remove it.",
+    photo_unreadable: "That photo couldn't be read. Try another one.",
+    unknown_photo: "A photo didn't reach the server.",
+    photo_already_attached:
+        "A photo belongs to another record. Replace or remove it.",
+    camera_unavailable: "This phone's camera isn't available.",
+};
+
+export const getErrorMessage = error => {
+    if (error.status >= 500) {
+        return "The server has a problem right now. Try again shortly.";
+    }
+    return MESSAGES_BY_CODE[error.code] ?? "Something went wrong. Try again.";
+};

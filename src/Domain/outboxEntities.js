@@ -1,0 +1,18 @@
+/**
+ * Every kind of outbox item. A descriptor has:
+ *
+ * - `entity` and `op`: the key of the server's handler.
+ * - `collections`: each collection that its functions read or change. The first holds `entityId`.
+ * - `applyItem(item, view)`: returns the change set `{ records, removedIds }` that the item causes.
+ *   It is pure and idempotent, because a pull can deliver the change before its acknowledgement,
+ *   and it tolerates absent records. It leaves `updatedAt` as the server set it.
+ * - `describeItem(item, view)`: returns `{ icon, title, subtitle }` for the Sync center.
+ *
+ * `view` has the synchronous `getRecord(collection, id)` and `getRecords(collection)`.
+ */
+const OUTBOX_ENTITIES = [];
+
+export const getOutboxEntity = ({ entity, op }) =>
+    OUTBOX_ENTITIES.find(
+        descriptor => descriptor.entity === entity && descriptor.op === op,
+    );

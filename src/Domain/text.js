@@ -1,0 +1,22 @@
+export const formatNumber = value => value.toLocaleString("en");
+
+/** Returns "1 visit" or "3 visits". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+    `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+
+/** Joins the truthy `parts` with a middle dot. */
+export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** Counts code points after trimming, as the server does. */
+export const countCharacters = text => [...text.trim()].length;
+
+/** Returns a function that finds the `items` whose text has every word of its argument. */
+export const createTextSearch = (items, getText) => {
+    const texts = items.map(item => getText(item).toLowerCase());
+    return searchText => {
+        const words = searchText.toLowerCase().split(/\s+/).filter(Boolean);
+        return items.filter((_, index) =>
+            words.every(word => texts[index].includes(word)),
+        );
+    };
+};

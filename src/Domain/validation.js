@@ -1,0 +1,25 @@
+import { MAX_NAME_LENGTH } from "../Config/limits";
+import { countCharacters, formatNumber } from "./text";
+
+// Each validator returns the user's error message, or undefined for a valid value.
+
+/** Without `requiredMessage`, empty text is valid. */
+export const createTextValidator =
+    ({ requiredMessage, minLength = 1, maxLength = MAX_NAME_LENGTH }) =>
+    text => {
+        const length = countCharacters(text ?? "");
+        if (length === 0) {
+            return requiredMessage;
+        }
+        if (length < minLength) {
+            return `Use at least ${minLength} characters.`;
+        }
+        return length > maxLength
+            ? `Use at most ${formatNumber(maxLength)} characters.`
+            : undefined;
+    };
+
+export const validateEmail = email =>
+    /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim())
+        ? undefined
+        : "Enter an e-mail address, such as name@company.com.";

@@ -1,0 +1,67 @@
+import { v5 as deriveUuid } from "uuid";
+import { createHttpClient } from "../Api/httpClient";
+import { createSyncStatusStore } from "../State/syncStatusStore";
+import { openLocalDatabase } from "../Storage/localDatabase";
+import { createRecordView } from "../Storage/recordView";
+import { createDrafts } from "../Sync/drafts";
+import { createLocalPhotos } from "../Sync/localPhotos";
+import { createSyncEngine } from "../Sync/syncEngine";
+import { createQueryClient } from "./createQueryClient";
+
+/** Opens the data of `userId` on `serverUrl`, and starts syncing it. */
+export const createSession = async ({
+    services,
+    serverUrl,
+    userId,
+    token,
+    onUnauthenticated,
+}) => {
+    const accountKey = deriveUuid(
+        `${serverUrl}/users/${userId}`,
+        deriveUuid.URL,
+    );
+    const database = await openLocalDatabase(
+        services.createStorage(`aislemark-${accountKey}`),
+    );
+    const client = createHttpClient({
+        fetch: services.fetch,
+        serverUrl,
+        token,
+        onUnauthenticated,
+    });
+    const recordView = createRecordView(database);
+    const localPhotos = createLocalPhotos({
+        database,
+        files: services.files,
+        directory: `photos/${accountKey}`,
+    });
+    const syncStatus = createSyncStatusStore();
+    const { outbox, ...syncEngine } = createSyncEngine({
+        services,
+        client,
+        database,
+        localPhotos,
+        syncStatus,
+        userId,
+    });
+    syncEngine.startSync();
+    return {
+        client,
+        database,
+        drafts: createDrafts(database),
+        localPhotos,
+        outbox,
+        queryClient: createQueryClient({ recordView, syncEngine }),
+        recordView,
+        syncEngine,
+        syncStatus,
+    };
+};
+
+/** Aborts the session's requests and timers. Its data stays on the phone. */
+export const closeSession = async session => {
+    const syncStopped = session.syncEngine.stopSync();
+    session.client.close();
+    await syncStopped;
+    session.queryClient.clear();
+};
