@@ -1,0 +1,29 @@
+import { palette } from "../../Config/theme";
+import IconButton from "../IconButton";
+import TextField from "./TextField";
+
+const SearchField = ({ value, onChange, ...textFieldProps }) => (
+    <TextField
+        isPill
+        icon="magnify"
+        role="searchbox"
+        enterKeyHint="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={value}
+        onChange={onChange}
+        trailing={
+            value !== "" && (
+                <IconButton
+                    icon="close"
+                    label="Clear search"
+                    color={palette.secondaryText}
+                    onPress={() => onChange("")}
+                />
+            )
+        }
+        {...textFieldProps}
+    />
+);
+
+export default SearchField;

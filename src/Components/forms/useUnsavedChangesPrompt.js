@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useConfirm } from "../overlays/ConfirmProvider";
+
+/** Returns a function that resolves whether the user agrees to lose their input. */
+export const useConfirmDiscard = () => {
+    const requestConfirmation = useConfirm();
+    return () =>
+        requestConfirmation({
+            title: "Discard your changes?",
+            message: "What you entered hasn't been saved.",
+            confirmLabel: "Discard",
+            cancelLabel: "Keep editing",
+            isDestructive: true,
+        });
+};
+
+/**
+ * Asks before the screen closes while `hasUnsavedChanges`. Returns `markSaved`, to call between a
+ * successful save and the navigation that follows it.
+ */
+export const useUnsavedChangesPrompt = hasUnsavedChanges => {
+    const navigation = useNavigation();
+    const confirmDiscard = useConfirmDiscard();
+    const isSavedRef = useRef(false);
+    usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+        if (isSavedRef.current || (await confirmDiscard())) {
+            navigation.dispatch(data.action);
+        }
+    });
+    return () => {
+        isSavedRef.current = true;
+    };
+};
