@@ -14,7 +14,10 @@ module.exports = {
     },
     modulePathIgnorePatterns: ["<rootDir>/server"],
     testMatch: ["<rootDir>/{src,dev,scripts}/**/*.test.{js,jsx}"],
-    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFiles: [
+        "react-native-gesture-handler/jestSetup",
+        "@shopify/flash-list/jestSetup",
+    ],
     testTimeout: 30_000,
     transform: { "\\.(jsx?|mjs|tsx?)$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],

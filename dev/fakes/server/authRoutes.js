@@ -1,0 +1,26 @@
+import { v4 as createUuid } from "uuid";
+import { createApiError } from "./createApiError";
+
+const signIn = async ({ request, state }) => {
+    const { email, password } = await request.json();
+    const user = state.database
+        .getRecords("userAccounts")
+        .find(account => account.email === email.trim().toLowerCase());
+    if (!user?.active || state.passwordsByUserId.get(user.id) !== password) {
+        throw createApiError(401, "invalid_credentials");
+    }
+    const token = createUuid();
+    state.userIdsByToken.set(token, user.id);
+    return { token, user };
+};
+
+const signOut = ({ state, token }) => {
+    state.userIdsByToken.delete(token);
+    return new Response(null, { status: 204 });
+};
+
+export const AUTH_ROUTES = [
+    { method: "POST", pattern: /^\/auth\/login$/, handleRequest: signIn, allowsAnonymous: true },
+    { method: "POST", pattern: /^\/auth\/logout$/, handleRequest: signOut },
+    { method: "GET", pattern: /^\/me$/, handleRequest: ({ user }) => user },
+];

@@ -1,0 +1,9 @@
+/**
+ * What the server does beyond `Domain`'s `applyItem`, keyed by "entity/op". Each part is optional:
+ *
+ * - `modules`: the user needs one of them.
+ * - `checkItem({ item, user, database })`: throws the refusal, from `createApiError`.
+ * - `completeItem({ item, user, database })`: runs afterwards and writes what only the server
+ *   derives, such as a ticket's number or a notification.
+ */
+export const OUTBOX_RULES = {};

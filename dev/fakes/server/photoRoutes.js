@@ -1,0 +1,22 @@
+import { createApiError } from "./createApiError";
+
+const uploadPhoto = async ({ request, state }) => {
+    const form = await request.formData();
+    const id = form.get("id");
+    if (!state.photoFilesById.has(id)) {
+        state.photoFilesById.set(id, form.get("file"));
+    }
+    return { remoteKey: `${id}.jpg` };
+};
+
+const downloadPhoto = ({ params, state }) => {
+    if (!state.photoFilesById.has(params.photoId)) {
+        throw createApiError(404, "not_found");
+    }
+    return new Response(state.photoFilesById.get(params.photoId));
+};
+
+export const PHOTO_ROUTES = [
+    { method: "POST", pattern: /^\/photos$/, handleRequest: uploadPhoto },
+    { method: "GET", pattern: /^\/photos\/(?<photoId>[^/]+)$/, handleRequest: downloadPhoto },
+];

@@ -1,0 +1,46 @@
+import { hasModule, isManager } from "../../../src/Domain/access";
+import { EXPIRY_TIME_GETTERS } from "../../../src/Domain/retention";
+
+const isInPlanScope = (ownerId, user) =>
+    hasModule(user, "beat_plans") || (hasModule(user, "visits") && ownerId === user.id);
+
+const isAwaitingReview = audit => ["submitted", "in_review"].includes(audit.status) && !audit.archivedAt;
+
+const isInvolvedInTicket = (ticket, user) =>
+    isManager(user) ||
+    [ticket.raisedBy, ticket.assigneeId].includes(user.id) ||
+    (user.role === "resolver" && !ticket.assigneeId);
+
+const SCOPE_PREDICATES = {
+    organisationSettings: () => true,
+    users: () => true,
+    stores: () => true,
+    userAccounts: (account, user) => isManager(user) && hasModule(user, "users"),
+    templates: (template, user) => template.published || hasModule(user, "templates"),
+    beatPlans: (plan, user) => isInPlanScope(plan.assigneeId, user),
+    visits: (visit, user) => isInPlanScope(visit.assigneeId, user),
+    checkIns: (checkIn, user) => isInPlanScope(checkIn.userId, user),
+    audits: (audit, user) =>
+        (hasModule(user, "audits") && audit.auditorId === user.id) ||
+        (hasModule(user, "qc") && isAwaitingReview(audit)),
+    tickets: (ticket, user) => hasModule(user, "tickets") && isInvolvedInTicket(ticket, user),
+    notifications: (notification, user) => notification.userId === user.id,
+};
+
+const isInScope = ({ collection, record }, user) =>
+    Boolean(record) &&
+    SCOPE_PREDICATES[collection](record, user) &&
+    (EXPIRY_TIME_GETTERS[collection]?.(record) ?? Infinity) > Date.now();
+
+/** Returns `rows` as a change set: whole if they are in the scope of `user`, and otherwise as IDs. */
+export const createChangeSet = (rows, user) => {
+    const changes = { records: {}, removedIds: {} };
+    for (const row of rows) {
+        if (isInScope(row, user)) {
+            (changes.records[row.collection] ??= []).push(row.record);
+        } else {
+            (changes.removedIds[row.collection] ??= []).push(row.id);
+        }
+    }
+    return changes;
+};

@@ -1,0 +1,77 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import App from "../../src/App";
+import { createTestPhone, signInAndSync } from "./testPhone";
+
+const SAFE_AREA_METRICS = {
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+// One round renders the result of a read, and that render can start the next read.
+const SETTLE_ROUND_COUNT = 8;
+
+beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }),
+);
+
+/** Advances the fake clock by `durationMs`, then lets pending reads, writes and renders finish. */
+export const settleApp = async (durationMs = 0) => {
+    await act(() => jest.advanceTimersByTimeAsync(durationMs));
+    for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+        await act(() => jest.advanceTimersByTimeAsync(1));
+    }
+};
+
+/** Starts the whole app on `phone`, from `createTestPhone`. */
+export const renderApp = async phone => {
+    render(
+        <App
+            services={phone.services}
+            initialSafeAreaMetrics={SAFE_AREA_METRICS}
+        />,
+    );
+    await settleApp();
+    return phone;
+};
+
+/** Takes the options of `createTestPhone`, and resolves the phone with Home open and synced. */
+export const renderSignedInApp = async options => {
+    const phone = createTestPhone(options);
+    const { controller } = await signInAndSync(phone);
+    await controller.suspendSession();
+    return renderApp(phone);
+};
+
+export const restartApp = async phone => {
+    screen.unmount();
+    await settleApp();
+    await renderApp(phone);
+};
+
+export const pressElement = async element => {
+    fireEvent.press(element);
+    await settleApp();
+};
+
+export const pressButton = name =>
+    pressElement(screen.getByRole("button", { name }));
+
+export const openTab = name => pressElement(screen.getByRole("tab", { name }));
+
+export const enterText = async (label, text) => {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+    await settleApp();
+};
+
+export const setConnected = async (phone, isConnected) => {
+    act(() => phone.services.network.setConnected(isConnected));
+    await settleApp();
+};
+
+/** Returns the app to the foreground, which starts a sync. */
+export const resumeApp = async ({ services }) => {
+    act(() => {
+        services.appState.setActive(false);
+        services.appState.setActive(true);
+    });
+    await settleApp();
+};

@@ -1,0 +1,31 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { ScreenBannerContext } from "../Components/Screen";
+import { SessionContext, useCurrentUser } from "../Queries/session";
+import StatusBanner from "../Screens/common/StatusBanner";
+import StackNavigator from "./StackNavigator";
+import { STACK_ROUTES } from "./stackRoutes";
+import TabNavigator, { getHiddenTabRoutes } from "./TabNavigator";
+import { withModuleGuard } from "./withModuleGuard";
+
+const ROUTES = [
+    { name: "Tabs", component: TabNavigator },
+    ...STACK_ROUTES.map(withModuleGuard),
+];
+const STATUS_BANNER = <StatusBanner />;
+
+const SignedInNavigator = ({ session }) => {
+    const user = useCurrentUser();
+    return (
+        <SessionContext value={session}>
+            <QueryClientProvider client={session.queryClient}>
+                <ScreenBannerContext value={STATUS_BANNER}>
+                    <StackNavigator
+                        routes={[...ROUTES, ...getHiddenTabRoutes(user)]}
+                    />
+                </ScreenBannerContext>
+            </QueryClientProvider>
+        </SessionContext>
+    );
+};
+
+export default SignedInNavigator;

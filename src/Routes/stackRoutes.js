@@ -1,0 +1,7 @@
+import { ACCOUNT_ROUTES } from "./accountRoutes";
+
+/**
+ * The signed-in screens above the tabs: `{ name, component, modules?, path? }`. A route needs one of
+ * its `modules`. `path` is its `aislemark://` link, such as "tickets/:ticketId".
+ */
+export const STACK_ROUTES = [...ACCOUNT_ROUTES];

@@ -1,0 +1,80 @@
+import {
+    KeyboardAvoidingView,
+    ScrollView,
+    StyleSheet,
+    Text,
+    View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Card from "../../Components/Card";
+import GradientBackground from "../../Components/GradientBackground";
+import Logo from "../../Components/Logo";
+import {
+    elevations,
+    fontFamilies,
+    palette,
+    space,
+    textStyles,
+} from "../../Config/theme";
+
+/** The card on a gradient that the signed-out screens share. */
+const AuthLayout = ({ title, subtitle, children }) => {
+    const insets = useSafeAreaInsets();
+    return (
+        <View style={styles.screen}>
+            <GradientBackground />
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.screen, { paddingTop: insets.top }]}
+            >
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[
+                        styles.content,
+                        { paddingBottom: insets.bottom + space.xl },
+                    ]}
+                >
+                    <Card style={styles.card}>
+                        <View style={styles.header}>
+                            <Logo size={72} />
+                            <Text role="heading" style={styles.title}>
+                                {title}
+                            </Text>
+                            <Text style={styles.subtitle}>{subtitle}</Text>
+                        </View>
+                        {children}
+                    </Card>
+                </ScrollView>
+            </KeyboardAvoidingView>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    content: {
+        flexGrow: 1,
+        alignItems: "center",
+        justifyContent: "center",
+        padding: space.xl,
+    },
+    card: {
+        ...elevations.floating,
+        width: "100%",
+        maxWidth: 420,
+        gap: space.lg,
+        paddingHorizontal: space.xl,
+        paddingTop: space.xxl,
+    },
+    header: { alignItems: "center", marginBottom: space.sm },
+    title: {
+        ...textStyles.display,
+        marginTop: space.md,
+        fontFamily: fontFamilies.bold,
+        color: palette.link,
+        textAlign: "center",
+    },
+    subtitle: { ...textStyles.secondary, textAlign: "center" },
+});
+
+export default AuthLayout;

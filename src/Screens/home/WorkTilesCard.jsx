@@ -1,0 +1,36 @@
+import Card from "../../Components/Card";
+import Row from "../../Components/Row";
+import EmptyState from "../../Components/states/EmptyState";
+import { hasModule } from "../../Domain/access";
+import { useCurrentUser } from "../../Queries/session";
+
+/** `{ module, Tiles }`, in display order. `Tiles` renders the module's `MetricTile`s. */
+const MODULE_TILES = [];
+
+const WorkTilesCard = () => {
+    const user = useCurrentUser();
+    const moduleTiles = MODULE_TILES.filter(({ module }) =>
+        hasModule(user, module),
+    );
+    if (moduleTiles.length === 0) {
+        return (
+            <EmptyState
+                icon="lock-outline"
+                tone="neutral"
+                title="No features yet"
+                message="Ask your admin to give you access."
+            />
+        );
+    }
+    return (
+        <Card title="Your work">
+            <Row>
+                {moduleTiles.map(({ module, Tiles }) => (
+                    <Tiles key={module} />
+                ))}
+            </Row>
+        </Card>
+    );
+};
+
+export default WorkTilesCard;

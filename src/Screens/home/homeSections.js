@@ -1,0 +1,17 @@
+import { sortBy } from "../../Domain/arrays";
+import { hasModule } from "../../Domain/access";
+import WorkTilesCard from "./WorkTilesCard";
+
+/**
+ * The cards of Home, in display order. A section needs one of its `modules`, if it lists any, and
+ * moves to the top for its `leadingRoles`, whose next task it shows.
+ */
+const HOME_SECTIONS = [{ key: "workTiles", Section: WorkTilesCard }];
+
+export const getHomeSections = user =>
+    sortBy(
+        HOME_SECTIONS.filter(
+            ({ modules }) => !modules || hasModule(user, ...modules),
+        ),
+        ({ leadingRoles }) => (leadingRoles?.includes(user.role) ? 0 : 1),
+    );

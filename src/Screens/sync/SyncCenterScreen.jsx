@@ -1,0 +1,49 @@
+import RecordList from "../../Components/RecordList";
+import Screen from "../../Components/Screen";
+import ScreenFooter from "../../Components/ScreenFooter";
+import EmptyState from "../../Components/states/EmptyState";
+import QueryView from "../../Components/states/QueryView";
+import { useOutboxEntries, useRequestSync } from "../../Queries/sync";
+import OutboxEntryCard from "./OutboxEntryCard";
+import SyncSummaryCard from "./SyncSummaryCard";
+
+const SyncCenterScreen = () => {
+    const entriesQuery = useOutboxEntries();
+    const requestSync = useRequestSync();
+    return (
+        <Screen
+            title="Sync center"
+            footer={
+                <ScreenFooter
+                    primary={{
+                        label: "Sync now",
+                        icon: "sync",
+                        onPress: requestSync,
+                    }}
+                />
+            }
+        >
+            <QueryView query={entriesQuery}>
+                {entries => (
+                    <RecordList
+                        items={entries}
+                        keyExtractor={entry => entry.item.id}
+                        renderItem={entry => <OutboxEntryCard entry={entry} />}
+                        header={<SyncSummaryCard itemCount={entries.length} />}
+                        emptyState={
+                            <EmptyState
+                                icon="check-all"
+                                tone="success"
+                                title="Everything is sent"
+                                message="Work that you do without signal waits here until it reaches the server."
+                            />
+                        }
+                        onRefresh={requestSync}
+                    />
+                )}
+            </QueryView>
+        </Screen>
+    );
+};
+
+export default SyncCenterScreen;
