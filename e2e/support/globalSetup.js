@@ -9,7 +9,6 @@ const startServers = async () => {
     const vite = await import("vite");
     const apiServer = await startTestServer();
     process.env.API_PORT = new URL(apiServer.url).port;
-    process.env.PREVIEW_PORT = "0";
 
     const outDir = await fs.mkdtemp(
         path.join(os.tmpdir(), "aislemark-preview-"),
@@ -18,6 +17,7 @@ const startServers = async () => {
         root: path.join(ROOT_DIRECTORY, "dev/preview"),
         logLevel: "warn",
         build: { outDir },
+        preview: { port: 0 },
     };
     await vite.build(viteConfig);
     const previewServer = await vite.preview(viteConfig);
