@@ -1,0 +1,23 @@
+/** Returns the questions of `template` in order, each with its `number`, `categoryId` and `categoryName`. */
+export const listQuestions = template =>
+    template.categories
+        .flatMap(({ id, name, questions }) =>
+            questions.map(question => ({
+                ...question,
+                categoryId: id,
+                categoryName: name,
+            })),
+        )
+        .map((question, index) => ({ ...question, number: index + 1 }));
+
+/** Returns `{ id, question, answer }` for each question of `template`, in order. */
+export const listAnsweredQuestions = (template, answers) => {
+    const answersByQuestionId = new Map(
+        answers.map(answer => [answer.questionId, answer]),
+    );
+    return listQuestions(template).map(question => ({
+        id: question.id,
+        question,
+        answer: answersByQuestionId.get(question.id),
+    }));
+};
