@@ -1,4 +1,6 @@
 import HomeTabScreen from "../Screens/home/HomeTabScreen";
+import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
+import ManageTabScreen from "../Screens/manage/ManageTabScreen";
 
 /** `{ name, label, icon, component, modules? }`, in display order. */
 export const TAB_ROUTES = [
@@ -7,5 +9,12 @@ export const TAB_ROUTES = [
         label: "Home",
         icon: "home-variant-outline",
         component: HomeTabScreen,
+    },
+    {
+        name: "Manage",
+        label: "Manage",
+        icon: "view-grid-outline",
+        component: ManageTabScreen,
+        modules: MANAGE_MODULES,
     },
 ];

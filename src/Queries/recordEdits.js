@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { v4 as createUuid } from "uuid";
+import { sortItems } from "../Domain/outboxOrder";
+import { useSession } from "./session";
+import { useLocalQuery } from "./useLocalQuery";
+
+const readEditBase = (view, { entity, collection, id, isNew }) => {
+    const record = view.getRecord(collection, id) ?? null;
+    const refusedItems = sortItems(view.getRecords("outbox")).filter(
+        item =>
+            item.entity === entity &&
+            item.entityId === id &&
+            item.state === "failed",
+    );
+    return isNew || record || refusedItems.length > 0
+        ? { record, refusedItems }
+        : null;
+};
+
+const createEdit = (outbox, { entity, id, record, refusedItems }) => {
+    const [refusedItem = null, ...laterItems] = refusedItems;
+    const isNew = !record || refusedItem?.op === "create";
+    const discardItems = items =>
+        Promise.all(items.map(item => outbox.discardItem(item.id)));
+
+    const saveEdit = async (payload, itemOptions) => {
+        await outbox.enqueueItem({
+            entity,
+            entityId: id,
+            op: isNew ? "create" : "update",
+            payload: isNew
+                ? payload
+                : { ...payload, baseUpdatedAt: record.updatedAt ?? null },
+            replacedItemId: refusedItem?.id,
+            ...itemOptions,
+        });
+        await discardItems(laterItems);
+    };
+
+    return {
+        id,
+        isNew,
+        record,
+        values: Object.assign(
+            {},
+            record,
+            ...refusedItems.map(item => item.payload),
+        ),
+        refusedItem,
+        saveEdit,
+        discardRefusedEdit: () => discardItems(refusedItems),
+    };
+};
+
+/**
+ * Opens the record `recordId`, or a new one without it, for a form whose outbox items are `entity`.
+ * `data` has:
+ *
+ * - `id`, and `isNew`: whether saving creates the record.
+ * - `record`: the record when the form opened, or null.
+ * - `refusedItem`: the record's failed or conflicted item, or null.
+ * - `values`: `record` overlaid with the input of its failed items.
+ * - `saveEdit(payload, itemOptions?)`: queues the change, which replaces the failed items.
+ * - `discardRefusedEdit()`: removes the failed items.
+ */
+export const useRecordEdit = ({ entity, collection, recordId }) => {
+    const { outbox } = useSession();
+    const [formId] = useState(createUuid);
+    const id = recordId ?? formId;
+    return useLocalQuery({
+        queryKey: [collection, "edit", id, formId],
+        collections: [collection, "outbox"],
+        read: view =>
+            readEditBase(view, { entity, collection, id, isNew: !recordId }),
+        select: base => base && createEdit(outbox, { entity, id, ...base }),
+        // Not read again: a pull that advanced `baseUpdatedAt` under the open form would hide a conflict.
+        meta: { collections: [] },
+    });
+};
