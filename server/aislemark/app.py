@@ -14,6 +14,7 @@ from aislemark.extensions import compress, db, jwt, limiter, mail, migrate
 from aislemark.features import FEATURES
 from aislemark.jobs import create_celery
 from aislemark.json_provider import OrjsonProvider
+from aislemark.live.sockets import AsyncMode, register_socket_server
 from aislemark.openapi import create_api
 from aislemark.outbox.routes import blueprint as outbox_blueprint
 from aislemark.sync.routes import blueprint as sync_blueprint
@@ -21,7 +22,9 @@ from aislemark.sync.routes import blueprint as sync_blueprint
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
-def create_app(config: Mapping[str, Any] | None = None) -> Flask:
+def create_app(
+    config: Mapping[str, Any] | None = None, *, socket_async_mode: AsyncMode = "threading"
+) -> Flask:
     """Create the application from `config`, or from the environment when `config` is None."""
     app = Flask("aislemark", static_folder=None, template_folder=None)
     app.json = OrjsonProvider(app)
@@ -33,6 +36,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
         extension.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.extensions["celery"] = create_celery(app)
+    register_socket_server(app, socket_async_mode)
 
     api = create_api(app)
     api.register_blueprint(sync_blueprint)

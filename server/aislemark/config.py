@@ -27,6 +27,7 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "COMPRESS_MIMETYPES": ["application/json"],
     # The session row holds the expiry, so that `GET /me` can extend it.
     "JWT_ACCESS_TOKEN_EXPIRES": False,
+    "MAIL_TIMEOUT_SECONDS": 15,
     "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
     "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
     "SQLALCHEMY_ENGINE_OPTIONS": {

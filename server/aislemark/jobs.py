@@ -7,6 +7,9 @@ from flask import Flask
 
 from aislemark.features import FEATURES
 
+# Longer than the one second for which a worker blocks on its queue.
+BROKER_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 5}
+
 
 def create_celery(app: Flask) -> Celery:
     """Return a Celery application for `app`. Without `REDIS_URL`, tasks run eagerly."""
@@ -24,6 +27,7 @@ def create_celery(app: Flask) -> Celery:
             for feature in FEATURES
             for task, interval in feature.periodic_tasks
         },
+        broker_transport_options=BROKER_TIMEOUTS,
         task_always_eager=redis_url is None,
         task_ignore_result=True,
     )

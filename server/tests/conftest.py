@@ -3,7 +3,7 @@ import pytest
 
 from aislemark.app import create_app
 from aislemark.auth.sessions import create_session_token
-from aislemark.extensions import db, limiter
+from aislemark.extensions import db, limiter, mail
 from dev.database import create_temporary_database
 from tests.support.api_client import ApiClient
 from tests.support.factories import commit_organisation
@@ -54,3 +54,22 @@ def sign_in(app):
         return client
 
     return create_client
+
+
+@pytest.fixture
+def sent_emails():
+    """The list of `flask_mail.Message` objects sent during the test."""
+    with mail.record_messages() as messages:
+        yield messages
+
+
+@pytest.fixture
+def connect_socket(app):
+    """Return a function that opens a Socket.IO test client with a new session of the given user."""
+
+    def create_socket(user):
+        token = create_session_token(user.id)
+        db.session.commit()
+        return app.extensions["socketio"].test_client(app, auth={"token": token})
+
+    return create_socket

@@ -190,6 +190,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -197,6 +198,13 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
     )
     op.create_index(
         "ix_notifications_revision",
@@ -497,6 +505,11 @@ def downgrade() -> None:
     op.drop_table("outbox_receipts")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index("ix_notifications_revision", table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_email_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.drop_table("notifications")
     op.drop_index("ix_beat_plans_revision", table_name="beat_plans")
     op.drop_index(op.f("ix_beat_plans_organisation_id_date"), table_name="beat_plans")

@@ -1,0 +1,53 @@
+"""Runs side effects after a commit, so that they can neither fail nor delay the write."""
+
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+
+from flask import current_app
+from flask.ctx import AppContext
+from sqlalchemy import event
+from sqlalchemy.orm import Session, SessionTransaction
+
+from aislemark.extensions import db
+
+Callback = Callable[[], None]
+
+# Threads start on first use, so each forked server process gets its own.
+executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="after-commit")
+
+
+def run_after_commit(callback: Callback) -> None:
+    """Call `callback` in a new application context if the current transaction commits."""
+    session = db.session()
+    # Without a transaction, a rollback emits no event and would keep the callback.
+    if not session.in_transaction():
+        session.begin()
+    session.info.setdefault("pending_callbacks", []).append(callback)
+
+
+def run_callback(app_context: AppContext, callback: Callback) -> None:
+    with app_context:
+        try:
+            callback()
+        except Exception:
+            current_app.logger.exception("An after-commit callback failed.")
+
+
+@event.listens_for(Session, "after_commit")
+def confirm_callbacks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info["committed_callbacks"] = session.info.pop("pending_callbacks", [])
+
+
+# Unlike `after_commit`, this event follows the connection's return to the pool, so callbacks
+# that query the database cannot exhaust it.
+@event.listens_for(Session, "after_transaction_end")
+def dispatch_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    if transaction.parent is not None:
+        return
+    session.info.pop("pending_callbacks", None)
+    for callback in session.info.pop("committed_callbacks", []):
+        if current_app.config["REDIS_URL"]:
+            executor.submit(run_callback, current_app.app_context(), callback)
+        else:
+            run_callback(current_app.app_context(), callback)

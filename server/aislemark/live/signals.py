@@ -1,0 +1,47 @@
+"""Tells connected phones to pull. An event carries no data, so it needs no authorisation."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from flask import current_app
+from sqlalchemy import ColumnElement, select
+
+from aislemark.access.roles import Module
+from aislemark.after_commit import run_after_commit
+from aislemark.auth.models import UserSession
+from aislemark.clock import get_current_time
+from aislemark.extensions import db
+from aislemark.users.models import User
+
+PULL_EVENT = "pull"
+
+
+def signal_users(user_ids: Iterable[UUID | None]) -> None:
+    """After the commit, tell the phones of `user_ids` to pull. None entries are ignored."""
+    if unique_ids := set(user_ids) - {None}:
+        run_after_commit(lambda: emit_pull_event(User.id.in_(unique_ids)))
+
+
+def signal_module(organisation_id: UUID, module: Module) -> None:
+    """After the commit, tell the phones of the organisation's users with `module` to pull."""
+    conditions = (User.organisation_id == organisation_id, User.modules.contains([module]))
+    run_after_commit(lambda: emit_pull_event(*conditions))
+
+
+def signal_organisation(organisation_id: UUID) -> None:
+    """After the commit, tell all of the organisation's phones to pull."""
+    run_after_commit(lambda: emit_pull_event(User.organisation_id == organisation_id))
+
+
+def emit_pull_event(*user_conditions: ColumnElement[bool]) -> None:
+    # A user has one room per session. Selecting the valid sessions for each event excludes the
+    # open socket of a revoked session or a deactivated user, whichever process holds it.
+    statement = (
+        select(UserSession.id)
+        .join(User)
+        .where(User.active, UserSession.expires_at > get_current_time(), *user_conditions)
+    )
+    rooms = [str(session_id) for session_id in db.session.scalars(statement)]
+    # Socket.IO treats an empty list as a broadcast.
+    if rooms:
+        current_app.extensions["socketio"].emit(PULL_EVENT, to=rooms)
