@@ -1,3 +1,4 @@
-/** Creates an error with the `code` property that the native adapters set. */
+import { createAdapterError } from "../../src/Services/createAdapterError";
+
 export const createCodedError = code =>
-    Object.assign(new Error(`Simulated failure with code "${code}"`), { code });
+    createAdapterError(code, `Simulated failure with code "${code}"`);
