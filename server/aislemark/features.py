@@ -7,6 +7,7 @@ from aislemark.notifications.feature import NOTIFICATIONS_FEATURE
 from aislemark.organisations.feature import ORGANISATIONS_FEATURE
 from aislemark.outbox.handler import OutboxHandler
 from aislemark.photos.feature import PHOTOS_FEATURE
+from aislemark.store_history.feature import STORE_HISTORY_FEATURE
 from aislemark.stores.feature import STORES_FEATURE
 from aislemark.templates.feature import TEMPLATES_FEATURE
 from aislemark.tickets.feature import TICKETS_FEATURE
@@ -25,6 +26,7 @@ FEATURES = (
     PHOTOS_FEATURE,
     AUDITS_FEATURE,
     TICKETS_FEATURE,
+    STORE_HISTORY_FEATURE,
     NOTIFICATIONS_FEATURE,
 )
 

@@ -7,5 +7,7 @@ export const MAX_ATTACHED_PHOTO_COUNT = 5;
 export const MAX_CATEGORY_COUNT = 50;
 export const MAX_QUESTION_COUNT = 500;
 export const MAX_PLAN_VISIT_COUNT = 100;
+export const MAX_HISTORY_STORE_COUNT = 1000;
+export const MAX_HISTORY_AUDIT_COUNT = 10;
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;

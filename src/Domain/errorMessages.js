@@ -30,6 +30,18 @@ const MESSAGES_BY_CODE = {
     // Stores
     duplicate_store_code: "Another store already has this code.",
 
+    // Location and check-in
+    location_denied:
+        "Aislemark needs your permission to use this phone's location.",
+    location_blocked:
+        "Location access is blocked. Allow it for Aislemark in Settings.",
+    location_approximate:
+        "Aislemark only has your approximate location. Turn on precise location in Settings.",
+    location_off: "Turn on location in your phone's settings and try again.",
+    location_timeout:
+        "Your phone found no location signal. Move near a window or step outside, and try again.",
+    visit_not_today: "You can only check in on the day of the visit.",
+
     // Audits
     visit_already_audited:
         "An audit has already been submitted for this visit.",

@@ -1,3 +1,5 @@
+import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
+
 /**
  * Every kind of outbox item. A descriptor has:
  *
@@ -10,7 +12,7 @@
  *
  * `view` has the synchronous `getRecord(collection, id)` and `getRecords(collection)`.
  */
-const OUTBOX_ENTITIES = [];
+const OUTBOX_ENTITIES = [CHECK_IN_ENTITY];
 
 export const getOutboxEntity = ({ entity, op }) =>
     OUTBOX_ENTITIES.find(

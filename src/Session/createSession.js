@@ -7,6 +7,7 @@ import { createDrafts } from "../Sync/drafts";
 import { createLocalPhotos } from "../Sync/localPhotos";
 import { createSyncEngine } from "../Sync/syncEngine";
 import { createQueryClient } from "./createQueryClient";
+import { keepStoreHistoryCurrent } from "./keepStoreHistoryCurrent";
 
 /** Opens the data of `userId` on `serverUrl`, and starts syncing it. */
 export const createSession = async ({
@@ -44,6 +45,7 @@ export const createSession = async ({
         syncStatus,
         userId,
     });
+    keepStoreHistoryCurrent({ client, database, syncEngine, userId });
     syncEngine.startSync();
     return {
         client,

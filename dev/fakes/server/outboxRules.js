@@ -1,3 +1,5 @@
+import { CHECK_IN_RULES } from "./checkInRules";
+
 /**
  * What the server does beyond `Domain`'s `applyItem`, keyed by "entity/op". Each part is optional:
  *
@@ -6,4 +8,4 @@
  * - `completeItem({ item, user, database })`: runs afterwards and writes what only the server
  *   derives, such as a ticket's number or a notification.
  */
-export const OUTBOX_RULES = {};
+export const OUTBOX_RULES = {...CHECK_IN_RULES,};

@@ -2,9 +2,10 @@ import { AUTH_ROUTES } from "./authRoutes";
 import { OUTBOX_ROUTE } from "./outboxRoute";
 import { PHOTO_ROUTES } from "./photoRoutes";
 import { PULL_ROUTE } from "./pullRoute";
+import { STORE_HISTORY_ROUTE } from "./storeHistoryRoute";
 
 /**
  * Each route is `{ method, pattern, handleRequest, allowsAnonymous? }`. `handleRequest` receives
  * `{ request, params, query, state, user, token }` and returns the JSON body or a `Response`.
  */
-export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES];
+export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, STORE_HISTORY_ROUTE];

@@ -15,6 +15,9 @@ class VisitStatus(StrEnum):
     MISSED = auto()
 
 
+UNFINISHED_STATUSES = (VisitStatus.PLANNED, VisitStatus.CHECKED_IN)
+
+
 class BeatPlan(EditableRecord):
     __tablename__ = "beat_plans"
     __table_args__ = (
@@ -36,6 +39,7 @@ class Visit(ReplicatedRecord):
         create_revision_index(__tablename__),
         Index(None, "organisation_id", "date"),
         Index(None, "assignee_id", "date"),
+        Index(None, "status", "ends_at"),
     )
 
     beat_plan_id: Mapped[UUID] = mapped_column(ForeignKey("beat_plans.id"), index=True)

@@ -26,18 +26,18 @@ def build_plan_scope(
     return and_(is_recent, owner_column == actor.id) if actor.has_module(Module.VISITS) else None
 
 
+def build_visit_scope(actor: Actor) -> Scope:
+    scope = build_plan_scope(actor, Visit.assignee_id, Visit.date)
+    return None if scope is None else and_(scope, Visit.cancelled_at.is_(None))
+
+
 BEAT_PLANS = Collection(
     "beatPlans",
     BeatPlan,
     BeatPlanSchema,
     lambda actor: build_plan_scope(actor, BeatPlan.assignee_id, BeatPlan.date),
 )
-VISITS = Collection(
-    "visits",
-    Visit,
-    VisitSchema,
-    lambda actor: build_plan_scope(actor, Visit.assignee_id, Visit.date),
-)
+VISITS = Collection("visits", Visit, VisitSchema, build_visit_scope)
 CHECK_INS = Collection(
     "checkIns",
     CheckIn,

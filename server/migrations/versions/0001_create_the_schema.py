@@ -358,6 +358,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_visits_revision", "visits", ["organisation_id", "revision", "id"], unique=False
     )
+    op.create_index(op.f("ix_visits_status_ends_at"), "visits", ["status", "ends_at"], unique=False)
     op.create_table(
         "check_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -488,6 +489,7 @@ def downgrade() -> None:
     op.drop_index("ix_check_ins_revision", table_name="check_ins")
     op.drop_index(op.f("ix_check_ins_organisation_id_visit_date"), table_name="check_ins")
     op.drop_table("check_ins")
+    op.drop_index(op.f("ix_visits_status_ends_at"), table_name="visits")
     op.drop_index("ix_visits_revision", table_name="visits")
     op.drop_index(op.f("ix_visits_organisation_id_date"), table_name="visits")
     op.drop_index(op.f("ix_visits_beat_plan_id"), table_name="visits")

@@ -1,0 +1,16 @@
+import { formatNumber } from "../text";
+
+/** Rounds up, so that a value beyond a limit is never displayed as equal to it. */
+export const formatMeters = distanceM =>
+    `${formatNumber(Math.ceil(distanceM))} m`;
+
+/** Returns "400 m", "1.2 km" or "1,250 km". */
+export const formatDistance = distanceM => {
+    if (distanceM <= 999) {
+        return formatMeters(distanceM);
+    }
+    const distanceKm = distanceM / 1000;
+    return distanceKm < 100
+        ? `${distanceKm.toFixed(1)} km`
+        : `${formatNumber(Math.round(distanceKm))} km`;
+};
