@@ -1,5 +1,6 @@
 """Every feature of the server."""
 
+from aislemark.audit_history.feature import AUDIT_HISTORY_FEATURE
 from aislemark.audits.feature import AUDITS_FEATURE
 from aislemark.auth.feature import AUTH_FEATURE
 from aislemark.health.feature import HEALTH_FEATURE
@@ -27,6 +28,7 @@ FEATURES = (
     AUDITS_FEATURE,
     TICKETS_FEATURE,
     STORE_HISTORY_FEATURE,
+    AUDIT_HISTORY_FEATURE,
     NOTIFICATIONS_FEATURE,
 )
 

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from aislemark.extensions import db
 from aislemark.organisations.models import Organisation, OrganisationSettings
@@ -17,3 +17,7 @@ def create_organisation(name: str, time_zone: str) -> Write:
         )
     )
     return write
+
+
+def read_time_zone(organisation_id: UUID) -> str:
+    return db.session.get_one(OrganisationSettings, organisation_id).time_zone
