@@ -29,6 +29,10 @@ DUPLICATE_STORE_CODE = ErrorType(409, "duplicate_store_code")
 
 # Audits
 VISIT_ALREADY_AUDITED = ErrorType(409, "visit_already_audited")
+AUDIT_ARCHIVED = ErrorType(409, "audit_archived")
+CHECK_IN_REQUIRED = ErrorType(422, "check_in_required")
+INVALID_ANSWERS = ErrorType(422, "invalid_answers")
+ANSWER_NOT_REJECTED = ErrorType(422, "answer_not_rejected")
 
 # Photos
 INVALID_PHOTO = ErrorType(422, "invalid_photo")

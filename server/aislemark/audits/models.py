@@ -61,7 +61,7 @@ class Audit(ReplicatedRecord):
     # Device times of the first submission, corrected by `clock_skew_seconds`.
     started_at: Mapped[datetime]
     submitted_at: Mapped[datetime]
-    # The device clock minus the server clock when the first submission was sent.
+    # The device clock minus the server clock at the first submission; see `submission_time`.
     clock_skew_seconds: Mapped[float] = mapped_column(default=0)
     is_late: Mapped[bool] = mapped_column(default=False)
     submission_number: Mapped[int] = mapped_column(default=1)

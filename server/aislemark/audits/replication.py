@@ -1,15 +1,21 @@
 from datetime import timedelta
 
-from sqlalchemy import and_, or_
+from sqlalchemy import and_, inspect, or_
+from sqlalchemy.orm import deferred
 
 from aislemark.access.actor import Actor
 from aislemark.access.roles import Module
+from aislemark.audits.embedded_records import select_check_in, select_previous_audit
 from aislemark.audits.models import AWAITING_REVIEW_STATUSES, Audit, AuditStatus
 from aislemark.audits.schemas import AuditSchema
 from aislemark.clock import get_current_time
 from aislemark.sync.collection import Collection, Scope
 
 AUDIT_RETENTION = timedelta(days=30)
+
+# A reviewer's phone has neither check-ins nor earlier audits, so each audit record embeds its own.
+inspect(Audit).add_property("check_in", deferred(select_check_in()))
+inspect(Audit).add_property("previous_audit", deferred(select_previous_audit()))
 
 
 def build_audit_scope(actor: Actor) -> Scope:

@@ -42,9 +42,36 @@ class AuditSummarySchema(RecordSchema):
     archived_at = fields.DateTime(required=True, allow_none=True)
 
 
+class CheckInEvidenceSchema(BaseSchema):
+    lat = fields.Float(required=True)
+    lng = fields.Float(required=True)
+    accuracy_m = fields.Float(required=True)
+    distance_m = fields.Float(required=True)
+    is_mocked = fields.Boolean(required=True)
+    store_lat = fields.Float(required=True)
+    store_lng = fields.Float(required=True)
+    store_radius_m = fields.Integer(required=True)
+    at = fields.DateTime(required=True)
+
+
+class PreviousAuditSchema(BaseSchema):
+    id = fields.UUID(required=True)
+    template_id = fields.UUID(required=True)
+    score_pct = fields.Float(required=True)
+    has_applicable_answers = fields.Boolean(required=True)
+    failed_question_ids = fields.List(fields.UUID(), required=True)
+    submitted_at = fields.DateTime(required=True)
+
+
+class AuditCountSchema(BaseSchema):
+    audit_count = fields.Integer(required=True)
+
+
 class AuditSchema(AuditSummarySchema):
     visit_id = fields.UUID(required=True)
     check_in_id = fields.UUID(required=True)
+    check_in = fields.Nested(CheckInEvidenceSchema, required=True)
+    previous_audit = fields.Nested(PreviousAuditSchema, required=True, allow_none=True)
     answers = fields.List(fields.Nested(AnswerSchema), required=True)
     category_scores = fields.List(fields.Nested(CategoryScoreSchema), required=True)
     started_at = fields.DateTime(required=True)

@@ -22,9 +22,9 @@ def signal_users(user_ids: Iterable[UUID | None]) -> None:
         run_after_commit(lambda: emit_pull_event(User.id.in_(unique_ids)))
 
 
-def signal_module(organisation_id: UUID, module: Module) -> None:
-    """After the commit, tell the phones of the organisation's users with `module` to pull."""
-    conditions = (User.organisation_id == organisation_id, User.modules.contains([module]))
+def signal_module(organisation_id: UUID, *modules: Module) -> None:
+    """After the commit, tell the phones of the users with any of `modules` to pull."""
+    conditions = (User.organisation_id == organisation_id, User.modules.overlap(modules))
     run_after_commit(lambda: emit_pull_event(*conditions))
 
 

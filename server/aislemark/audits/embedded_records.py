@@ -1,0 +1,48 @@
+"""Correlated subqueries that select an audit's related records as JSON objects."""
+
+from itertools import chain
+from typing import Any
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy.orm import aliased
+
+from aislemark.audits.models import Audit
+from aislemark.audits.schemas import CheckInEvidenceSchema, PreviousAuditSchema
+from aislemark.schemas import BaseSchema
+from aislemark.templates.models import Template
+from aislemark.visits.models import CheckIn
+
+
+def build_json_object(entity: object, schema: type[BaseSchema]) -> ColumnElement[Any]:
+    pairs = ((field.data_key, getattr(entity, name)) for name, field in schema().fields.items())
+    return func.json_build_object(*chain.from_iterable(pairs))
+
+
+def select_check_in() -> ScalarSelect[Any]:
+    return (
+        select(build_json_object(CheckIn, CheckInEvidenceSchema))
+        .where(CheckIn.id == Audit.check_in_id)
+        .correlate(Audit)
+        .scalar_subquery()
+    )
+
+
+def select_previous_audit() -> ScalarSelect[Any]:
+    """Select the store's preceding unarchived audit with any version of the same template."""
+    previous = aliased(Audit)
+    previous_template = aliased(Template)
+    family_id = select(Template.family_id).where(Template.id == Audit.template_id).correlate(Audit)
+    return (
+        select(build_json_object(previous, PreviousAuditSchema))
+        .join_from(previous, previous_template, previous_template.id == previous.template_id)
+        .where(
+            previous.store_id == Audit.store_id,
+            previous.submitted_at < Audit.submitted_at,
+            previous.archived_at.is_(None),
+            previous_template.family_id == family_id.scalar_subquery(),
+        )
+        .order_by(previous.submitted_at.desc())
+        .limit(1)
+        .correlate(Audit)
+        .scalar_subquery()
+    )
