@@ -20,6 +20,9 @@ export const getCalendarDate = value => formatDate(value, "yyyy-MM-dd");
 export const addCalendarDays = (calendarDate, dayCount) =>
     getCalendarDate(addDays(parseDate(calendarDate), dayCount));
 
+export const countDaysBetween = (fromDate, toDate) =>
+    differenceInCalendarDays(parseDate(toDate), parseDate(fromDate));
+
 /** Returns "7 Jan", with the year when it is not the current one. */
 export const formatShortDate = (value, now = Date.now()) =>
     formatDate(

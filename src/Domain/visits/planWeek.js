@@ -1,14 +1,10 @@
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { addCalendarDays, parseDate } from "../dates";
+import { addCalendarDays, countDaysBetween } from "../dates";
 
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** Returns the calendar dates of the week that contains `date`. Weeks start on the weekday of `today`. */
 export const listWeekDates = (date, today) => {
-    const dayOffset = differenceInCalendarDays(
-        parseDate(date),
-        parseDate(today),
-    );
+    const dayOffset = countDaysBetween(today, date);
     const firstDayOffset =
         Math.floor(dayOffset / DAYS_PER_WEEK) * DAYS_PER_WEEK;
     return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>

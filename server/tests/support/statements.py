@@ -1,0 +1,22 @@
+"""Records SQL statements, to show that their count does not grow with the row count."""
+
+from contextlib import contextmanager
+
+from sqlalchemy import event
+
+from aislemark.extensions import db
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that receives each statement executed within the block."""
+    statements = []
+
+    def record_statement(_connection, statement, *_args):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(db.engine, "before_execute", record_statement)
