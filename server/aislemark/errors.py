@@ -34,6 +34,9 @@ CHECK_IN_REQUIRED = ErrorType(422, "check_in_required")
 INVALID_ANSWERS = ErrorType(422, "invalid_answers")
 ANSWER_NOT_REJECTED = ErrorType(422, "answer_not_rejected")
 
+# Tickets
+TICKET_ASSIGNEE_UNAVAILABLE = ErrorType(409, "ticket_assignee_unavailable")
+
 # Photos
 INVALID_PHOTO = ErrorType(422, "invalid_photo")
 UNKNOWN_PHOTO = ErrorType(422, "unknown_photo")

@@ -46,6 +46,10 @@ const MESSAGES_BY_CODE = {
     visit_already_audited:
         "An audit has already been submitted for this visit.",
 
+    // Tickets
+    ticket_assignee_unavailable:
+        "That person can no longer work on tickets. Choose someone else.",
+
     // Photos
     invalid_photo: "The photo is damaged. Replace or remove it.",
     photo_missing:

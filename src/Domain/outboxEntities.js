@@ -1,3 +1,4 @@
+import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
 
 /**
@@ -12,7 +13,7 @@ import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
  *
  * `view` has the synchronous `getRecord(collection, id)` and `getRecords(collection)`.
  */
-const OUTBOX_ENTITIES = [CHECK_IN_ENTITY];
+const OUTBOX_ENTITIES = [CHECK_IN_ENTITY, ...TICKET_OUTBOX_ENTITIES];
 
 export const getOutboxEntity = ({ entity, op }) =>
     OUTBOX_ENTITIES.find(

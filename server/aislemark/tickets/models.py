@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aislemark.models import EditableRecord, JsonObject, create_revision_index
@@ -21,6 +21,16 @@ class TicketPriority(StrEnum):
     HIGH = auto()
 
 
+class TicketEventType(StrEnum):
+    STATUS = auto()
+    COMMENT = auto()
+    ASSIGNMENT = auto()
+    EDIT = auto()
+    ARCHIVE = auto()
+
+
+# Only an event's `toStatus` has this value: a reopened ticket is in progress.
+REOPENED_STATUS = "reopened"
 UNRESOLVED_STATUSES = (TicketStatus.OPEN, TicketStatus.IN_PROGRESS)
 
 
@@ -30,6 +40,11 @@ class Ticket(EditableRecord):
         create_revision_index(__tablename__),
         UniqueConstraint("organisation_id", "number"),
         Index(None, "organisation_id", "created_at"),
+        Index(
+            "ix_tickets_awaiting_overdue_alert",
+            "due_at",
+            postgresql_where=text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
+        ),
     )
 
     number: Mapped[int]
@@ -45,12 +60,13 @@ class Ticket(EditableRecord):
     events: Mapped[list[JsonObject]] = mapped_column(default=list)
 
     # Not a foreign key: a ticket from a finding is sent before its audit.
-    audit_id: Mapped[UUID | None]
+    audit_id: Mapped[UUID | None] = mapped_column(index=True)
     question_id: Mapped[UUID | None]
     question_text: Mapped[str | None]
 
     created_at: Mapped[datetime]
     due_at: Mapped[datetime]
+    overdue_alerted_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     archived_at: Mapped[datetime | None]

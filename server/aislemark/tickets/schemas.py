@@ -1,7 +1,27 @@
-from marshmallow import fields
+from marshmallow import fields, validate
 
+from aislemark.pagination import PageSchema
+from aislemark.schemas import BaseSchema
 from aislemark.sync.collection import RecordSchema
-from aislemark.tickets.models import TicketPriority, TicketStatus
+from aislemark.tickets.models import REOPENED_STATUS, TicketEventType, TicketPriority, TicketStatus
+from aislemark.tickets.payloads import TicketChangesSchema
+
+
+class TicketEventSchema(BaseSchema):
+    id = fields.UUID(required=True, metadata={"description": "The ID of its outbox item."})
+    type = fields.Enum(TicketEventType, by_value=True, required=True)
+    user_id = fields.UUID(required=True)
+    at = fields.DateTime(
+        required=True, metadata={"description": "deviceAt, corrected by the clock skew."}
+    )
+    device_at = fields.DateTime(required=True)
+    received_at = fields.DateTime(required=True)
+    from_status = fields.Enum(TicketStatus, by_value=True)
+    to_status = fields.String(validate=validate.OneOf([*TicketStatus, REOPENED_STATUS]))
+    assignee_id = fields.UUID(allow_none=True)
+    changes = fields.Nested(TicketChangesSchema)
+    text = fields.String(allow_none=True)
+    photo_ids = fields.List(fields.UUID())
 
 
 class TicketSummarySchema(RecordSchema):
@@ -25,6 +45,24 @@ class TicketSummarySchema(RecordSchema):
 class TicketSchema(TicketSummarySchema):
     resolution_note = fields.String(required=True, allow_none=True)
     photo_ids = fields.List(fields.UUID(), required=True)
-    events = fields.List(fields.Dict(), required=True)
+    events = fields.List(fields.Nested(TicketEventSchema), required=True)
     question_text = fields.String(required=True, allow_none=True)
     archive_reason = fields.String(required=True, allow_none=True)
+
+
+class TicketAuditSchema(BaseSchema):
+    template_id = fields.UUID(required=True)
+    started_at = fields.DateTime(required=True)
+
+
+class TicketDetailSchema(TicketSchema):
+    readable_audit = fields.Nested(
+        TicketAuditSchema,
+        required=True,
+        allow_none=True,
+        metadata={"description": "The audit auditId, if it exists and the user may open it."},
+    )
+
+
+class TicketPageSchema(PageSchema):
+    items = fields.List(fields.Nested(TicketSummarySchema), required=True)

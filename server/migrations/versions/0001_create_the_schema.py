@@ -277,6 +277,7 @@ def upgrade() -> None:
         sa.Column("question_text", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("overdue_alerted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
@@ -295,6 +296,14 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "organisation_id", "number", name=op.f("uq_tickets_organisation_id_number")
         ),
+    )
+    op.create_index(op.f("ix_tickets_audit_id"), "tickets", ["audit_id"], unique=False)
+    op.create_index(
+        "ix_tickets_awaiting_overdue_alert",
+        "tickets",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
     )
     op.create_index(
         op.f("ix_tickets_organisation_id_created_at"),
@@ -500,6 +509,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_store_id"), table_name="tickets")
     op.drop_index("ix_tickets_revision", table_name="tickets")
     op.drop_index(op.f("ix_tickets_organisation_id_created_at"), table_name="tickets")
+    op.drop_index(
+        "ix_tickets_awaiting_overdue_alert",
+        table_name="tickets",
+        postgresql_where=sa.text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_tickets_audit_id"), table_name="tickets")
     op.drop_table("tickets")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_content_hash"), table_name="photos")

@@ -1,9 +1,11 @@
+import { TICKET_CORRECTION_ROUTE_GETTERS } from "../tickets/ticketCorrectionRoutes";
+
 /**
  * The screen that corrects a refused outbox item, by `entity`: a function of the item that returns
  * `{ name, params }`. An item that submits a draft is discarded first, which unlocks the draft. Any
  * other screen prefills its form from the item and passes `replacedItemId` when it saves.
  */
-const CORRECTION_ROUTE_GETTERS = {};
+const CORRECTION_ROUTE_GETTERS = { ...TICKET_CORRECTION_ROUTE_GETTERS };
 
 export const getCorrectionRoute = item =>
     CORRECTION_ROUTE_GETTERS[item.entity]?.(item);

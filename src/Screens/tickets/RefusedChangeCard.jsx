@@ -1,0 +1,128 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, Text } from "react-native";
+import Button from "../../Components/Button";
+import Card from "../../Components/Card";
+import Notice from "../../Components/Notice";
+import { useConfirm } from "../../Components/overlays/ConfirmProvider";
+import Row from "../../Components/Row";
+import { space, textStyles } from "../../Config/theme";
+import { getErrorMessage } from "../../Domain/errorMessages";
+import { isConflicted } from "../../Domain/outboxOrder";
+import { ACTION_BUTTONS } from "../../Domain/tickets/display";
+import { getItemAction } from "../../Domain/tickets/outboxEntities";
+import { canPerformAction } from "../../Domain/tickets/rules";
+import { describeConflict } from "../../Domain/tickets/timeline";
+import { useCurrentUser } from "../../Queries/session";
+import { useDiscardItem } from "../../Queries/sync";
+import PhotoStrip from "../common/photos/PhotoStrip";
+import {
+    getFormRoute,
+    getItemText,
+    getNoteRoute,
+    getTicketCorrectionRoute,
+} from "./ticketCorrectionRoutes";
+
+const CONFLICT_CODES = ["edit_conflict", "invalid_transition"];
+
+const hasInput = item => Boolean(getItemText(item)) || item.photoIds.length > 0;
+
+/** Returns the `{ label, route }` of each way to keep the input of `item`. */
+const listRecoveries = (item, ticket, user) => {
+    if (!isConflicted(item)) {
+        const route = getTicketCorrectionRoute(item);
+        return route ? [{ label: "Correct", route }] : [];
+    }
+    const action = getItemAction(item);
+    const retryRoute =
+        action === "edit"
+            ? getFormRoute(item)
+            : hasInput(item) && getNoteRoute(item, action);
+    return [
+        retryRoute &&
+            canPerformAction(user, ticket, action) && {
+                label: "Try again",
+                route: retryRoute,
+            },
+        hasInput(item) && {
+            label: "Post as comment",
+            route: getNoteRoute(item, "comment"),
+        },
+    ].filter(Boolean);
+};
+
+/** Explains why the server refused the outbox `item`, and shows what the user had entered. */
+const RefusedChangeCard = ({ item, ticket, getUserName }) => {
+    const navigation = useNavigation();
+    const user = useCurrentUser();
+    const requestConfirmation = useConfirm();
+    const discardItem = useDiscardItem();
+    const isNewTicket = item.entity === "ticket" && item.op === "create";
+    const text = getItemText(item);
+
+    const confirmDiscard = () =>
+        requestConfirmation({
+            title: "Discard what you entered?",
+            message: "It will be deleted from this phone.",
+            confirmLabel: "Yes, discard",
+            isDestructive: true,
+        });
+
+    const discardChange = async () => {
+        if ((isNewTicket || hasInput(item)) && !(await confirmDiscard())) {
+            return;
+        }
+        await discardItem(item.id);
+        if (isNewTicket) {
+            navigation.goBack();
+        }
+    };
+
+    return (
+        <Card hasError>
+            <Notice
+                tone="error"
+                title={
+                    isNewTicket
+                        ? "This ticket wasn't sent"
+                        : `“${ACTION_BUTTONS[getItemAction(item)].label}” wasn't applied`
+                }
+                message={
+                    CONFLICT_CODES.includes(item.lastError.code)
+                        ? describeConflict(ticket, item, getUserName)
+                        : getErrorMessage(item.lastError)
+                }
+            />
+            {Boolean(text) && (
+                <Text selectable style={textStyles.body}>
+                    {text}
+                </Text>
+            )}
+            {item.photoIds.length > 0 && !isNewTicket && (
+                <PhotoStrip photoIds={item.photoIds} />
+            )}
+            <Row style={styles.actions}>
+                {listRecoveries(item, ticket, user).map(({ label, route }) => (
+                    <Button
+                        key={label}
+                        variant="text"
+                        label={label}
+                        onPress={() =>
+                            navigation.navigate(route.name, route.params)
+                        }
+                    />
+                ))}
+                <Button
+                    variant="dangerText"
+                    label="Discard"
+                    onPress={discardChange}
+                />
+            </Row>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    actions: { columnGap: space.xl, rowGap: 0, marginVertical: -space.sm },
+});
+
+export default RefusedChangeCard;

@@ -1,0 +1,42 @@
+import { StyleSheet, Text } from "react-native";
+import Badge from "../../Components/Badge";
+import Row from "../../Components/Row";
+import { textStyles, tones } from "../../Config/theme";
+import {
+    formatTicketTime,
+    PRIORITY_BADGES,
+    STATUS_BADGES,
+} from "../../Domain/tickets/display";
+import { isOverdue } from "../../Domain/tickets/rules";
+import { isEventQueued } from "../../Domain/tickets/timeline";
+import { useCurrentTime } from "../common/useCurrentTime";
+
+/** The status, priority and due time of a ticket or of its summary, which has no `events`. */
+const TicketBadges = ({ ticket }) => {
+    const now = useCurrentTime();
+    const isQueued = ticket.events?.some(isEventQueued);
+    return (
+        <Row>
+            <Badge {...STATUS_BADGES[ticket.status]} />
+            <Badge {...PRIORITY_BADGES[ticket.priority]} />
+            {Boolean(ticket.archivedAt) && (
+                <Badge label="Archived" icon="archive-outline" />
+            )}
+            <Text
+                style={[
+                    styles.time,
+                    !isQueued && isOverdue(ticket, now) && styles.overdue,
+                ]}
+            >
+                {isQueued ? "Waiting to sync" : formatTicketTime(ticket, now)}
+            </Text>
+        </Row>
+    );
+};
+
+const styles = StyleSheet.create({
+    time: { ...textStyles.caption, marginLeft: "auto" },
+    overdue: { ...textStyles.badge, color: tones.error.color },
+});
+
+export default TicketBadges;

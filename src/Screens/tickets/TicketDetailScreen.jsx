@@ -1,0 +1,100 @@
+import { useState } from "react";
+import IconButton from "../../Components/IconButton";
+import ActionSheet from "../../Components/overlays/ActionSheet";
+import Screen from "../../Components/Screen";
+import ScreenFooter from "../../Components/ScreenFooter";
+import ScreenScroll from "../../Components/ScreenScroll";
+import { formatTicketName } from "../../Domain/tickets/display";
+import { useStoreRecord } from "../../Queries/stores";
+import { useRequestSync } from "../../Queries/sync";
+import { useRefusedTicketItems } from "../../Queries/tickets";
+import { useUsers } from "../../Queries/users";
+import AssigneeSheet from "./AssigneeSheet";
+import RefusedChangeCard from "./RefusedChangeCard";
+import TicketLoader from "./TicketLoader";
+import TicketSummaryCard from "./TicketSummaryCard";
+import TicketTimelineCard from "./TicketTimelineCard";
+import { useTicketActions } from "./useTicketActions";
+
+const TicketDetail = ({ ticket, getUserName }) => {
+    const [openSheet, setOpenSheet] = useState(null);
+    const { data: store } = useStoreRecord(ticket.storeId);
+    const { data: refusedItems } = useRefusedTicketItems(ticket.id);
+    const requestSync = useRequestSync();
+    const { take, start, resolve, close, reopen, comment, ...otherActions } =
+        useTicketActions(ticket, () => setOpenSheet("assignee"));
+    // Reopen takes the footer's second button, so Comment moves to the menu.
+    const menuActions = [
+        ...(reopen ? [comment] : []),
+        ...Object.values(otherActions),
+    ];
+    const closeSheet = () => setOpenSheet(null);
+
+    return (
+        <Screen
+            title={formatTicketName(ticket)}
+            subtitle={store?.name}
+            actions={
+                menuActions.length > 0 && (
+                    <IconButton
+                        icon="dots-vertical"
+                        label="More actions"
+                        onPress={() => setOpenSheet("menu")}
+                    />
+                )
+            }
+            footer={
+                <ScreenFooter
+                    secondary={reopen ?? comment}
+                    primary={take ?? start ?? resolve ?? close}
+                />
+            }
+        >
+            <ScreenScroll onRefresh={requestSync}>
+                {refusedItems?.map(item => (
+                    <RefusedChangeCard
+                        key={item.id}
+                        item={item}
+                        ticket={ticket}
+                        getUserName={getUserName}
+                    />
+                ))}
+                <TicketSummaryCard
+                    ticket={ticket}
+                    store={store}
+                    getUserName={getUserName}
+                    onChooseAssignee={otherActions.assign?.onPress}
+                />
+                <TicketTimelineCard
+                    events={ticket.events}
+                    getUserName={getUserName}
+                />
+            </ScreenScroll>
+            {openSheet === "menu" && (
+                <ActionSheet
+                    title={formatTicketName(ticket)}
+                    actions={menuActions}
+                    onClose={closeSheet}
+                />
+            )}
+            {openSheet === "assignee" && (
+                <AssigneeSheet ticket={ticket} onClose={closeSheet} />
+            )}
+        </Screen>
+    );
+};
+
+const TicketDetailScreen = ({ route }) => {
+    const { data: users } = useUsers();
+    const getUserName = userId =>
+        users?.find(user => user.id === userId)?.name ?? "Someone";
+    return (
+        <TicketLoader ticketId={route.params.ticketId}>
+            {ticket => (
+                <TicketDetail ticket={ticket} getUserName={getUserName} />
+            )}
+        </TicketLoader>
+    );
+};
+
+export default TicketDetailScreen;

@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import Card from "../../Components/Card";
+import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChangesPrompt";
+import Screen from "../../Components/Screen";
+import ScreenFooter from "../../Components/ScreenFooter";
+import ScreenScroll from "../../Components/ScreenScroll";
+import { formatTicketName } from "../../Domain/tickets/display";
+import { useEditTicket } from "../../Queries/tickets";
+import TicketFields from "./TicketFields";
+import TicketLoader from "./TicketLoader";
+
+const EditForm = ({ ticket, initialValues, replacedItemId }) => {
+    const navigation = useNavigation();
+    const [baseTicket] = useState(ticket);
+    const { category, priority, description } = baseTicket;
+    const form = useForm({
+        defaultValues: { category, priority, description, ...initialValues },
+    });
+    const markSaved = useUnsavedChangesPrompt(form.formState.isDirty);
+    const editTicket = useEditTicket();
+
+    const saveChanges = form.handleSubmit(async values => {
+        const changedEntries = Object.entries({
+            ...values,
+            description: values.description.trim(),
+        }).filter(
+            ([name, value]) =>
+                value !== baseTicket[name] || name in initialValues,
+        );
+        if (changedEntries.length > 0) {
+            await editTicket(
+                baseTicket,
+                { changes: Object.fromEntries(changedEntries) },
+                replacedItemId,
+            );
+        }
+        markSaved();
+        navigation.goBack();
+    });
+
+    return (
+        <Screen
+            title="Edit ticket"
+            subtitle={formatTicketName(ticket)}
+            footer={
+                <ScreenFooter
+                    primary={{
+                        label: "Save changes",
+                        isBusy: form.formState.isSubmitSuccessful,
+                        onPress: saveChanges,
+                    }}
+                />
+            }
+        >
+            <ScreenScroll>
+                <Card>
+                    <TicketFields control={form.control} />
+                </Card>
+            </ScreenScroll>
+        </Screen>
+    );
+};
+
+const TicketEditScreen = ({ route }) => {
+    const { ticketId, replacedItemId, ...initialValues } = route.params;
+    return (
+        <TicketLoader ticketId={ticketId}>
+            {ticket => (
+                <EditForm
+                    ticket={ticket}
+                    initialValues={initialValues}
+                    replacedItemId={replacedItemId}
+                />
+            )}
+        </TicketLoader>
+    );
+};
+
+export default TicketEditScreen;

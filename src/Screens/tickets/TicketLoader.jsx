@@ -1,0 +1,24 @@
+import { useState } from "react";
+import Screen from "../../Components/Screen";
+import QueryView from "../../Components/states/QueryView";
+import { useTicket } from "../../Queries/tickets";
+
+/** Renders the screen `children(ticket)`, or one with the ticket's loading or error state. */
+const TicketLoader = ({ ticketId, children }) => {
+    const query = useTicket(ticketId);
+    // A reassignment can remove the ticket from the phone, which must not unmount an open form.
+    const [lastTicket, setLastTicket] = useState(query.data);
+    if (query.data && query.data !== lastTicket) {
+        setLastTicket(query.data);
+    }
+    if (lastTicket?.id === ticketId) {
+        return children(lastTicket);
+    }
+    return (
+        <Screen title="Ticket">
+            <QueryView query={{ error: query.error, refetch: query.refetch }} />
+        </Screen>
+    );
+};
+
+export default TicketLoader;
