@@ -1,8 +1,13 @@
 import { ACCOUNT_ROUTES } from "./accountRoutes";
 import { INSIGHTS_ROUTES } from "./insightsRoutes";
+import { VISIT_ROUTES } from "./visitRoutes";
 
 /**
  * The signed-in screens above the tabs: `{ name, component, modules?, path? }`. A route needs one of
  * its `modules`. `path` is its `aislemark://` link, such as "tickets/:ticketId".
  */
-export const STACK_ROUTES = [...ACCOUNT_ROUTES, ...INSIGHTS_ROUTES];
+export const STACK_ROUTES = [
+    ...ACCOUNT_ROUTES,
+    ...VISIT_ROUTES,
+    ...INSIGHTS_ROUTES,
+];

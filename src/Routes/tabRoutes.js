@@ -1,6 +1,7 @@
 import HomeTabScreen from "../Screens/home/HomeTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
+import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
 
 /** `{ name, label, icon, component, modules? }`, in display order. */
 export const TAB_ROUTES = [
@@ -9,6 +10,13 @@ export const TAB_ROUTES = [
         label: "Home",
         icon: "home-variant-outline",
         component: HomeTabScreen,
+    },
+    {
+        name: "Plan",
+        label: "Plan",
+        icon: "map-marker-path",
+        component: BeatPlanScreen,
+        modules: ["visits"],
     },
     {
         name: "Manage",

@@ -1,4 +1,5 @@
 import { formatNumber } from "../text";
+import { calculateHaversineMeters } from "./geofence";
 
 /** Rounds up, so that a value beyond a limit is never displayed as equal to it. */
 export const formatMeters = distanceM =>
@@ -14,3 +15,7 @@ export const formatDistance = distanceM => {
         ? `${distanceKm.toFixed(1)} km`
         : `${formatNumber(Math.round(distanceKm))} km`;
 };
+
+/** Returns the formatted distance from `position` to `store`, or null without a position. */
+export const formatStoreDistance = (position, store) =>
+    position ? formatDistance(calculateHaversineMeters(position, store)) : null;

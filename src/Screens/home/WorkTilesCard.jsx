@@ -3,9 +3,10 @@ import Row from "../../Components/Row";
 import EmptyState from "../../Components/states/EmptyState";
 import { hasModule } from "../../Domain/access";
 import { useCurrentUser } from "../../Queries/session";
+import VisitTiles from "../visits/VisitTiles";
 
 /** `{ module, Tiles }`, in display order. `Tiles` renders the module's `MetricTile`s. */
-const MODULE_TILES = [];
+const MODULE_TILES = [{ module: "visits", Tiles: VisitTiles }];
 
 const WorkTilesCard = () => {
     const user = useCurrentUser();

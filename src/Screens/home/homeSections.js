@@ -1,12 +1,21 @@
 import { sortBy } from "../../Domain/arrays";
 import { hasModule } from "../../Domain/access";
+import TodayVisitsCard from "../visits/TodayVisitsCard";
 import WorkTilesCard from "./WorkTilesCard";
 
 /**
  * The cards of Home, in display order. A section needs one of its `modules`, if it lists any, and
  * moves to the top for its `leadingRoles`, whose next task it shows.
  */
-const HOME_SECTIONS = [{ key: "workTiles", Section: WorkTilesCard }];
+const HOME_SECTIONS = [
+    {
+        key: "todayVisits",
+        Section: TodayVisitsCard,
+        modules: ["visits"],
+        leadingRoles: ["auditor"],
+    },
+    { key: "workTiles", Section: WorkTilesCard },
+];
 
 export const getHomeSections = user =>
     sortBy(

@@ -8,7 +8,7 @@ import {
     textStyles,
 } from "../../Config/theme";
 import { formatDate, formatLongDate } from "../../Domain/dates";
-import { listWeekDates } from "../../Domain/visits/planWeek";
+import { listWeekDates } from "../../Domain/visits/planDates";
 
 const DayButton = ({ date, isSelected, isMarked, onPress }) => {
     const color = isSelected ? palette.link : palette.inverseText;

@@ -1,0 +1,26 @@
+import { addCalendarDays, countDaysBetween, getCalendarDate } from "../dates";
+import { isVisitToday } from "./visitStatus";
+
+export const DAYS_PER_WEEK = 7;
+
+/** Returns the calendar dates of the week that contains `date`. Weeks start on the weekday of `today`. */
+export const listWeekDates = (date, today) => {
+    const dayOffset = countDaysBetween(today, date);
+    const firstDayOffset =
+        Math.floor(dayOffset / DAYS_PER_WEEK) * DAYS_PER_WEEK;
+    return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+        addCalendarDays(today, firstDayOffset + index),
+    );
+};
+
+/** Returns today's date at the stores of `visits`, which differs from the phone's in another time zone. */
+export const getPlanToday = (visits, now) =>
+    visits.find(visit => isVisitToday(visit, now))?.date ??
+    getCalendarDate(now);
+
+/** Returns the first date after `date` that has one of `visits`. */
+export const findNextPlanDate = (visits, date) =>
+    visits
+        .map(visit => visit.date)
+        .filter(visitDate => visitDate > date)
+        .sort()[0];

@@ -1,0 +1,137 @@
+import { StyleSheet, Text, View } from "react-native";
+import Svg, { Circle, Line } from "react-native-svg";
+import Icon from "../../Components/Icon";
+import { palette, radii, textStyles, tones } from "../../Config/theme";
+import { formatMeters } from "../../Domain/visits/distanceDisplay";
+import { isAccurateEnough } from "../../Domain/visits/geofence";
+
+const WIDTH = 256;
+const HEIGHT = 196;
+const CENTER_Y = 122;
+const FENCE_RADIUS = 68;
+const STORE_MARKER_SIZE = 44;
+const LABEL_WIDTH = 80;
+const BEARING_RADIANS = Math.PI / 6;
+// The diagram is schematic: the user's marker stays clear of the store's marker and of the fence.
+const MIN_INSIDE_OFFSET = 38;
+const MAX_INSIDE_OFFSET = 54;
+const OUTSIDE_OFFSET = 172;
+
+const calculateLayout = (radiusM, distanceM = 0) => {
+    const isOutside = distanceM > radiusM;
+    const centerX = isOutside ? FENCE_RADIUS + 8 : WIDTH / 2;
+    const offset = isOutside
+        ? OUTSIDE_OFFSET
+        : MIN_INSIDE_OFFSET +
+          ((MAX_INSIDE_OFFSET - MIN_INSIDE_OFFSET) * distanceM) / radiusM;
+    return {
+        centerX,
+        userX: centerX + offset * Math.cos(BEARING_RADIANS),
+        userY: CENTER_Y - offset * Math.sin(BEARING_RADIANS),
+    };
+};
+
+const DiagramLabel = ({ x, top, color, children }) => (
+    <Text
+        allowFontScaling={false}
+        style={[styles.label, { left: x - LABEL_WIDTH / 2, top, color }]}
+    >
+        {children}
+    </Text>
+);
+
+/** Illustrates the store area and, with `checkIn`, where the user is. The adjacent text says the same. */
+const GeofenceDiagram = ({ radiusM, checkIn }) => {
+    const { centerX, userX, userY } = calculateLayout(
+        radiusM,
+        checkIn?.distanceM,
+    );
+    const { color } = checkIn?.passed ? tones.success : tones.error;
+    const haloRadius = checkIn && isAccurateEnough(checkIn) ? 16 : 30;
+
+    return (
+        <View aria-hidden style={styles.diagram}>
+            <Svg width={WIDTH} height={HEIGHT}>
+                <Circle
+                    cx={centerX}
+                    cy={CENTER_Y}
+                    r={FENCE_RADIUS}
+                    fill={tones.info.tint}
+                    stroke={palette.graphic}
+                    strokeWidth={2}
+                    strokeDasharray="6 5"
+                />
+                {checkIn && (
+                    <>
+                        <Line
+                            x1={centerX}
+                            y1={CENTER_Y}
+                            x2={userX}
+                            y2={userY}
+                            stroke={palette.outlineStrong}
+                            strokeWidth={1.5}
+                            strokeDasharray="4 4"
+                        />
+                        <Circle
+                            cx={userX}
+                            cy={userY}
+                            r={haloRadius}
+                            fill={color}
+                            fillOpacity={0.2}
+                        />
+                        <Circle
+                            cx={userX}
+                            cy={userY}
+                            r={8}
+                            fill={color}
+                            stroke={palette.surface}
+                            strokeWidth={3}
+                        />
+                    </>
+                )}
+            </Svg>
+            <View
+                style={[
+                    styles.storeMarker,
+                    { left: centerX - STORE_MARKER_SIZE / 2 },
+                ]}
+            >
+                <Icon name="storefront-outline" color={palette.inverseText} />
+            </View>
+            <DiagramLabel x={centerX} top={CENTER_Y + 33} color={palette.link}>
+                {formatMeters(radiusM)}
+            </DiagramLabel>
+            {checkIn && (
+                <DiagramLabel
+                    x={userX + 4}
+                    top={userY + 18}
+                    color={palette.secondaryText}
+                >
+                    You
+                </DiagramLabel>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    diagram: { width: WIDTH, height: HEIGHT, alignSelf: "center" },
+    storeMarker: {
+        position: "absolute",
+        top: CENTER_Y - STORE_MARKER_SIZE / 2,
+        width: STORE_MARKER_SIZE,
+        height: STORE_MARKER_SIZE,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radii.round,
+        backgroundColor: palette.primary,
+    },
+    label: {
+        ...textStyles.caption,
+        position: "absolute",
+        width: LABEL_WIDTH,
+        textAlign: "center",
+    },
+});
+
+export default GeofenceDiagram;

@@ -1,0 +1,182 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, Text, View } from "react-native";
+import Button from "../../Components/Button";
+import Card from "../../Components/Card";
+import ListRow from "../../Components/ListRow";
+import ProgressRing from "../../Components/ProgressRing";
+import RowGroup from "../../Components/RowGroup";
+import ErrorState from "../../Components/states/ErrorState";
+import Skeleton from "../../Components/states/Skeleton";
+import { space, textStyles } from "../../Config/theme";
+import { sortBy } from "../../Domain/arrays";
+import { formatRelativeDate } from "../../Domain/dates";
+import { formatCount, joinDetails } from "../../Domain/text";
+import { formatStoreDistance } from "../../Domain/visits/distanceDisplay";
+import {
+    findNextVisit,
+    isVisitUnfinished,
+} from "../../Domain/visits/visitDetails";
+import { isVisitToday, isVisitUpcoming } from "../../Domain/visits/visitStatus";
+import { useOwnVisits } from "../../Queries/visits";
+import { useCurrentTime } from "../common/useCurrentTime";
+import { useCurrentPosition } from "./useCurrentPosition";
+import { useOpenVisit } from "./useOpenVisit";
+import { useVisitAction } from "./useVisitAction";
+import VisitRow from "./VisitRow";
+
+// A plan has up to 100 visits, and Home's other cards must stay within reach.
+const MAX_ROW_COUNT = 5;
+
+const DayProgress = ({ visits, onViewPlan }) => {
+    const auditedCount = visits.filter(
+        visit => visit.status === "audited",
+    ).length;
+    const remainingCount = visits.length - auditedCount;
+    return (
+        <View style={styles.progress}>
+            <ProgressRing
+                fraction={auditedCount / visits.length}
+                label={`${auditedCount}/${visits.length}`}
+                tone={remainingCount > 0 ? "info" : "success"}
+            />
+            <View style={styles.progressTexts}>
+                <Text role="heading" aria-level={2} style={textStyles.heading}>
+                    Today's visits
+                </Text>
+                <Text style={textStyles.caption}>
+                    {remainingCount > 0
+                        ? `${formatCount(remainingCount, "store")} to go`
+                        : "All done for today"}
+                </Text>
+            </View>
+            <Button variant="text" label="View plan" onPress={onViewPlan} />
+        </View>
+    );
+};
+
+const NextStop = ({ visit, now, position }) => {
+    const openVisit = useOpenVisit();
+    const { step, button, hint } = useVisitAction(visit, now);
+    const distance = formatStoreDistance(position, visit.store);
+    return (
+        <>
+            <ListRow
+                icon="storefront-outline"
+                title={visit.store.name}
+                subtitle={
+                    step === "checkIn"
+                        ? joinDetails(
+                              "Next stop",
+                              distance && `${distance} away`,
+                          )
+                        : joinDetails("Checked in", visit.templateName)
+                }
+                onPress={() => openVisit(visit)}
+            />
+            <Button {...button} />
+            {Boolean(hint) && <Text style={textStyles.caption}>{hint}</Text>}
+        </>
+    );
+};
+
+const DayVisits = ({ visits, now }) => {
+    const navigation = useNavigation();
+    const openVisit = useOpenVisit();
+    const position = useCurrentPosition();
+    const openPlan = () => navigation.navigate("Plan", { date: undefined });
+
+    const nextVisit = findNextVisit(visits, now);
+    const otherVisits = sortBy(
+        visits.filter(visit => visit !== nextVisit),
+        visit => (isVisitUnfinished(visit, now) ? 0 : 1),
+    );
+    const hiddenCount = otherVisits.length - MAX_ROW_COUNT;
+
+    return (
+        <RowGroup>
+            <DayProgress visits={visits} onViewPlan={openPlan} />
+            {nextVisit && (
+                <NextStop visit={nextVisit} now={now} position={position} />
+            )}
+            {otherVisits.slice(0, MAX_ROW_COUNT).map(visit => (
+                <VisitRow
+                    key={visit.id}
+                    visit={visit}
+                    now={now}
+                    position={position}
+                    onPress={() => openVisit(visit)}
+                />
+            ))}
+            {hiddenCount > 0 && (
+                <Button
+                    variant="text"
+                    label={formatCount(hiddenCount, "more visit")}
+                    onPress={openPlan}
+                    style={styles.moreButton}
+                />
+            )}
+        </RowGroup>
+    );
+};
+
+const EmptyDay = ({ visits, now }) => {
+    const navigation = useNavigation();
+    const [nextVisit] = sortBy(
+        visits.filter(visit => isVisitUpcoming(visit, now)),
+        visit => visit.date,
+    );
+    return (
+        <ListRow
+            icon="calendar-blank-outline"
+            title="No visits planned today"
+            subtitle={
+                nextVisit
+                    ? `Next visits: ${formatRelativeDate(nextVisit.date, now)}`
+                    : "Visits appear here when your manager plans them."
+            }
+            onPress={() =>
+                navigation.navigate("Plan", { date: nextVisit?.date })
+            }
+        />
+    );
+};
+
+const TodayVisitsCard = () => {
+    const { data: visits, error, refetch } = useOwnVisits();
+    const now = useCurrentTime();
+
+    if (!visits) {
+        return (
+            <Card>
+                {error ? (
+                    <ErrorState error={error} onRetry={refetch} />
+                ) : (
+                    <Skeleton rowCount={2} isInsideCard />
+                )}
+            </Card>
+        );
+    }
+    const todayVisits = visits.filter(visit => isVisitToday(visit, now));
+    return (
+        <Card>
+            {todayVisits.length > 0 ? (
+                <DayVisits visits={todayVisits} now={now} />
+            ) : (
+                <EmptyDay visits={visits} now={now} />
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    progress: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        alignItems: "center",
+        columnGap: space.md,
+    },
+    progressTexts: { flexGrow: 1, flexShrink: 1 },
+    moreButton: { marginVertical: -space.md },
+});
+
+export default TodayVisitsCard;

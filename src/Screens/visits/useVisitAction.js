@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { getNextStep } from "../../Domain/visits/visitDetails";
+import { useHasModule } from "../../Queries/session";
+
+const CHECK_IN_BUTTON = { label: "Check in", icon: "map-marker-check-outline" };
+
+/**
+ * Returns `{ step, button, hint }`: the visit's next step, its `Button` props, and why that button
+ * is disabled. With `replace`, the audit takes the place of the current screen.
+ */
+export const useVisitAction = (visit, now) => {
+    const navigation = useNavigation();
+    const canAudit = useHasModule("audits");
+
+    const step = getNextStep(visit, now);
+    const button = {
+        checkIn: {
+            ...CHECK_IN_BUTTON,
+            onPress: () =>
+                navigation.navigate("CheckIn", { visitId: visit.id }),
+        },
+        viewAudit: {
+            label: "View audit",
+            icon: "clipboard-check-outline",
+            onPress: () =>
+                navigation.navigate("AuditSummary", { auditId: visit.auditId }),
+        },
+    }[step];
+
+    if (!button) {
+        return {
+            step,
+            button: { ...CHECK_IN_BUTTON, disabled: true },
+            hint: "You can only check in on the day of the visit.",
+        };
+    }
+    if (step !== "checkIn" && !canAudit) {
+        return {
+            step,
+            button: { ...button, disabled: true },
+            hint: "Audits aren't available for your role. Ask your admin.",
+        };
+    }
+    return { step, button };
+};
