@@ -1,5 +1,5 @@
 import { addCalendarDays, countDaysBetween, parseDate } from "../dates";
-import { DAYS_PER_WEEK } from "../visits/planWeek";
+import { DAYS_PER_WEEK } from "../visits/planDates";
 
 const DEFAULT_WEEK_COUNT = 4;
 
