@@ -6,6 +6,7 @@ from typing import Any
 
 from flask import Flask, Response
 from jwt import Key
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 from aislemark.access.guard import enforce_access_policy
 from aislemark.config import DEFAULT_CONFIG, derive_redis_config, load_environment_config
@@ -50,6 +51,9 @@ def create_app(
     app.before_request(enforce_access_policy)
     app.after_request(set_default_headers)
     register_error_handlers(app)
+    # Rate limits per network address need the client's address, not the proxy's.
+    proxy_count = app.config["TRUSTED_PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=0)  # type: ignore[method-assign]
     return app
 
 

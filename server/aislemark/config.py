@@ -14,6 +14,7 @@ REQUIRED_VARIABLES = (
     "DATABASE_URL",
     "REDIS_URL",
     "SECRET_KEY",
+    "PUBLIC_URL",
     "PHOTO_DIRECTORY",
     "SMTP_HOST",
     "MAIL_SENDER",
@@ -36,6 +37,7 @@ DEFAULT_CONFIG: dict[str, Any] = {
         "json_deserializer": orjson.loads,
         "json_serializer": serialise_json,
     },
+    "TRUSTED_PROXY_COUNT": 0,
 }
 
 
@@ -71,6 +73,9 @@ def load_environment_config() -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": normalise_database_url(os.environ["DATABASE_URL"]),
         "REDIS_URL": os.environ["REDIS_URL"],
         "SECRET_KEY": os.environ["SECRET_KEY"],
+        # E-mails name this address, because a client can forge the request's Host header.
+        "PUBLIC_URL": os.environ["PUBLIC_URL"],
+        "TRUSTED_PROXY_COUNT": int(os.environ.get("TRUSTED_PROXY_COUNT", "1")),
         "PHOTO_DIRECTORY": os.environ["PHOTO_DIRECTORY"],
         "MAIL_SERVER": os.environ["SMTP_HOST"],
         "MAIL_PORT": int(os.environ.get("SMTP_PORT", "587")),

@@ -22,7 +22,13 @@ DATABASE_UNAVAILABLE = ErrorType(503, "database_unavailable")
 
 # Accounts
 INVALID_CREDENTIALS = ErrorType(401, "invalid_credentials")
+INVALID_CODE = ErrorType(401, "invalid_code")
+WRONG_PASSWORD = ErrorType(403, "wrong_password")
+MODULE_NOT_GRANTABLE = ErrorType(403, "module_not_grantable")
 DUPLICATE_EMAIL = ErrorType(409, "duplicate_email")
+EMAIL_LOCKED = ErrorType(409, "email_locked")
+LAST_ADMIN = ErrorType(409, "last_admin")
+TOO_MANY_INVITATIONS = ErrorType(409, "too_many_invitations")
 
 # Stores
 DUPLICATE_STORE_CODE = ErrorType(409, "duplicate_store_code")
@@ -46,6 +52,7 @@ UNIQUE_CONSTRAINT_ERRORS = {
     "uq_audits_visit_id": VISIT_ALREADY_AUDITED,
     "uq_stores_organisation_id_code": DUPLICATE_STORE_CODE,
     "uq_users_email": DUPLICATE_EMAIL,
+    "uq_users_email_organisation_id": DUPLICATE_EMAIL,
 }
 
 

@@ -26,6 +26,7 @@ def create_config(
         "SQLALCHEMY_DATABASE_URI": database_url,
         "REDIS_URL": redis_url,
         "SECRET_KEY": "a secret key that only development uses",
+        "PUBLIC_URL": f"http://localhost:{os.environ.get('API_PORT', '8000')}",
         "PHOTO_DIRECTORY": photo_directory,
         "MAIL_DEFAULT_SENDER": "aislemark@example.com",
         "MAIL_SUPPRESS_SEND": True,

@@ -17,6 +17,7 @@ def app(tmp_path_factory):
                 "TESTING": True,
                 "SQLALCHEMY_DATABASE_URI": database_url,
                 "SECRET_KEY": "a secret key that only the tests use",
+                "PUBLIC_URL": "https://audits.example.com",
                 "PHOTO_DIRECTORY": tmp_path_factory.mktemp("photos"),
                 "MAIL_DEFAULT_SENDER": "aislemark@example.com",
             }

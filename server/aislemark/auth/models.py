@@ -15,3 +15,14 @@ class UserSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     expires_at: Mapped[datetime]
+
+
+class PasswordCode(Base):
+    """The one code with which a user can currently set a password."""
+
+    __tablename__ = "password_codes"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    code_hash: Mapped[str]
+    expires_at: Mapped[datetime]
+    attempt_count: Mapped[int]

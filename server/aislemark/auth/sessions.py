@@ -69,3 +69,9 @@ def renew_session(session_id: UUID) -> None:
 
 def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+def revoke_user_sessions(user_id: UUID, kept_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
+    )

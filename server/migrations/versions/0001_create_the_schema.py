@@ -131,10 +131,19 @@ def upgrade() -> None:
             ["organisation_id"], ["organisations.id"], name=op.f("fk_users_organisation_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        sa.UniqueConstraint(
+            "email", "organisation_id", name=op.f("uq_users_email_organisation_id")
+        ),
     )
     op.create_index(
         "ix_users_revision", "users", ["organisation_id", "revision", "id"], unique=False
+    )
+    op.create_index(
+        "uq_users_email",
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("password_hash IS NOT NULL"),
     )
     op.create_table(
         "beat_plans",
@@ -225,6 +234,15 @@ def upgrade() -> None:
         sa.Column("revision", sa.BigInteger(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_outbox_receipts_user_id")),
         sa.PrimaryKeyConstraint("user_id", "item_id", name=op.f("pk_outbox_receipts")),
+    )
+    op.create_table(
+        "password_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_password_codes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_codes")),
     )
     op.create_table(
         "photos",
@@ -519,6 +537,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_content_hash"), table_name="photos")
     op.drop_table("photos")
+    op.drop_table("password_codes")
     op.drop_table("outbox_receipts")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index("ix_notifications_revision", table_name="notifications")
@@ -532,6 +551,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_beat_plans_organisation_id_date"), table_name="beat_plans")
     op.drop_index(op.f("ix_beat_plans_assignee_id_date"), table_name="beat_plans")
     op.drop_table("beat_plans")
+    op.drop_index(
+        "uq_users_email", table_name="users", postgresql_where=sa.text("password_hash IS NOT NULL")
+    )
     op.drop_index("ix_users_revision", table_name="users")
     op.drop_table("users")
     op.drop_index(
