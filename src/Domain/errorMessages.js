@@ -43,6 +43,13 @@ const MESSAGES_BY_CODE = {
     visit_not_today: "You can only check in on the day of the visit.",
 
     // Audits
+    check_in_required:
+        "This audit needs a successful check-in at the store. Check in, then submit it.",
+    template_not_pulled:
+        "The questionnaire isn't on this phone yet. Connect and try again.",
+    invalid_answers: "An answer or a required photo is missing.",
+    answer_not_rejected: "Only the answers that QC rejected can be changed.",
+    audit_archived: "A manager has archived this audit.",
     visit_already_audited:
         "An audit has already been submitted for this visit.",
 

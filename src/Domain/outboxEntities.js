@@ -1,3 +1,4 @@
+import { AUDIT_ENTITIES } from "./audits/auditEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
 
@@ -13,7 +14,11 @@ import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
  *
  * `view` has the synchronous `getRecord(collection, id)` and `getRecords(collection)`.
  */
-const OUTBOX_ENTITIES = [CHECK_IN_ENTITY, ...TICKET_OUTBOX_ENTITIES];
+const OUTBOX_ENTITIES = [
+    ...AUDIT_ENTITIES,
+    CHECK_IN_ENTITY,
+    ...TICKET_OUTBOX_ENTITIES,
+];
 
 export const getOutboxEntity = ({ entity, op }) =>
     OUTBOX_ENTITIES.find(

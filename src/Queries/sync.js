@@ -8,7 +8,7 @@ import {
 import { useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";
 
-const getItemPhotos = (item, view) =>
+export const getItemPhotos = (item, view) =>
     item.photoIds.map(id => view.getRecord("photos", id)).filter(Boolean);
 
 export const useSyncStatus = selector =>

@@ -1,4 +1,5 @@
 import { ACCOUNT_ROUTES } from "./accountRoutes";
+import { AUDIT_ROUTES } from "./auditRoutes";
 import { INSIGHTS_ROUTES } from "./insightsRoutes";
 import { VISIT_ROUTES } from "./visitRoutes";
 
@@ -8,6 +9,7 @@ import { VISIT_ROUTES } from "./visitRoutes";
  */
 export const STACK_ROUTES = [
     ...ACCOUNT_ROUTES,
+    ...AUDIT_ROUTES,
     ...VISIT_ROUTES,
     ...INSIGHTS_ROUTES,
 ];

@@ -1,3 +1,4 @@
+import AuditsTabScreen from "../Screens/audits/list/AuditsTabScreen";
 import HomeTabScreen from "../Screens/home/HomeTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
@@ -17,6 +18,13 @@ export const TAB_ROUTES = [
         icon: "map-marker-path",
         component: BeatPlanScreen,
         modules: ["visits"],
+    },
+    {
+        name: "Audits",
+        label: "Audits",
+        icon: "clipboard-check-outline",
+        component: AuditsTabScreen,
+        modules: ["audits"],
     },
     {
         name: "Manage",

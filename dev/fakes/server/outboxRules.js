@@ -1,3 +1,4 @@
+import { AUDIT_RULES } from "./auditRules";
 import { CHECK_IN_RULES } from "./checkInRules";
 
 /**
@@ -8,4 +9,4 @@ import { CHECK_IN_RULES } from "./checkInRules";
  * - `completeItem({ item, user, database })`: runs afterwards and writes what only the server
  *   derives, such as a ticket's number or a notification.
  */
-export const OUTBOX_RULES = {...CHECK_IN_RULES,};
+export const OUTBOX_RULES = {...AUDIT_RULES,...CHECK_IN_RULES,};

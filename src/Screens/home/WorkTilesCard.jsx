@@ -3,10 +3,14 @@ import Row from "../../Components/Row";
 import EmptyState from "../../Components/states/EmptyState";
 import { hasModule } from "../../Domain/access";
 import { useCurrentUser } from "../../Queries/session";
+import AuditTiles from "../audits/AuditTiles";
 import VisitTiles from "../visits/VisitTiles";
 
 /** `{ module, Tiles }`, in display order. `Tiles` renders the module's `MetricTile`s. */
-const MODULE_TILES = [{ module: "visits", Tiles: VisitTiles }];
+const MODULE_TILES = [
+    { module: "audits", Tiles: AuditTiles },
+    { module: "visits", Tiles: VisitTiles },
+];
 
 const WorkTilesCard = () => {
     const user = useCurrentUser();

@@ -1,5 +1,6 @@
 import { sortBy } from "../../Domain/arrays";
 import { hasModule } from "../../Domain/access";
+import AttentionCard from "../audits/AttentionCard";
 import TodayVisitsCard from "../visits/TodayVisitsCard";
 import WorkTilesCard from "./WorkTilesCard";
 
@@ -15,6 +16,7 @@ const HOME_SECTIONS = [
         leadingRoles: ["auditor"],
     },
     { key: "workTiles", Section: WorkTilesCard },
+    { key: "attention", Section: AttentionCard, modules: ["audits"] },
 ];
 
 export const getHomeSections = user =>

@@ -5,7 +5,20 @@ import { TICKET_CORRECTION_ROUTE_GETTERS } from "../tickets/ticketCorrectionRout
  * `{ name, params }`. An item that submits a draft is discarded first, which unlocks the draft. Any
  * other screen prefills its form from the item and passes `replacedItemId` when it saves.
  */
-const CORRECTION_ROUTE_GETTERS = { ...TICKET_CORRECTION_ROUTE_GETTERS };
+const CORRECTION_ROUTE_GETTERS = {
+    audit: ({ entityId, state, lastError }) => ({
+        name: "AuditRun",
+        params: {
+            auditId: entityId,
+            correction: { error: state === "failed" ? lastError : null },
+        },
+    }),
+    auditArchive: item => ({
+        name: "AuditSummary",
+        params: { auditId: item.entityId, refusedItemId: item.id },
+    }),
+    ...TICKET_CORRECTION_ROUTE_GETTERS,
+};
 
 export const getCorrectionRoute = item =>
     CORRECTION_ROUTE_GETTERS[item.entity]?.(item);

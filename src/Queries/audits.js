@@ -1,0 +1,120 @@
+import { fetchAudit, fetchRecentAuditCount } from "../Api/audits";
+import { listAuditEntries } from "../Domain/audits/listEntries";
+import { findPreviousAudit } from "../Domain/audits/previousAudit";
+import { needsAttention } from "../Domain/outboxOrder";
+import { useCurrentUser, useSession } from "./session";
+import { useStoreHistory } from "./storeHistory";
+import { getItemPhotos } from "./sync";
+import { useLocalQuery } from "./useLocalQuery";
+import { useRecordQuery, useSnapshotQuery } from "./useServerQuery";
+
+const getSyncState = (view, auditId) => {
+    const items = view
+        .getRecords("outbox")
+        .filter(item => item.entityId === auditId);
+    if (items.length === 0) {
+        return null;
+    }
+    return items.some(item => needsAttention(item, getItemPhotos(item, view)))
+        ? "failed"
+        : "pending";
+};
+
+export const useAudit = auditId =>
+    useRecordQuery({
+        collection: "audits",
+        id: auditId,
+        fetchRecord: fetchAudit,
+    });
+
+/** `data` is "pending", "failed", or null when the audit has no queued change. */
+export const useAuditSyncState = auditId =>
+    useLocalQuery({
+        queryKey: ["audits", "syncState", auditId],
+        collections: ["outbox", "photos"],
+        read: view => getSyncState(view, auditId),
+    });
+
+/** The user's drafts and audits, as `listAuditEntries` with their `store` and `templateName`. */
+export const useOwnAuditEntries = () => {
+    const user = useCurrentUser();
+    return useLocalQuery({
+        queryKey: ["audits", "ownEntries"],
+        collections: [
+            "audits",
+            "drafts",
+            "outbox",
+            "photos",
+            "stores",
+            "templates",
+        ],
+        read: view => {
+            const submittedDraftIds = view
+                .getRecords("outbox")
+                .map(item => item.draftId);
+            return listAuditEntries(
+                view
+                    .getRecords("drafts")
+                    .filter(
+                        draft =>
+                            draft.kind === "audit" &&
+                            !submittedDraftIds.includes(draft.id),
+                    ),
+                view
+                    .getRecords("audits")
+                    .filter(audit => audit.auditorId === user.id),
+                auditId => getSyncState(view, auditId),
+            ).map(entry => ({
+                ...entry,
+                store: view.getRecord("stores", entry.storeId),
+                templateName: view.getRecord("templates", entry.templateId)
+                    ?.name,
+            }));
+        },
+    });
+};
+
+/** Returns the summary of the audit before `audit`, which may be a draft, if the phone knows one. */
+export const usePreviousAudit = audit => {
+    const { data: history } = useStoreHistory(audit.storeId);
+    const { data: local } = useLocalQuery({
+        queryKey: ["audits", "byStore", audit.storeId],
+        collections: ["audits", "templates"],
+        read: view => ({
+            audits: view
+                .getRecords("audits")
+                .filter(other => other.storeId === audit.storeId),
+            familyIds: Object.fromEntries(
+                view
+                    .getRecords("templates")
+                    .map(({ id, familyId }) => [id, familyId]),
+            ),
+        }),
+    });
+    return (
+        local &&
+        findPreviousAudit(
+            audit,
+            [...(history?.audits ?? []), ...local.audits],
+            templateId => local.familyIds[templateId],
+        )
+    );
+};
+
+export const useRecentAuditCount = () =>
+    useSnapshotQuery({
+        snapshotId: "recentAuditCount",
+        fetchData: fetchRecentAuditCount,
+    });
+
+export const useArchiveAudit = () => {
+    const { outbox } = useSession();
+    return ({ auditId, reason, replacedItemId }) =>
+        outbox.enqueueItem({
+            entity: "auditArchive",
+            op: "update",
+            entityId: auditId,
+            payload: { reason },
+            replacedItemId,
+        });
+};

@@ -1,0 +1,143 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, Text } from "react-native";
+import Badge from "../../Components/Badge";
+import Button from "../../Components/Button";
+import Card from "../../Components/Card";
+import TextField from "../../Components/forms/TextField";
+import Notice from "../../Components/Notice";
+import Row from "../../Components/Row";
+import { space, textStyles } from "../../Config/theme";
+import { createEmptyAnswer } from "../../Domain/audits/draft";
+import { SEVERITY_BADGES } from "../../Domain/audits/labels";
+import { validateComment } from "../../Domain/audits/pages";
+import PhotoStrip from "../common/photos/PhotoStrip";
+import { usePhotoPicker } from "../common/photos/usePhotoPicker";
+import AnswerButtons from "./AnswerButtons";
+import RejectionNotice from "./RejectionNotice";
+import RepeatFindingNotice from "./RepeatFindingNotice";
+
+/**
+ * Edits the answer to `question`, from `listQuestions`. `onChange(questionId, getValues)` merges
+ * `getValues(currentAnswer)` into it. The card keeps state, so in a recycling list it needs a `key`.
+ * `onPhotoImport` is called as an import begins, and returns the function to call as it ends.
+ */
+const QuestionCard = ({
+    question,
+    answer = createEmptyAnswer(question.id),
+    onChange,
+    error,
+    previousAudit,
+    photoOwner,
+    onPhotoImport,
+    actions,
+}) => {
+    const [isCommentRequested, setIsCommentRequested] = useState(false);
+    const picker = usePhotoPicker({
+        owner: photoOwner,
+        limit: question.maxPhotos - answer.photoIds.length,
+        onPhotoAdded: photoId =>
+            onChange(question.id, ({ photoIds }) => ({
+                photoIds: [...photoIds, photoId],
+            })),
+    });
+    useEffect(
+        () => (picker.isAdding ? onPhotoImport?.() : undefined),
+        [picker.isAdding, onPhotoImport],
+    );
+
+    const removePhoto = photoId =>
+        onChange(question.id, ({ photoIds }) => ({
+            photoIds: photoIds.filter(id => id !== photoId),
+        }));
+    const showsComment = isCommentRequested || Boolean(answer.comment);
+    const showsPhotos =
+        question.photoRequired || answer.photoIds.length > 0 || picker.isAdding;
+    const showsPhotoButton = !showsPhotos && question.maxPhotos > 0;
+
+    return (
+        <Card
+            role="group"
+            aria-label={`Question ${question.number}`}
+            hasError={Boolean(error)}
+        >
+            <Row justifyContent="space-between">
+                <Text
+                    style={textStyles.caption}
+                >{`Question ${question.number}`}</Text>
+                <Row>
+                    {question.photoRequired && (
+                        <Badge
+                            label="Photo required"
+                            tone="info"
+                            icon="camera-outline"
+                        />
+                    )}
+                    <Badge {...SEVERITY_BADGES[question.severity]} />
+                </Row>
+            </Row>
+            <Text style={textStyles.rowTitle}>{question.text}</Text>
+            <RejectionNotice answer={answer} />
+            <AnswerButtons
+                label={question.text}
+                value={answer.value}
+                onChange={value => onChange(question.id, () => ({ value }))}
+            />
+            <RepeatFindingNotice
+                answer={answer}
+                previousAudit={previousAudit}
+            />
+            {Boolean(error) && <Notice tone="error" message={error} />}
+            {showsPhotos && (
+                <PhotoStrip
+                    photoIds={answer.photoIds}
+                    picker={picker}
+                    maxCount={question.maxPhotos}
+                    onRemove={removePhoto}
+                />
+            )}
+            {showsComment && (
+                <TextField
+                    label="Comment"
+                    placeholder="What did you see?"
+                    multiline
+                    autoFocus={isCommentRequested}
+                    value={answer.comment ?? ""}
+                    error={validateComment(answer.comment)}
+                    onFocus={() => setIsCommentRequested(true)}
+                    onChange={comment =>
+                        onChange(question.id, () => ({ comment }))
+                    }
+                />
+            )}
+            {(!showsComment || showsPhotoButton || Boolean(actions)) && (
+                <Row style={styles.actions}>
+                    {!showsComment && (
+                        <Button
+                            variant="text"
+                            icon="comment-outline"
+                            label="Comment"
+                            onPress={() => setIsCommentRequested(true)}
+                        />
+                    )}
+                    {showsPhotoButton && (
+                        <Button
+                            variant="text"
+                            icon="camera-outline"
+                            label="Photo"
+                            aria-label="Add photo"
+                            onPress={picker.openPicker}
+                        />
+                    )}
+                    {actions}
+                </Row>
+            )}
+            {picker.sheet}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    actions: { columnGap: space.lg, rowGap: 0, marginVertical: -space.md },
+});
+
+export default QuestionCard;

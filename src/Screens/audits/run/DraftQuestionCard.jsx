@@ -1,0 +1,33 @@
+import { memo } from "react";
+import { useStore } from "zustand";
+import { validateAnswer } from "../../../Domain/audits/pages";
+import QuestionCard from "../QuestionCard";
+
+/** Subscribes to its own answer, so that a change renders no other card. */
+const DraftQuestionCard = ({
+    editor,
+    question,
+    previousAudit,
+    photoErrors,
+    showsErrors,
+}) => {
+    const answer = useStore(editor, state =>
+        state.draft.answers.find(
+            ({ questionId }) => questionId === question.id,
+        ),
+    );
+    const { draft, updateAnswer, beginPhotoImport } = editor.getState();
+    return (
+        <QuestionCard
+            question={question}
+            answer={answer}
+            onChange={updateAnswer}
+            error={showsErrors && validateAnswer(question, answer, photoErrors)}
+            previousAudit={previousAudit}
+            photoOwner={{ collection: "audits", id: draft.id }}
+            onPhotoImport={beginPhotoImport}
+        />
+    );
+};
+
+export default memo(DraftQuestionCard);

@@ -1,0 +1,31 @@
+import { useStore } from "zustand";
+import Notice from "../../../Components/Notice";
+import { formatDraftProgress } from "../../../Domain/audits/draft";
+import { calculateScores } from "../../../Domain/audits/scoring";
+import { getErrorMessage } from "../../../Domain/errorMessages";
+import { joinDetails } from "../../../Domain/text";
+import ScoreBar from "../ScoreBar";
+
+const DraftScoreBar = ({ editor, template }) => {
+    const { draft, isSaving, saveError, saveDraft } = useStore(editor);
+    const saveLabel = isSaving ? "Saving on this phone" : "Saved on this phone";
+    return (
+        <ScoreBar
+            scores={calculateScores(template.categories, draft.answers)}
+            caption={joinDetails(
+                formatDraftProgress(draft),
+                saveError ? "Not saved" : saveLabel,
+            )}
+        >
+            {saveError && (
+                <Notice
+                    tone="error"
+                    message={getErrorMessage(saveError)}
+                    action={{ label: "Save again", onPress: saveDraft }}
+                />
+            )}
+        </ScoreBar>
+    );
+};
+
+export default DraftScoreBar;

@@ -1,0 +1,16 @@
+import { Text } from "react-native";
+import { textStyles } from "../../../Config/theme";
+import PhotoStrip from "../../common/photos/PhotoStrip";
+
+const AnswerEvidence = ({ answer }) => (
+    <>
+        {Boolean(answer.comment) && (
+            <Text style={textStyles.secondary}>{`“${answer.comment}”`}</Text>
+        )}
+        {answer.photoIds.length > 0 && (
+            <PhotoStrip key={answer.questionId} photoIds={answer.photoIds} />
+        )}
+    </>
+);
+
+export default AnswerEvidence;

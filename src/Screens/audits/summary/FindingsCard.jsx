@@ -1,0 +1,42 @@
+import { Fragment } from "react";
+import Card from "../../../Components/Card";
+import ListRow from "../../../Components/ListRow";
+import RowGroup from "../../../Components/RowGroup";
+import { SEVERITY_BADGES } from "../../../Domain/audits/labels";
+import { joinDetails } from "../../../Domain/text";
+import RepeatFindingNotice from "../RepeatFindingNotice";
+import AnswerEvidence from "./AnswerEvidence";
+
+/** The "No" answers of one `severity`. */
+const FindingsCard = ({ severity, items, previousAudit }) => {
+    const findings = items.filter(
+        ({ question, answer }) =>
+            answer.value === "no" && question.severity === severity,
+    );
+    return (
+        findings.length > 0 && (
+            <Card title={`${SEVERITY_BADGES[severity].label} findings`}>
+                <RowGroup>
+                    {findings.map(({ id, question, answer }) => (
+                        <Fragment key={id}>
+                            <ListRow
+                                title={question.text}
+                                subtitle={joinDetails(
+                                    question.categoryName,
+                                    `Question ${question.number}`,
+                                )}
+                            />
+                            <AnswerEvidence answer={answer} />
+                            <RepeatFindingNotice
+                                answer={answer}
+                                previousAudit={previousAudit}
+                            />
+                        </Fragment>
+                    ))}
+                </RowGroup>
+            </Card>
+        )
+    );
+};
+
+export default FindingsCard;

@@ -1,0 +1,37 @@
+import { StyleSheet, Text, View } from "react-native";
+import Card from "../../../Components/Card";
+import Row from "../../../Components/Row";
+import { space, textStyles } from "../../../Config/theme";
+import { formatFailCounts } from "../../../Domain/audits/labels";
+import { formatScoreChange } from "../../../Domain/audits/previousAudit";
+import AuditStatusBadge from "../AuditStatusBadge";
+import ScoreRing from "../ScoreRing";
+
+const ScoreCard = ({ audit, previousAudit }) => {
+    const caption = audit.hasApplicableAnswers
+        ? formatScoreChange(audit, previousAudit)
+        : "Every answer is N/A";
+    return (
+        <Card style={styles.card}>
+            <ScoreRing audit={audit} size={102} fontSize={20} />
+            <View style={styles.texts}>
+                <Row>
+                    <AuditStatusBadge audit={audit} />
+                </Row>
+                <Text style={textStyles.rowTitle}>
+                    {formatFailCounts(audit)}
+                </Text>
+                {Boolean(caption) && (
+                    <Text style={textStyles.caption}>{caption}</Text>
+                )}
+            </View>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    card: { flexDirection: "row", alignItems: "center", gap: space.lg },
+    texts: { flex: 1, gap: space.sm },
+});
+
+export default ScoreCard;
