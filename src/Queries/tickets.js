@@ -1,3 +1,5 @@
+import { selectFindingTickets } from "../Domain/tickets/findings";
+import { useStoreHistory } from "./storeHistory";
 import { keepPreviousData } from "@tanstack/react-query";
 import { fetchTicket, fetchTicketPage } from "../Api/tickets";
 import { DEFAULT_MODULES } from "../Domain/access";
@@ -29,6 +31,17 @@ export const useTicketHistory = filters =>
         fetchPage: (client, cursor) =>
             fetchTicketPage(client, { ...filters, cursor }),
     });
+
+/** The tickets that the audit raised for the question, and the store's other unresolved ones for it. */
+export const useFindingTickets = ({ auditId, storeId, questionId }) => {
+    const { data: serverTickets = [] } = useTicketHistory({ auditId });
+    const { data: storeHistory } = useStoreHistory(storeId);
+    const { data: localTickets = [] } = useLocalTickets({ auditId });
+    return selectFindingTickets(
+        [...serverTickets, ...(storeHistory?.tickets ?? []), ...localTickets],
+        { auditId, questionId },
+    );
+};
 
 export const useTicket = ticketId =>
     useRecordQuery({

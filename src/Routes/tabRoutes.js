@@ -3,6 +3,7 @@ import HomeTabScreen from "../Screens/home/HomeTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
 import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
+import { TICKETS_TAB_ROUTE } from "./ticketRoutes";
 
 /** `{ name, label, icon, component, modules? }`, in display order. */
 export const TAB_ROUTES = [
@@ -26,6 +27,7 @@ export const TAB_ROUTES = [
         component: AuditsTabScreen,
         modules: ["audits"],
     },
+    TICKETS_TAB_ROUTE,
     {
         name: "Manage",
         label: "Manage",

@@ -6,6 +6,7 @@ from dev.seed.organisation import seed_organisation
 from dev.seed.plans import seed_plans
 from dev.seed.stores import seed_stores
 from dev.seed.templates import seed_templates
+from dev.seed.tickets import seed_tickets
 from dev.seed.users import seed_users
 
 
@@ -16,5 +17,6 @@ def load_seed() -> SeedContext:
     seed_stores(context)
     seed_templates(context)
     seed_plans(context)
+    seed_tickets(context)
     db.session.commit()
     return context

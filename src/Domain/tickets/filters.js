@@ -78,12 +78,3 @@ export const isWithinWorkingSet = ({ search, ...filters }, user) => {
         listActiveFilters(filters).every(([name]) => name in FILTER_PREDICATES)
     );
 };
-
-/** Joins `ticketLists`, keeping the first list's copy of a ticket that several have. */
-export const mergeTickets = (...ticketLists) => {
-    const ticketsById = new Map();
-    for (const ticket of ticketLists.flat()) {
-        ticketsById.set(ticket.id, ticketsById.get(ticket.id) ?? ticket);
-    }
-    return [...ticketsById.values()];
-};

@@ -17,9 +17,12 @@ export const prefillFromFinding = ({ auditId, storeId, question, answer }) => {
     };
 };
 
-/** Returns those of one store's `tickets` for the question that are unresolved or from this audit. */
+/**
+ * Returns those of one store's `tickets` for the question that are unresolved or from this audit.
+ * A later copy of a ticket replaces an earlier one.
+ */
 export const selectFindingTickets = (tickets, { auditId, questionId }) =>
-    tickets.filter(
+    [...new Map(tickets.map(ticket => [ticket.id, ticket])).values()].filter(
         ticket =>
             ticket.questionId === questionId &&
             (isUnresolved(ticket) ||

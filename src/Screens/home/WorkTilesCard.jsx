@@ -4,11 +4,13 @@ import EmptyState from "../../Components/states/EmptyState";
 import { hasModule } from "../../Domain/access";
 import { useCurrentUser } from "../../Queries/session";
 import AuditTiles from "../audits/AuditTiles";
+import OpenTicketsTile from "../tickets/OpenTicketsTile";
 import VisitTiles from "../visits/VisitTiles";
 
 /** `{ module, Tiles }`, in display order. `Tiles` renders the module's `MetricTile`s. */
 const MODULE_TILES = [
     { module: "audits", Tiles: AuditTiles },
+    { module: "tickets", Tiles: OpenTicketsTile },
     { module: "visits", Tiles: VisitTiles },
 ];
 

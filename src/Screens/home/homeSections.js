@@ -1,6 +1,7 @@
 import { sortBy } from "../../Domain/arrays";
 import { hasModule } from "../../Domain/access";
 import AttentionCard from "../audits/AttentionCard";
+import MyTicketsSection from "../tickets/MyTicketsSection";
 import TodayVisitsCard from "../visits/TodayVisitsCard";
 import WorkTilesCard from "./WorkTilesCard";
 
@@ -14,6 +15,12 @@ const HOME_SECTIONS = [
         Section: TodayVisitsCard,
         modules: ["visits"],
         leadingRoles: ["auditor"],
+    },
+    {
+        key: "myTickets",
+        Section: MyTicketsSection,
+        modules: ["tickets"],
+        leadingRoles: ["resolver"],
     },
     { key: "workTiles", Section: WorkTilesCard },
     { key: "attention", Section: AttentionCard, modules: ["audits"] },

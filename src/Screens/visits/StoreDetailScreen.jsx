@@ -11,6 +11,7 @@ import { useStoreRecord } from "../../Queries/stores";
 import { useRequestSync } from "../../Queries/sync";
 import { useOwnVisits } from "../../Queries/visits";
 import { useCurrentTime } from "../common/useCurrentTime";
+import StoreTicketsCard from "../tickets/StoreTicketsCard";
 import RecentAuditsCard from "./RecentAuditsCard";
 import StoreLocationCard from "./StoreLocationCard";
 import StoreVisitCard from "./StoreVisitCard";
@@ -36,6 +37,7 @@ const StoreDetailScreen = ({ route }) => {
     const now = useCurrentTime();
     const requestSync = useRequestSync();
     const makesVisits = useHasModule("visits");
+    const readsTickets = useHasModule("tickets");
     const readsAudits = useHasModule(...AUDIT_HISTORY_MODULES);
     const visit = visits && findStoreVisit(visits, route.params, now);
 
@@ -69,6 +71,7 @@ const StoreDetailScreen = ({ route }) => {
                         <StoreLocationCard store={store} />
                         {visit && <StoreVisitCard visit={visit} now={now} />}
                         {readsAudits && <RecentAuditsCard storeId={storeId} />}
+                        {readsTickets && <StoreTicketsCard storeId={storeId} />}
                     </ScreenScroll>
                 )}
             </QueryView>

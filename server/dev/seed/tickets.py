@@ -1,0 +1,162 @@
+"""Replays dev/seed/tickets.json through the ticket services, with past times."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+from datetime import datetime, time, timedelta
+from itertools import cycle
+from random import Random
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import case, update
+
+from aislemark.access.actor import Actor
+from aislemark.access.roles import DEFAULT_MODULES, Role
+from aislemark.extensions import db
+from aislemark.models import JsonObject
+from aislemark.notifications.models import Notification
+from aislemark.outbox.handler import OutboxContext, Payload
+from aislemark.photos.models import PhotoOwnerType
+from aislemark.stores.models import Store
+from aislemark.sync.revisions import Write, begin_write
+from aislemark.tickets import service
+from aislemark.tickets.models import Ticket, TicketPriority
+from aislemark.users.models import User
+from dev.seed.context import SeedContext, derive_id, read_seed_file
+from dev.seed.photos import add_photo
+
+HISTORY_DAY_OFFSETS = range(-56, -8)
+# Each range ends after the priority's due time, so that some tickets are resolved late.
+RESOLUTION_HOUR_RANGES = {"high": (3, 28), "medium": (20, 80), "low": (45, 175)}
+STEP_SERVICES = {
+    "assign": service.assign_ticket,
+    "comment": service.add_comment,
+    "archive": service.archive_ticket,
+}
+UNREAD_ALERT_AGE = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class TicketReplay:
+    context: SeedContext
+    write: Write
+    ticket_id: UUID
+
+    def get_user(self, login: str) -> User:
+        user_id = derive_id(self.context.id_namespace, User, f"{login}@example.com")
+        return db.session.get_one(User, user_id)
+
+    def build_item(self, step: JsonObject, at: datetime) -> tuple[OutboxContext, Payload]:
+        """Return the context and the common payload of an item that `step["by"]` sent at `at`."""
+        user = self.get_user(step["by"])
+        actor = Actor(
+            id=user.id,
+            name=user.name,
+            role=user.role,
+            modules=list(DEFAULT_MODULES[user.role]),
+            access_version=user.access_version,
+            last_sync_at=None,
+            session_id=uuid4(),
+            organisation_id=user.organisation_id,
+            organisation_revision=self.write.revision,
+            organisation_epoch=uuid4(),
+        )
+        item_id = uuid4()
+        owner = (PhotoOwnerType.TICKET, self.ticket_id)
+        photo_ids = [
+            add_photo(self.context, f"{item_id}/{name}", name, user.id, *owner, at).id
+            for name in step.get("photos", [])
+        ]
+        return (
+            OutboxContext(
+                actor, replace(self.write, time=at), item_id, self.ticket_id, timedelta()
+            ),
+            {"device_at": at, "photo_ids": photo_ids},
+        )
+
+    def apply_step(self, step: JsonObject, raised_at: datetime) -> None:
+        item_context, payload = self.build_item(
+            step, raised_at + timedelta(hours=step["hoursLater"])
+        )
+        payload |= {
+            "ticket_id": self.ticket_id,
+            "base_updated_at": self.write.time,
+            "action": step["action"],
+            "text": step.get("text"),
+        }
+        if "to" in step:
+            payload["assignee_id"] = self.get_user(step["to"]).id
+        STEP_SERVICES.get(step["action"], service.change_ticket_status)(item_context, payload)
+
+    def add_ticket(self, description: JsonObject) -> None:
+        raised_at = self.write.time - timedelta(hours=description["hoursAgo"])
+        item_context, payload = self.build_item(description, raised_at)
+        payload |= {
+            "store_id": derive_id(self.context.id_namespace, Store, description["store"]),
+            "category": description["category"],
+            "priority": TicketPriority(description["priority"]),
+            "description": description["description"],
+            "question_id": find_question_id(self.context, description.get("question")),
+            "question_text": description.get("question"),
+        }
+        service.create_ticket(item_context, payload)
+        for step in description["steps"]:
+            self.apply_step(step, raised_at)
+
+
+def find_question_id(context: SeedContext, text: str | None) -> UUID | None:
+    question_ids = (
+        UUID(question["id"])
+        for template in context.templates
+        for category in template.categories
+        for question in category["questions"]
+        if question["text"] == text
+    )
+    return next(question_ids, None)
+
+
+def list_logins(role: Role) -> list[str]:
+    users = read_seed_file("users")["users"]
+    return [user["email"].partition("@")[0] for user in users if user["role"] == role]
+
+
+def describe_history(context: SeedContext, current_time: datetime) -> Iterator[JsonObject]:
+    """Yield one closed ticket for each of `HISTORY_DAY_OFFSETS`, raised in working hours."""
+    random = Random(0)
+    stores = read_seed_file("stores")
+    auditors, resolvers = list_logins(Role.AUDITOR), list_logins(Role.RESOLVER)
+    faults = cycle(read_seed_file("tickets")["pastFaults"])
+    opening_time = datetime.combine(context.today, time(9), ZoneInfo(context.time_zone))
+    for day_offset, fault in zip(HISTORY_DAY_OFFSETS, faults, strict=False):
+        raised_at = opening_time + timedelta(days=day_offset, hours=random.uniform(0, 7))
+        raiser, resolver = random.choice(auditors), random.choice(resolvers)
+        hour_count = random.uniform(*RESOLUTION_HOUR_RANGES[fault["priority"]])
+        resolution = {"action": "resolve", "text": fault["resolution"]}
+        yield fault | {
+            "hoursAgo": (current_time - raised_at) / timedelta(hours=1),
+            "by": raiser,
+            "store": random.choice(stores)["code"],
+            "steps": [
+                {"hoursLater": 1, "by": "manager", "action": "assign", "to": resolver},
+                {"hoursLater": hour_count - 1.5, "by": resolver, "action": "start"},
+                {"hoursLater": hour_count, "by": resolver, **resolution},
+                {"hoursLater": hour_count + 20, "by": raiser, "action": "close"},
+            ],
+        }
+
+
+def seed_tickets(context: SeedContext) -> None:
+    if db.session.get(Ticket, derive_id(context.id_namespace, Ticket, "0")):
+        return
+    write = begin_write(context.organisation_id)
+    descriptions = [*describe_history(context, write.time), *read_seed_file("tickets")["current"]]
+    ticket_ids = []
+    for index, description in enumerate(descriptions):
+        ticket_ids.append(derive_id(context.id_namespace, Ticket, str(index)))
+        TicketReplay(context, write, ticket_ids[-1]).add_ticket(description)
+    is_read = Notification.created_at < write.time - UNREAD_ALERT_AGE
+    db.session.execute(
+        update(Notification)
+        .where(Notification.ref_id.in_(ticket_ids))
+        .values(email_due_at=None, read_at=case((is_read, Notification.created_at)))
+    )
