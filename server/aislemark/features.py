@@ -4,6 +4,7 @@ from aislemark.audit_history.feature import AUDIT_HISTORY_FEATURE
 from aislemark.audits.feature import AUDITS_FEATURE
 from aislemark.auth.feature import AUTH_FEATURE
 from aislemark.health.feature import HEALTH_FEATURE
+from aislemark.insights.feature import INSIGHTS_FEATURE
 from aislemark.notifications.feature import NOTIFICATIONS_FEATURE
 from aislemark.organisations.feature import ORGANISATIONS_FEATURE
 from aislemark.outbox.handler import OutboxHandler
@@ -29,6 +30,7 @@ FEATURES = (
     TICKETS_FEATURE,
     STORE_HISTORY_FEATURE,
     AUDIT_HISTORY_FEATURE,
+    INSIGHTS_FEATURE,
     NOTIFICATIONS_FEATURE,
 )
 
