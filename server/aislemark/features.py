@@ -3,6 +3,7 @@
 from aislemark.audit_history.feature import AUDIT_HISTORY_FEATURE
 from aislemark.audits.feature import AUDITS_FEATURE
 from aislemark.auth.feature import AUTH_FEATURE
+from aislemark.exports.feature import EXPORTS_FEATURE
 from aislemark.health.feature import HEALTH_FEATURE
 from aislemark.insights.feature import INSIGHTS_FEATURE
 from aislemark.notifications.feature import NOTIFICATIONS_FEATURE
@@ -31,6 +32,7 @@ FEATURES = (
     STORE_HISTORY_FEATURE,
     AUDIT_HISTORY_FEATURE,
     INSIGHTS_FEATURE,
+    EXPORTS_FEATURE,
     NOTIFICATIONS_FEATURE,
 )
 

@@ -34,7 +34,7 @@ class PageSchema(BaseSchema):
 
 
 def read_page(
-    statement: Select[Any],
+    statement: Select[*tuple[Any, ...]],
     time_column: InstrumentedAttribute[datetime],
     id_column: InstrumentedAttribute[UUID],
     query: Mapping[str, Any],
