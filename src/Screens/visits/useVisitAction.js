@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { getErrorMessage } from "../../Domain/errorMessages";
 import { getNextStep } from "../../Domain/visits/visitDetails";
 import { useHasModule } from "../../Queries/session";
+import { useStartAudit } from "../audits/useStartAudit";
 
 const CHECK_IN_BUTTON = { label: "Check in", icon: "map-marker-check-outline" };
 
@@ -8,9 +10,11 @@ const CHECK_IN_BUTTON = { label: "Check in", icon: "map-marker-check-outline" };
  * Returns `{ step, button, hint }`: the visit's next step, its `Button` props, and why that button
  * is disabled. With `replace`, the audit takes the place of the current screen.
  */
-export const useVisitAction = (visit, now) => {
+export const useVisitAction = (visit, now, { replace = false } = {}) => {
     const navigation = useNavigation();
+    const startAudit = useStartAudit();
     const canAudit = useHasModule("audits");
+    const openDraft = () => startAudit(visit, { replace });
 
     const step = getNextStep(visit, now);
     const button = {
@@ -18,6 +22,16 @@ export const useVisitAction = (visit, now) => {
             ...CHECK_IN_BUTTON,
             onPress: () =>
                 navigation.navigate("CheckIn", { visitId: visit.id }),
+        },
+        startAudit: {
+            label: "Start audit",
+            icon: "clipboard-edit-outline",
+            onPress: openDraft,
+        },
+        continueAudit: {
+            label: "Continue audit",
+            icon: "pencil-outline",
+            onPress: openDraft,
         },
         viewAudit: {
             label: "View audit",
@@ -31,7 +45,7 @@ export const useVisitAction = (visit, now) => {
         return {
             step,
             button: { ...CHECK_IN_BUTTON, disabled: true },
-            hint: "You can only check in on the day of the visit.",
+            hint: getErrorMessage({ code: "visit_not_today" }),
         };
     }
     if (step !== "checkIn" && !canAudit) {
