@@ -11,7 +11,9 @@ import { createFakeLocation } from "./fakeLocation";
 import { createFakeNetwork } from "./fakeNetwork";
 import { createFakePdf } from "./fakePdf";
 import { createFakePermissions } from "./fakePermissions";
+import { createFakePushService } from "./fakePushService";
 import { createFakeShare } from "./fakeShare";
+import { createFakeSocket } from "./fakeSocket";
 import { createFakeStorageFactory } from "./fakeStorage";
 import { createFakeStoreMap } from "./fakeStoreMap";
 
@@ -38,6 +40,8 @@ export const createFakeServices = ({
         createStorage: createFakeStorageFactory(),
         keychain: createFakeKeychain(createFakeStorageFactory()("keychain")),
         fetch,
+        socket: createFakeSocket(),
+        push: createFakePushService(),
         network,
         appState: createFakeAppState(),
         links: createFakeLinks(),

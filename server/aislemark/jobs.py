@@ -7,9 +7,6 @@ from flask import Flask
 
 from aislemark.features import FEATURES
 
-# Longer than the one second for which a worker blocks on its queue.
-BROKER_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 5}
-
 
 def create_celery(app: Flask) -> Celery:
     """Return a Celery application for `app`. Without `REDIS_URL`, tasks run eagerly."""
@@ -27,7 +24,13 @@ def create_celery(app: Flask) -> Celery:
             for feature in FEATURES
             for task, interval in feature.periodic_tasks
         },
-        broker_transport_options=BROKER_TIMEOUTS,
+        # `socket_timeout` must exceed the one second for which a worker blocks on its queue.
+        broker_transport_options={
+            "max_retries": 0,
+            "socket_connect_timeout": 2,
+            "socket_timeout": 2,
+        },
+        include=["aislemark.mail.service"],
         task_always_eager=redis_url is None,
         task_ignore_result=True,
     )

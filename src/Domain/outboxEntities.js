@@ -1,4 +1,5 @@
 import { AUDIT_ENTITIES } from "./audits/auditEntities";
+import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
 
@@ -18,6 +19,7 @@ const OUTBOX_ENTITIES = [
     ...AUDIT_ENTITIES,
     CHECK_IN_ENTITY,
     ...TICKET_OUTBOX_ENTITIES,
+    ...NOTIFICATION_OUTBOX_ENTITIES,
 ];
 
 export const getOutboxEntity = ({ entity, op }) =>

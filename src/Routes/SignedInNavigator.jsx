@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { ScreenBannerContext } from "../Components/Screen";
 import { SessionContext, useCurrentUser } from "../Queries/session";
 import StatusBanner from "../Screens/common/StatusBanner";
+import DeepLinkHandler from "./DeepLinkHandler";
 import StackNavigator from "./StackNavigator";
 import { STACK_ROUTES } from "./stackRoutes";
 import TabNavigator, { getHiddenTabRoutes } from "./TabNavigator";
@@ -13,7 +14,7 @@ const ROUTES = [
 ];
 const STATUS_BANNER = <StatusBanner />;
 
-const SignedInNavigator = ({ session }) => {
+const SignedInNavigator = ({ session, pendingLink }) => {
     const user = useCurrentUser();
     return (
         <SessionContext value={session}>
@@ -21,7 +22,9 @@ const SignedInNavigator = ({ session }) => {
                 <ScreenBannerContext value={STATUS_BANNER}>
                     <StackNavigator
                         routes={[...ROUTES, ...getHiddenTabRoutes(user)]}
-                    />
+                    >
+                        <DeepLinkHandler pendingLink={pendingLink} />
+                    </StackNavigator>
                 </ScreenBannerContext>
             </QueryClientProvider>
         </SessionContext>

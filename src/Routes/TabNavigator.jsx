@@ -11,7 +11,7 @@ const OVERFLOW_TAB_NAMES = ["Review", "Insights"];
 const Tabs = createBottomTabNavigator();
 const GUARDED_TAB_ROUTES = TAB_ROUTES.map(withModuleGuard);
 
-const getVisibleTabRoutes = user => {
+export const getVisibleTabRoutes = user => {
     const routes = GUARDED_TAB_ROUTES.filter(route =>
         isRoutePermitted(route, user),
     );

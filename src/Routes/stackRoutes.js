@@ -1,6 +1,7 @@
 import { ACCOUNT_ROUTES } from "./accountRoutes";
 import { AUDIT_ROUTES } from "./auditRoutes";
 import { INSIGHTS_ROUTES } from "./insightsRoutes";
+import { NOTIFICATION_ROUTES } from "./notificationRoutes";
 import { VISIT_ROUTES } from "./visitRoutes";
 
 /**
@@ -12,4 +13,5 @@ export const STACK_ROUTES = [
     ...AUDIT_ROUTES,
     ...VISIT_ROUTES,
     ...INSIGHTS_ROUTES,
+    ...NOTIFICATION_ROUTES,
 ];

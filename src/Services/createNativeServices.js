@@ -13,7 +13,9 @@ import { createLocation } from "./location";
 import { createNetwork } from "./network";
 import { pdf } from "./pdf";
 import { permissions } from "./permissions";
+import { createPollingPushService } from "./pollingPushService";
 import { share } from "./share";
+import { socket } from "./socket";
 
 // Babel replaces these expressions with their values; see babel.config.js.
 const SERVER_URL = process.env.AISLEMARK_SERVER_URL;
@@ -29,6 +31,11 @@ export const createNativeServices = () => ({
     createStorage: createAsyncStorage,
     keychain,
     fetch,
+    socket,
+    push: createPollingPushService({
+        createStorage: createAsyncStorage,
+        permissions,
+    }),
     network: createNetwork(),
     appState,
     links,

@@ -1,13 +1,17 @@
 import { v5 as deriveUuid } from "uuid";
 import { createHttpClient } from "../Api/httpClient";
+import { createAlertBannerStore } from "../State/alertBannerStore";
 import { createSyncStatusStore } from "../State/syncStatusStore";
 import { openLocalDatabase } from "../Storage/localDatabase";
 import { createRecordView } from "../Storage/recordView";
 import { createDrafts } from "../Sync/drafts";
 import { createLocalPhotos } from "../Sync/localPhotos";
 import { createSyncEngine } from "../Sync/syncEngine";
+import { startAlertBanners } from "./alertBanners";
 import { createQueryClient } from "./createQueryClient";
 import { keepStoreHistoryCurrent } from "./keepStoreHistoryCurrent";
+import { startLiveUpdates } from "./liveUpdates";
+import { registerPushToken } from "./registerPushToken";
 
 /** Opens the data of `userId` on `serverUrl`, and starts syncing it. */
 export const createSession = async ({
@@ -46,8 +50,24 @@ export const createSession = async ({
         userId,
     });
     keepStoreHistoryCurrent({ client, database, syncEngine, userId });
+    registerPushToken({ push: services.push, client, syncEngine });
+    const alertBanner = createAlertBannerStore();
+    const stopAlertBanners = startAlertBanners({
+        services,
+        database,
+        syncEngine,
+        alertBanner,
+    });
+    const stopLiveUpdates = startLiveUpdates({
+        services,
+        serverUrl,
+        token,
+        client,
+        requestSync: syncEngine.requestSync,
+    });
     syncEngine.startSync();
     return {
+        alertBanner,
         client,
         database,
         drafts: createDrafts(database),
@@ -55,6 +75,8 @@ export const createSession = async ({
         outbox,
         queryClient: createQueryClient({ recordView, syncEngine }),
         recordView,
+        stopAlertBanners,
+        stopLiveUpdates,
         syncEngine,
         syncStatus,
     };
@@ -62,6 +84,8 @@ export const createSession = async ({
 
 /** Aborts the session's requests and timers. Its data stays on the phone. */
 export const closeSession = async session => {
+    session.stopLiveUpdates();
+    session.stopAlertBanners();
     const syncStopped = session.syncEngine.stopSync();
     session.client.close();
     await syncStopped;

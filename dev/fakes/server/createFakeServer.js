@@ -42,6 +42,7 @@ export const createFakeServer = () => {
         appliedItemIds: new Set(),
         passwordsByUserId: new Map(),
         photoFilesById: new Map(),
+        pushTokensByUserId: new Map(),
         userIdsByToken: new Map(),
     };
     const interceptorsByPath = new Map();
@@ -66,6 +67,7 @@ export const createFakeServer = () => {
         fetch,
         database,
         photoFilesById: state.photoFilesById,
+        pushTokensByUserId: state.pushTokensByUserId,
         putRecords,
         /** Adds or replaces the user with this profile and `password`. */
         putUser: ({ password, ...account }) => {

@@ -1,5 +1,6 @@
 import { AUDIT_ROUTES } from "./auditRoutes";
 import { AUTH_ROUTES } from "./authRoutes";
+import { NOTIFICATION_ROUTES } from "./notifications";
 import { OUTBOX_ROUTE } from "./outboxRoute";
 import { PHOTO_ROUTES } from "./photoRoutes";
 import { PULL_ROUTE } from "./pullRoute";
@@ -9,4 +10,4 @@ import { STORE_HISTORY_ROUTE } from "./storeHistoryRoute";
  * Each route is `{ method, pattern, handleRequest, allowsAnonymous? }`. `handleRequest` receives
  * `{ request, params, query, state, user, token }` and returns the JSON body or a `Response`.
  */
-export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, ...AUDIT_ROUTES, STORE_HISTORY_ROUTE];
+export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, ...AUDIT_ROUTES, STORE_HISTORY_ROUTE, ...NOTIFICATION_ROUTES];

@@ -24,6 +24,7 @@ const SCOPE_PREDICATES = {
         (hasModule(user, "audits") && audit.auditorId === user.id) ||
         (hasModule(user, "qc") && isAwaitingReview(audit)),
     tickets: (ticket, user) => hasModule(user, "tickets") && isInvolvedInTicket(ticket, user),
+    alertPreferences: (preferences, user) => preferences.id === user.id,
     notifications: (notification, user) => notification.userId === user.id,
 };
 

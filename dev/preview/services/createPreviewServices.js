@@ -1,5 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { version } from "../../../package.json";
+import { createPollingPushService } from "../../../src/Services/pollingPushService";
+import { socket } from "../../../src/Services/socket";
 import { createFakeAppState } from "../../fakes/fakeAppState";
 import FakeDatePicker from "../../fakes/FakeDatePicker";
 import { createFakeFetch } from "../../fakes/fakeFetch";
@@ -68,6 +70,11 @@ export const createPreviewServices = () => {
         createStorage: createAsyncStorage,
         keychain: createFakeKeychain(keychainStorage),
         fetch,
+        socket,
+        push: createPollingPushService({
+            createStorage: createAsyncStorage,
+            permissions,
+        }),
         network,
         appState: createFakeAppState(),
         links: createFakeLinks(),

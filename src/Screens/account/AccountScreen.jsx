@@ -19,6 +19,7 @@ import {
 } from "../../Queries/session";
 import { useUnsyncedCounts } from "../../Queries/sync";
 import { useServices } from "../../Services/ServicesContext";
+import AlertSettingsCard from "../notifications/AlertSettingsCard";
 
 const describeUnsyncedWork = ({ itemCount, draftCount }) =>
     [
@@ -87,6 +88,7 @@ const AccountScreen = ({ navigation }) => {
                         />
                     </RowGroup>
                 </Card>
+                <AlertSettingsCard />
                 <Card title="About">
                     <DetailRow
                         label="Server"

@@ -8,6 +8,7 @@ import { useCurrentUser } from "../../Queries/session";
 import { useRequestSync } from "../../Queries/sync";
 import FirstSyncGate from "../common/FirstSyncGate";
 import { useCurrentTime } from "../common/useCurrentTime";
+import NotificationBell from "../notifications/NotificationBell";
 import SyncBadge from "../sync/SyncBadge";
 import { getHomeSections } from "./homeSections";
 
@@ -27,6 +28,7 @@ const HomeTabScreen = ({ navigation }) => {
             actions={
                 <>
                     <SyncBadge />
+                    <NotificationBell />
                     <IconButton
                         icon="account-circle-outline"
                         label="Account"
