@@ -1,0 +1,58 @@
+"""Reads delimited text."""
+
+import csv
+from collections.abc import Iterator
+from io import StringIO
+from statistics import median_low
+
+from charset_normalizer import from_bytes
+
+from aislemark.errors import IMPORT_INVALID_QUOTES, IMPORT_UNREADABLE, ApiError
+from aislemark.store_import.table import (
+    HEADER_SEARCH_ROW_COUNT,
+    Table,
+    build_table,
+    collect_rows,
+    score_header,
+)
+
+ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# The comma is last, so it loses a tie: it also occurs in addresses and decimal numbers.
+DELIMITERS = "\t;|,"
+DELIMITER_SAMPLE_LENGTH = 64 * 1024
+
+
+def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
+    """Rank `delimiter` by the best header that it yields, then by the typical cell count."""
+    sample = StringIO(text[:DELIMITER_SAMPLE_LENGTH], newline="")
+    rows = collect_rows(csv.reader(sample, delimiter=delimiter), HEADER_SEARCH_ROW_COUNT)
+    if not rows:
+        return 0, 0
+    return max(map(score_header, rows)), median_low(len(row.cells) for row in rows)
+
+
+def parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
+    # Without `strict`, an unclosed quote would merge the following rows into one cell.
+    reader = csv.reader(
+        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    row_number = 1
+    try:
+        for cells in reader:
+            yield cells
+            row_number += 1
+    except csv.Error as error:
+        raise ApiError(
+            IMPORT_INVALID_QUOTES,
+            f"Row {row_number} has an unbalanced quotation mark: {error}.",
+            details={"rowNumber": row_number},
+        ) from error
+
+
+def read_csv(content: bytes) -> Table:
+    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+    if match is None or "\0" in (text := str(match)):
+        message = "The file is neither XLSX nor CSV in UTF-8, UTF-16 or Windows-1252."
+        raise ApiError(IMPORT_UNREADABLE, message)
+    delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
+    return build_table(parse_records(text, delimiter))
