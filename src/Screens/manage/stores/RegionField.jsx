@@ -1,0 +1,32 @@
+import { View } from "react-native";
+import Chip from "../../../Components/Chip";
+import TextField from "../../../Components/forms/TextField";
+import Row from "../../../Components/Row";
+import { useSearchResults } from "../../../Components/useSearchResults";
+
+const MAX_SUGGESTION_COUNT = 6;
+
+/** A text field that suggests the matching `regions`. */
+const RegionField = ({ regions, ...textFieldProps }) => {
+    const { value, onChange } = textFieldProps;
+    const suggestions = useSearchResults(regions, String, value)
+        .filter(region => region !== value)
+        .slice(0, MAX_SUGGESTION_COUNT);
+    return (
+        <View>
+            <TextField {...textFieldProps} />
+            <Row>
+                {suggestions.map(region => (
+                    <Chip
+                        key={region}
+                        label={region}
+                        aria-label={`Use region ${region}`}
+                        onPress={() => onChange(region)}
+                    />
+                ))}
+            </Row>
+        </View>
+    );
+};
+
+export default RegionField;

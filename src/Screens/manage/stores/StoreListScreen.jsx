@@ -1,0 +1,57 @@
+import IconButton from "../../../Components/IconButton";
+import FloatingButton from "../../../Components/FloatingButton";
+import Screen from "../../../Components/Screen";
+import ScreenScroll from "../../../Components/ScreenScroll";
+import EmptyState from "../../../Components/states/EmptyState";
+import QueryView from "../../../Components/states/QueryView";
+import { formatNumber } from "../../../Domain/text";
+import { useActiveStoreCount } from "../../../Queries/manageCounts";
+import { useStores } from "../../../Queries/stores";
+import { useRequestSync } from "../../../Queries/sync";
+import FirstSyncGate from "../../common/FirstSyncGate";
+import RefusedEditList from "../common/RefusedEditList";
+import SearchableStoreList from "./SearchableStoreList";
+
+const StoreListScreen = ({ navigation }) => {
+    const storesQuery = useStores();
+    const activeCount = useActiveStoreCount();
+    const requestSync = useRequestSync();
+    const importAction = {
+        icon: "file-import-outline",
+        label: "Import stores",
+        onPress: () => navigation.navigate("StoreImport"),
+    };
+
+    const renderStores = stores =>
+        stores.length > 0 ? (
+            <SearchableStoreList stores={stores} />
+        ) : (
+            <ScreenScroll onRefresh={requestSync}>
+                <RefusedEditList entities={["store"]} />
+                <EmptyState
+                    icon="storefront-outline"
+                    title="No stores yet"
+                    message="Import your store list from a spreadsheet, or add stores one by one."
+                    action={{ ...importAction, label: "Import a spreadsheet" }}
+                />
+            </ScreenScroll>
+        );
+
+    return (
+        <Screen
+            title="Stores"
+            subtitle={activeCount > 0 && `${formatNumber(activeCount)} active`}
+            actions={<IconButton {...importAction} />}
+        >
+            <FirstSyncGate>
+                <QueryView query={storesQuery}>{renderStores}</QueryView>
+                <FloatingButton
+                    label="Add store"
+                    onPress={() => navigation.navigate("StoreForm")}
+                />
+            </FirstSyncGate>
+        </Screen>
+    );
+};
+
+export default StoreListScreen;
