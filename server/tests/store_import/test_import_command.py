@@ -1,0 +1,59 @@
+import pytest
+
+from aislemark.stores.models import Store
+from tests.support.factories import UserFactory
+from tests.support.store_imports import build_csv, read_stores
+
+CONTENT = build_csv("Code,Lat,Lng", "A1,9.9,78.1")
+UNKNOWN_HEADER_CONTENT = CONTENT.replace(b"Code", b"SAP key")
+
+
+@pytest.fixture
+def run_command(app, tmp_path):
+    def invoke_command(content, *options, answer=None):
+        path = tmp_path / "stores.csv"
+        path.write_bytes(content)
+        arguments = ["import-stores", str(path), "--member", UserFactory().email, *options]
+        return app.test_cli_runner().invoke(args=arguments, input=answer, catch_exceptions=False)
+
+    return invoke_command
+
+
+@pytest.mark.parametrize(
+    ("options", "answer", "expected_store_count"),
+    [(["--yes"], None, 1), ([], "y", 1), ([], "n", 0), (["--dry-run", "--yes"], None, 0)],
+)
+def test_command_previews_and_writes_only_when_confirmed(
+    run_command, organisation_id, options, answer, expected_store_count
+):
+    result = run_command(CONTENT, *options, answer=answer)
+
+    assert "Preview: 1 new, 0 updated, 0 unchanged, 0 rejected" in result.output
+    assert len(read_stores(organisation_id, Store.id)) == expected_store_count
+
+
+def test_rejected_row_is_printed_and_fails_the_command(run_command):
+    result = run_command(CONTENT + b"\nA2,north,78.1", "--yes")
+
+    assert "Row 3: lat 'north' is malformed" in result.output
+    assert result.exit_code == 1
+
+
+def test_column_option_maps_an_unknown_header(run_command, organisation_id):
+    run_command(UNKNOWN_HEADER_CONTENT, "--column", "code=SAP key", "--yes")
+
+    assert read_stores(organisation_id, Store.code) == [("A1",)]
+
+
+@pytest.mark.parametrize(
+    ("content", "options", "expected_message"),
+    [
+        (UNKNOWN_HEADER_CONTENT, [], "--column code=HEADER"),
+        (b"", [], "no data rows"),
+        (CONTENT, ["--column", "name=Title"], "Header 'title' is not one of"),
+        (CONTENT, ["--column", "title=Code"], "Field 'title' is not one of"),
+        (CONTENT, ["--member", "unknown@example.com"], "No user has the address"),
+    ],
+)
+def test_error_names_its_cause(run_command, content, options, expected_message):
+    assert expected_message in run_command(content, *options).stderr
