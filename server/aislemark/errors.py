@@ -32,6 +32,12 @@ TOO_MANY_INVITATIONS = ErrorType(409, "too_many_invitations")
 
 # Stores
 DUPLICATE_STORE_CODE = ErrorType(409, "duplicate_store_code")
+IMPORT_EMPTY = ErrorType(422, "import_empty")
+IMPORT_INVALID_QUOTES = ErrorType(422, "import_invalid_quotes")
+IMPORT_TOO_MANY_COLUMNS = ErrorType(422, "import_too_many_columns")
+IMPORT_TOO_MANY_ROWS = ErrorType(422, "import_too_many_rows")
+IMPORT_UNREADABLE = ErrorType(422, "import_unreadable")
+IMPORT_WORKBOOK_TOO_LARGE = ErrorType(422, "import_workbook_too_large")
 
 # Audits
 VISIT_ALREADY_AUDITED = ErrorType(409, "visit_already_audited")

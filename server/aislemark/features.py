@@ -11,6 +11,7 @@ from aislemark.organisations.feature import ORGANISATIONS_FEATURE
 from aislemark.outbox.handler import OutboxHandler
 from aislemark.photos.feature import PHOTOS_FEATURE
 from aislemark.store_history.feature import STORE_HISTORY_FEATURE
+from aislemark.store_import.feature import STORE_IMPORT_FEATURE
 from aislemark.stores.feature import STORES_FEATURE
 from aislemark.templates.feature import TEMPLATES_FEATURE
 from aislemark.tickets.feature import TICKETS_FEATURE
@@ -24,6 +25,7 @@ FEATURES = (
     ORGANISATIONS_FEATURE,
     USERS_FEATURE,
     STORES_FEATURE,
+    STORE_IMPORT_FEATURE,
     TEMPLATES_FEATURE,
     VISITS_FEATURE,
     PHOTOS_FEATURE,

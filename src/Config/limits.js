@@ -1,5 +1,7 @@
 // contract/vectors/limits.json keeps these equal to the server's.
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+export const MAX_IMPORT_EXPANDED_BYTES = 60 * 1024 * 1024;
+export const MAX_IMPORT_COLUMN_COUNT = 200;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;

@@ -45,7 +45,9 @@ class ParsedRows:
 def read_table(content: bytes, sheet_name: str | None = None) -> Table:
     if len(content) > MAX_IMPORT_BYTES:
         raise ApiError(PAYLOAD_TOO_LARGE, f"The file has over {MAX_IMPORT_BYTES} bytes.")
-    return read_xlsx(content, sheet_name) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
+    return (
+        read_xlsx(content, sheet_name) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
+    )
 
 
 def resolve_mapping(table: Table, overrides: ColumnMapping) -> ColumnMapping:
@@ -92,7 +94,7 @@ def parse_row(row: Row, mapping: ColumnMapping, city_columns: list[int]) -> Stor
 
 
 def reject_duplicates(rows: list[StoreRow]) -> Iterator[Rejection]:
-    """Reject the repeats among `rows`, which share a code, or all of them if their values differ."""
+    """Reject the repeats among `rows`, which share a code, or all if their values differ."""
     first_row, *later_rows = rows
     other_row = next((row for row in later_rows if not has_equal_values(first_row, row)), None)
     cause = RejectionCause.CONFLICTING_ROWS if other_row else RejectionCause.REPEATED_ROW

@@ -10,7 +10,12 @@ from zipfile import ZipFile
 
 from openpyxl import Workbook, load_workbook
 
-from aislemark.errors import IMPORT_UNREADABLE, IMPORT_WORKBOOK_TOO_LARGE, VALIDATION_FAILED, ApiError
+from aislemark.errors import (
+    IMPORT_UNREADABLE,
+    IMPORT_WORKBOOK_TOO_LARGE,
+    VALIDATION_FAILED,
+    ApiError,
+)
 from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES
 from aislemark.store_import.table import (
     HEADER_SEARCH_ROW_COUNT,
@@ -21,7 +26,7 @@ from aislemark.store_import.table import (
     score_header,
 )
 
-# openpyxl generates the empty cells and rows between stored ones, so a small file can have billions.
+# openpyxl generates the empty cells between stored ones, so a small file can have billions.
 MAX_CELL_COUNT = 5_000_000
 # A number format that pads with zeros, with optional literal text: 00000, "S-"000 or 000\-00.
 ZERO_PADDED_FORMAT = re.compile(r'(?:0|-|"[^"0]*"|\\[^0])+')

@@ -12,7 +12,9 @@ class Store(EditableRecord):
     __tablename__ = "stores"
     __table_args__ = (
         create_revision_index(__tablename__),
-        Index("uq_stores_organisation_id_code", "organisation_id", text("lower(code)"), unique=True),
+        Index(
+            "uq_stores_organisation_id_code", "organisation_id", text("lower(code)"), unique=True
+        ),
         CheckConstraint(f"radius_m BETWEEN {MIN_RADIUS_M} AND {MAX_RADIUS_M}", name="radius_m"),
     )
 

@@ -3,8 +3,8 @@ from marshmallow import fields, validate
 from aislemark.limits import MAX_NOTE_LENGTH
 from aislemark.schemas import BaseSchema, Instant, Latitude, Longitude, Text
 from aislemark.stores.models import MAX_RADIUS_M, MIN_RADIUS_M
-from aislemark.time_zones import TimeZoneName
 from aislemark.sync.collection import RecordSchema
+from aislemark.time_zones import TimeZoneName
 
 
 class StoreSchema(RecordSchema):

@@ -70,10 +70,15 @@ def upgrade() -> None:
             ["organisation_id"], ["organisations.id"], name=op.f("fk_stores_organisation_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
-        sa.UniqueConstraint("organisation_id", "code", name=op.f("uq_stores_organisation_id_code")),
     )
     op.create_index(
         "ix_stores_revision", "stores", ["organisation_id", "revision", "id"], unique=False
+    )
+    op.create_index(
+        "uq_stores_organisation_id_code",
+        "stores",
+        ["organisation_id", sa.literal_column("lower(code)")],
+        unique=True,
     )
     op.create_table(
         "templates",
@@ -563,6 +568,7 @@ def downgrade() -> None:
     )
     op.drop_index("ix_templates_revision", table_name="templates")
     op.drop_table("templates")
+    op.drop_index("uq_stores_organisation_id_code", table_name="stores")
     op.drop_index("ix_stores_revision", table_name="stores")
     op.drop_table("stores")
     op.drop_index("ix_organisation_settings_revision", table_name="organisation_settings")

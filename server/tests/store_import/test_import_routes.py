@@ -11,7 +11,13 @@ from aislemark.organisations.models import Organisation
 from aislemark.store_import import routes, service
 from aislemark.stores.models import Store
 from aislemark.time_zones import calculate_day_bounds
-from tests.support.factories import StoreFactory, UserFactory, VisitFactory, commit_organisation, reload_record
+from tests.support.factories import (
+    StoreFactory,
+    UserFactory,
+    VisitFactory,
+    commit_organisation,
+    reload_record,
+)
 from tests.support.statements import record_statements
 from tests.support.store_imports import build_csv, read_stores, upload_file
 
@@ -34,7 +40,13 @@ def test_response_has_the_counts_and_each_rejection(client, path):
 
     assert (body["newCount"], body["updatedCount"], body["unchangedCount"]) == (1, 1, 0)
     assert body["rejections"] == [
-        {"rowNumber": 4, "cause": "invalid_value", "field": "lat", "value": "north", "otherRowNumber": None}
+        {
+            "rowNumber": 4,
+            "cause": "invalid_value",
+            "field": "lat",
+            "value": "north",
+            "otherRowNumber": None,
+        }
     ]
 
 
@@ -83,7 +95,15 @@ def test_repeated_import_changes_nothing(client):
 
 
 def test_update_keeps_fields_with_no_column_or_an_empty_cell(client):
-    kept_values = {"code": "A1", "name": "Mall", "address_text": "2 Elm St", "lat": 9.9, "region": "North", "time_zone": "UTC", "active": False}
+    kept_values = {
+        "code": "A1",
+        "name": "Mall",
+        "address_text": "2 Elm St",
+        "lat": 9.9,
+        "region": "North",
+        "time_zone": "UTC",
+        "active": False,
+    }
     store = StoreFactory(**kept_values)
 
     upload_file(client, IMPORT_PATH, build_csv("Code,Region,Radius", "a1,,300"))
@@ -122,7 +142,10 @@ def test_region_takes_its_existing_spelling(client, organisation_id):
 def test_mapping_overrides_the_matched_columns(client, organisation_id):
     upload_file(client, IMPORT_PATH, CONTENT, name=[], addressText=[1, 0])
 
-    assert read_stores(organisation_id, Store.name, Store.address_text)[0] == ("Store A1", "Mall, A1")
+    assert read_stores(organisation_id, Store.name, Store.address_text)[0] == (
+        "Store A1",
+        "Mall, A1",
+    )
 
 
 @pytest.mark.parametrize("mapping", [{"name": [4]}, {"name": [-1]}, {"lat": [2, 3]}, {"id": [0]}])
@@ -172,7 +195,11 @@ def test_failure_after_the_upsert_saves_no_store(client, organisation_id, monkey
 
 @pytest.mark.parametrize(
     ("module", "function_name", "expected_is_locked"),
-    [(routes, "read_table", False), (routes, "parse_rows", False), (service, "upsert_stores", True)],
+    [
+        (routes, "read_table", False),
+        (routes, "parse_rows", False),
+        (service, "upsert_stores", True),
+    ],
 )
 def test_write_lock_is_held_for_the_upsert_and_not_for_parsing(
     client, organisation_id, monkeypatch, module, function_name, expected_is_locked

@@ -11,7 +11,9 @@ def list_rejections(parsed):
     return sorted((item.row_number, item.cause, item.field) for item in parsed.rejections)
 
 
-@pytest.mark.parametrize("vector", load_vectors("stores")["coordinates"], ids=lambda vector: vector["text"])
+@pytest.mark.parametrize(
+    "vector", load_vectors("stores")["coordinates"], ids=lambda vector: vector["text"]
+)
 def test_coordinates_are_parsed_as_in_the_app(vector):
     expected = vector["expected"] and tuple(vector["expected"].values())
 
@@ -72,5 +74,8 @@ def test_identical_duplicate_is_imported_once():
 def test_duplicates_with_different_values_are_all_rejected():
     parsed = parse_file(build_csv(HEADER, "A1,9.9,78.1", "a1,9.8,78.1"))
 
-    assert [(item.row_number, item.other_row_number) for item in parsed.rejections] == [(2, 3), (3, 2)]
+    assert [(item.row_number, item.other_row_number) for item in parsed.rejections] == [
+        (2, 3),
+        (3, 2),
+    ]
     assert parsed.rows == []

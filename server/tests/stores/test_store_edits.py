@@ -6,7 +6,13 @@ from aislemark.access.roles import Role
 from aislemark.clock import get_current_time
 from aislemark.stores.models import DEFAULT_RADIUS_M, MAX_RADIUS_M, MIN_RADIUS_M
 from aislemark.time_zones import calculate_day_bounds
-from tests.support.factories import StoreFactory, UserFactory, VisitFactory, commit_organisation, reload_record
+from tests.support.factories import (
+    StoreFactory,
+    UserFactory,
+    VisitFactory,
+    commit_organisation,
+    reload_record,
+)
 from tests.support.vectors import load_vectors
 
 PAYLOAD = {"code": "MDU-1", "name": "Temple Street", "lat": 9.9196, "lng": 78.1209}
@@ -35,7 +41,14 @@ def test_create_returns_an_active_store_with_the_default_radius(client):
 
 @pytest.mark.parametrize(
     ("key", "value"),
-    [("code", " "), ("lat", 91), ("lng", -181), ("radiusM", 49), ("radiusM", 1001), ("timeZone", "IST")],
+    [
+        ("code", " "),
+        ("lat", 91),
+        ("lng", -181),
+        ("radiusM", 49),
+        ("radiusM", 1001),
+        ("timeZone", "IST"),
+    ],
 )
 def test_create_with_an_invalid_value_names_the_field(client, key, value):
     response = client.send_item("store", "create", PAYLOAD | {key: value})
