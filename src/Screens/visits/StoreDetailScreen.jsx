@@ -1,3 +1,4 @@
+import IconButton from "../../Components/IconButton";
 import Notice from "../../Components/Notice";
 import Screen from "../../Components/Screen";
 import ScreenFooter from "../../Components/ScreenFooter";
@@ -11,6 +12,7 @@ import { useStoreRecord } from "../../Queries/stores";
 import { useRequestSync } from "../../Queries/sync";
 import { useOwnVisits } from "../../Queries/visits";
 import { useCurrentTime } from "../common/useCurrentTime";
+import FailedCheckInsNotice from "../manage/stores/FailedCheckInsNotice";
 import StoreTicketsCard from "../tickets/StoreTicketsCard";
 import RecentAuditsCard from "./RecentAuditsCard";
 import StoreLocationCard from "./StoreLocationCard";
@@ -30,7 +32,7 @@ const VisitFooter = ({ visit, now }) => {
     );
 };
 
-const StoreDetailScreen = ({ route }) => {
+const StoreDetailScreen = ({ navigation, route }) => {
     const { storeId, visitId } = route.params;
     const storeQuery = useStoreRecord(storeId);
     const { data: visits } = useOwnVisits();
@@ -39,7 +41,9 @@ const StoreDetailScreen = ({ route }) => {
     const makesVisits = useHasModule("visits");
     const readsTickets = useHasModule("tickets");
     const readsAudits = useHasModule(...AUDIT_HISTORY_MODULES);
+    const managesStores = useHasModule("stores");
     const visit = visits && findStoreVisit(visits, route.params, now);
+    const openStoreForm = () => navigation.navigate("StoreForm", { storeId });
 
     return (
         <Screen
@@ -48,6 +52,16 @@ const StoreDetailScreen = ({ route }) => {
                 storeQuery.data?.code,
                 storeQuery.data?.region,
             )}
+            actions={
+                managesStores &&
+                storeQuery.data && (
+                    <IconButton
+                        icon="pencil-outline"
+                        label="Edit store"
+                        onPress={openStoreForm}
+                    />
+                )
+            }
             footer={visit && <VisitFooter visit={visit} now={now} />}
         >
             <QueryView query={storeQuery}>
@@ -66,6 +80,12 @@ const StoreDetailScreen = ({ route }) => {
                                         ? "This visit isn't on your plan. It may have been cancelled or given to someone else."
                                         : "You have no visit here today."
                                 }
+                            />
+                        )}
+                        {managesStores && (
+                            <FailedCheckInsNotice
+                                store={store}
+                                onReview={openStoreForm}
                             />
                         )}
                         <StoreLocationCard store={store} />

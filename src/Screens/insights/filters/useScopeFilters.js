@@ -1,10 +1,8 @@
 import { useMemo } from "react";
 
+import { listRegions } from "../../../Domain/stores/regions";
 import { useStores } from "../../../Queries/stores";
 import { usePublishedTemplates } from "../../../Queries/templates";
-
-const listRegions = stores =>
-    [...new Set(stores.map(store => store.region).filter(Boolean))].sort();
 
 /** Returns the region and questionnaire filters that have options: `{ name, label, allLabel, options }`. */
 export const useScopeFilters = () => {
