@@ -39,6 +39,12 @@ IMPORT_TOO_MANY_ROWS = ErrorType(422, "import_too_many_rows")
 IMPORT_UNREADABLE = ErrorType(422, "import_unreadable")
 IMPORT_WORKBOOK_TOO_LARGE = ErrorType(422, "import_workbook_too_large")
 
+# Beat plans
+PLAN_VISIT_LIMIT = ErrorType(422, "plan_visit_limit")
+ASSIGNEE_CANNOT_VISIT = ErrorType(422, "assignee_cannot_visit")
+PLANNED_STORE_INACTIVE = ErrorType(422, "planned_store_inactive")
+PLANNED_TEMPLATE_UNAVAILABLE = ErrorType(422, "planned_template_unavailable")
+
 # Audits
 VISIT_ALREADY_AUDITED = ErrorType(409, "visit_already_audited")
 AUDIT_ARCHIVED = ErrorType(409, "audit_archived")

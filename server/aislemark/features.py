@@ -9,7 +9,9 @@ from aislemark.insights.feature import INSIGHTS_FEATURE
 from aislemark.notifications.feature import NOTIFICATIONS_FEATURE
 from aislemark.organisations.feature import ORGANISATIONS_FEATURE
 from aislemark.outbox.handler import OutboxHandler
+from aislemark.overview.feature import OVERVIEW_FEATURE
 from aislemark.photos.feature import PHOTOS_FEATURE
+from aislemark.planning.feature import PLANNING_FEATURE
 from aislemark.store_history.feature import STORE_HISTORY_FEATURE
 from aislemark.store_import.feature import STORE_IMPORT_FEATURE
 from aislemark.stores.feature import STORES_FEATURE
@@ -28,6 +30,7 @@ FEATURES = (
     STORE_IMPORT_FEATURE,
     TEMPLATES_FEATURE,
     VISITS_FEATURE,
+    PLANNING_FEATURE,
     PHOTOS_FEATURE,
     AUDITS_FEATURE,
     TICKETS_FEATURE,
@@ -36,6 +39,7 @@ FEATURES = (
     INSIGHTS_FEATURE,
     EXPORTS_FEATURE,
     NOTIFICATIONS_FEATURE,
+    OVERVIEW_FEATURE,
 )
 
 COLLECTIONS = [collection for feature in FEATURES for collection in feature.collections]
