@@ -32,6 +32,7 @@ export const buildUser = ({
     role,
     modules: DEFAULT_MODULES[role],
     active: true,
+    isInvited: false,
     emailAlertsEnabled: true,
     ...overrides,
 });

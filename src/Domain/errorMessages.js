@@ -25,6 +25,15 @@ const MESSAGES_BY_CODE = {
 
     // Accounts
     invalid_credentials: "That e-mail or password isn't right.",
+    invalid_code:
+        "That code isn't right, or it has expired. Check it, or send a new one.",
+    wrong_password: "That isn't your current password.",
+    module_not_grantable: "This includes access that only an admin can give.",
+    email_locked: "An e-mail can't be changed once its invitation is accepted.",
+    last_admin:
+        "Your organisation needs an active admin with access to Users. Add another one first.",
+    too_many_invitations:
+        "This invitation has been sent too often. Try again in an hour.",
     duplicate_email: "Another account already uses this e-mail.",
 
     // Stores

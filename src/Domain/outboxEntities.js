@@ -1,6 +1,8 @@
 import { AUDIT_ENTITIES } from "./audits/auditEntities";
 import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
+import { ORGANISATION_OUTBOX_ENTITIES } from "./organisation/outboxEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
+import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
 
 /**
@@ -20,6 +22,8 @@ const OUTBOX_ENTITIES = [
     CHECK_IN_ENTITY,
     ...TICKET_OUTBOX_ENTITIES,
     ...NOTIFICATION_OUTBOX_ENTITIES,
+    ...USER_OUTBOX_ENTITIES,
+    ...ORGANISATION_OUTBOX_ENTITIES,
 ];
 
 export const getOutboxEntity = ({ entity, op }) =>

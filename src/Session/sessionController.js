@@ -1,4 +1,4 @@
-import { postLogin, postLogout } from "../Api/auth";
+import { postLogin, postLogout, postPasswordReset } from "../Api/auth";
 import { createHttpClient } from "../Api/httpClient";
 import { createSessionStore } from "../State/sessionStore";
 import { createAccountStorage } from "../Storage/accountStorage";
@@ -74,11 +74,11 @@ export const createSessionController = services => {
         }
     };
 
-    const signIn = async credentials => {
+    const authenticateUser = async (postCredentials, credentials) => {
         const { serverUrl } = store.getState();
         const account = {
             serverUrl,
-            ...(await postLogin(createClient(), credentials)),
+            ...(await postCredentials(createClient(), credentials)),
         };
         await accountStorage.saveAccount(account);
         await accountStorage.saveToken(account);
@@ -95,7 +95,9 @@ export const createSessionController = services => {
     return {
         store,
         restoreSession,
-        signIn,
+        signIn: credentials => authenticateUser(postLogin, credentials),
+        signInWithCode: credentials =>
+            authenticateUser(postPasswordReset, credentials),
         signOut,
         setServerUrl: serverUrl => store.setState({ serverUrl }),
         createAnonymousClient: () => createClient(),

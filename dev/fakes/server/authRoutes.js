@@ -1,17 +1,22 @@
 import { v4 as createUuid } from "uuid";
 import { createApiError } from "./createApiError";
 
-const signIn = async ({ request, state }) => {
-    const { email, password } = await request.json();
-    const user = state.database
-        .getRecords("userAccounts")
-        .find(account => account.email === email.trim().toLowerCase());
-    if (!user?.active || state.passwordsByUserId.get(user.id) !== password) {
-        throw createApiError(401, "invalid_credentials");
-    }
+export const findActiveUser = ({ database }, email) =>
+    database.getRecords("userAccounts").find(account => account.active && account.email === email.trim().toLowerCase());
+
+export const startSession = (state, user) => {
     const token = createUuid();
     state.userIdsByToken.set(token, user.id);
     return { token, user };
+};
+
+const signIn = async ({ request, state }) => {
+    const { email, password } = await request.json();
+    const user = findActiveUser(state, email);
+    if (!user || state.passwordsByUserId.get(user.id) !== password) {
+        throw createApiError(401, "invalid_credentials");
+    }
+    return startSession(state, user);
 };
 
 const signOut = ({ state, token }) => {

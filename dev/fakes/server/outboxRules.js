@@ -1,5 +1,6 @@
 import { AUDIT_RULES } from "./auditRules";
 import { CHECK_IN_RULES } from "./checkInRules";
+import { USER_OUTBOX_RULES } from "./userRules";
 
 /**
  * What the server does beyond `Domain`'s `applyItem`, keyed by "entity/op". Each part is optional:
@@ -9,4 +10,6 @@ import { CHECK_IN_RULES } from "./checkInRules";
  * - `completeItem({ item, user, database })`: runs afterwards and writes what only the server
  *   derives, such as a ticket's number or a notification.
  */
-export const OUTBOX_RULES = {...AUDIT_RULES,...CHECK_IN_RULES,};
+export const OUTBOX_RULES = {...AUDIT_RULES,...CHECK_IN_RULES,
+...USER_OUTBOX_RULES,
+};

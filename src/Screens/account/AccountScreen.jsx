@@ -86,6 +86,14 @@ const AccountScreen = ({ navigation }) => {
                             subtitle={unsyncedWork || "Everything is sent"}
                             onPress={() => navigation.navigate("SyncCenter")}
                         />
+                        <ListRow
+                            icon="lock-outline"
+                            tone="indigo"
+                            title="Change password"
+                            onPress={() =>
+                                navigation.navigate("ChangePassword")
+                            }
+                        />
                     </RowGroup>
                 </Card>
                 <AlertSettingsCard />

@@ -1,10 +1,7 @@
 import { useState } from "react";
-import { useForm } from "react-hook-form";
 import { StyleSheet, Text } from "react-native";
-import Button from "../../Components/Button";
 import Divider from "../../Components/Divider";
 import ControlledField from "../../Components/forms/ControlledField";
-import EmailField from "../../Components/forms/EmailField";
 import PasswordField from "../../Components/forms/PasswordField";
 import Notice from "../../Components/Notice";
 import Touchable from "../../Components/Touchable";
@@ -12,82 +9,80 @@ import {
     fontFamilies,
     MIN_TOUCH_SIZE,
     palette,
-    radii,
     space,
     textStyles,
 } from "../../Config/theme";
-import { getErrorMessage } from "../../Domain/errorMessages";
 import { formatServerUrl } from "../../Domain/serverUrl";
-import { validateEmail } from "../../Domain/validation";
+import { validateCurrentPassword } from "../../Domain/users/passwords";
 import { useSessionController, useSessionState } from "../../Queries/session";
+import AuthEmailField from "./AuthEmailField";
 import AuthLayout from "./AuthLayout";
+import AuthLinks from "./AuthLinks";
+import AuthSubmitButton from "./AuthSubmitButton";
 import ServerAddressSheet from "./ServerAddressSheet";
+import { useCredentialsForm } from "./useCredentialsForm";
 
-const validatePassword = password =>
-    password ? undefined : "Enter your password.";
-
-const SignInScreen = () => {
+const SignInScreen = ({ navigation }) => {
     const { signIn } = useSessionController();
     const serverUrl = useSessionState(state => state.serverUrl);
     const expiredEmail = useSessionState(state =>
         state.status === "expired" ? state.user.email : "",
     );
     const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
-    const { control, formState, handleSubmit, setError, setFocus } = useForm({
-        defaultValues: { email: expiredEmail, password: "" },
-    });
+    const form = useCredentialsForm(
+        { email: expiredEmail, password: "" },
+        async credentials =>
+            serverUrl ? signIn(credentials) : setIsServerSheetOpen(true),
+    );
 
-    const submitCredentials = handleSubmit(async credentials => {
-        if (!serverUrl) {
-            setIsServerSheetOpen(true);
-            return;
-        }
-        await signIn(credentials).catch(error =>
-            setError("root", { message: getErrorMessage(error) }),
-        );
-    });
+    const openScreen = routeName =>
+        serverUrl
+            ? navigation.navigate(routeName, { email: form.getValues("email") })
+            : setIsServerSheetOpen(true);
 
-    const signInError = formState.errors.root;
     return (
         <AuthLayout
             title="Aislemark"
             subtitle="Store audits, with or without signal"
         >
-            {signInError && (
-                <Notice tone="error" message={signInError.message} />
+            {form.errorMessage && (
+                <Notice tone="error" message={form.errorMessage} />
             )}
-            {Boolean(expiredEmail) && !signInError && (
+            {Boolean(expiredEmail) && !form.errorMessage && (
                 <Notice message="Your session has ended. Sign in again to carry on. Your work is saved on this phone." />
             )}
-            <ControlledField
-                component={EmailField}
-                control={control}
-                name="email"
-                validate={validateEmail}
-                isPill
-                icon="email-outline"
-                enterKeyHint="next"
-                onSubmitEditing={() => setFocus("password")}
+            <AuthEmailField
+                control={form.control}
+                onSubmitEditing={() => form.setFocus("password")}
             />
             <ControlledField
                 component={PasswordField}
-                control={control}
+                control={form.control}
                 name="password"
                 label="Password"
-                validate={validatePassword}
+                validate={validateCurrentPassword}
                 isPill
                 icon="lock-outline"
                 autoComplete="current-password"
                 enterKeyHint="go"
-                onSubmitEditing={
-                    formState.isSubmitting ? undefined : submitCredentials
-                }
+                onSubmitEditing={form.submitForm}
             />
-            <Button
+            <AuthSubmitButton
                 label="Sign in"
-                isBusy={formState.isSubmitting}
-                onPress={submitCredentials}
-                style={styles.submitButton}
+                isBusy={form.isSubmitting}
+                onPress={form.submitForm}
+            />
+            <AuthLinks
+                links={[
+                    {
+                        label: "Forgot password?",
+                        onPress: () => openScreen("ForgotPassword"),
+                    },
+                    {
+                        label: "I have a code",
+                        onPress: () => openScreen("SetPassword"),
+                    },
+                ]}
             />
             <Divider />
             <Touchable
@@ -109,7 +104,6 @@ const SignInScreen = () => {
 };
 
 const styles = StyleSheet.create({
-    submitButton: { minHeight: 54, borderRadius: radii.round },
     serverButton: {
         minHeight: MIN_TOUCH_SIZE,
         justifyContent: "center",

@@ -4,6 +4,7 @@ import EmptyState from "../../Components/states/EmptyState";
 import { hasModule } from "../../Domain/access";
 import { useCurrentUser } from "../../Queries/session";
 import AuditTiles from "../audits/AuditTiles";
+import UserTiles from "../manage/users/UserTiles";
 import OpenTicketsTile from "../tickets/OpenTicketsTile";
 import VisitTiles from "../visits/VisitTiles";
 
@@ -12,6 +13,7 @@ const MODULE_TILES = [
     { module: "audits", Tiles: AuditTiles },
     { module: "tickets", Tiles: OpenTicketsTile },
     { module: "visits", Tiles: VisitTiles },
+    { module: "users", Tiles: UserTiles },
 ];
 
 const WorkTilesCard = () => {

@@ -18,6 +18,8 @@ const CORRECTION_ROUTE_GETTERS = {
         params: { auditId: item.entityId, refusedItemId: item.id },
     }),
     ...TICKET_CORRECTION_ROUTE_GETTERS,
+    user: item => ({ name: "UserForm", params: { userId: item.entityId } }),
+    organisationSettings: () => ({ name: "OrganisationSettings" }),
 };
 
 export const getCorrectionRoute = item =>

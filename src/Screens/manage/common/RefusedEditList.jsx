@@ -8,14 +8,15 @@ import { getCorrectionRoute } from "../../sync/correctionRoutes";
 
 const SYNC_CENTER_ROUTE = { name: "SyncCenter" };
 
-/** One notice for each refused outbox item of `entities` (by default, of any), leading to its form. */
-const RefusedEditList = ({ entities }) => {
+/** One notice for each refused outbox item, leading to its form. `entities` and `entityId` filter them. */
+const RefusedEditList = ({ entities, entityId }) => {
     const navigation = useNavigation();
     const { data: entries = [] } = useOutboxEntries();
     const refusedEntries = entries.filter(
         ({ item }) =>
             item.state === "failed" &&
-            (!entities || entities.includes(item.entity)),
+            (!entities || entities.includes(item.entity)) &&
+            (!entityId || entityId === item.entityId),
     );
     if (refusedEntries.length === 0) {
         return null;

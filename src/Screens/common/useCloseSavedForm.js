@@ -1,0 +1,15 @@
+import { useNavigation } from "@react-navigation/native";
+import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChangesPrompt";
+import { useSnackbar } from "../../Components/overlays/SnackbarProvider";
+
+/** Guards a form's unsaved changes, and returns `closeSavedForm(message)` for after a save. */
+export const useCloseSavedForm = hasUnsavedChanges => {
+    const navigation = useNavigation();
+    const showSnackbar = useSnackbar();
+    const markSaved = useUnsavedChangesPrompt(hasUnsavedChanges);
+    return message => {
+        markSaved();
+        showSnackbar(message);
+        navigation.goBack();
+    };
+};
