@@ -1,6 +1,7 @@
 import { AUDIT_ENTITIES } from "./audits/auditEntities";
 import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
 import { ORGANISATION_OUTBOX_ENTITIES } from "./organisation/outboxEntities";
+import { STORE_ENTITIES } from "./stores/storeEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
@@ -24,6 +25,7 @@ const OUTBOX_ENTITIES = [
     ...NOTIFICATION_OUTBOX_ENTITIES,
     ...USER_OUTBOX_ENTITIES,
     ...ORGANISATION_OUTBOX_ENTITIES,
+    ...STORE_ENTITIES,
 ];
 
 export const getOutboxEntity = ({ entity, op }) =>

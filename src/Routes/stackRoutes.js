@@ -2,6 +2,7 @@ import { ACCOUNT_ROUTES } from "./accountRoutes";
 import { AUDIT_ROUTES } from "./auditRoutes";
 import { INSIGHTS_ROUTES } from "./insightsRoutes";
 import { NOTIFICATION_ROUTES } from "./notificationRoutes";
+import { STORE_ROUTES } from "./storeRoutes";
 import { USER_ROUTES } from "./userRoutes";
 import { VISIT_ROUTES } from "./visitRoutes";
 
@@ -16,4 +17,5 @@ export const STACK_ROUTES = [
     ...INSIGHTS_ROUTES,
     ...NOTIFICATION_ROUTES,
     ...USER_ROUTES,
+    ...STORE_ROUTES,
 ];

@@ -4,6 +4,7 @@ import EmptyState from "../../Components/states/EmptyState";
 import { hasModule } from "../../Domain/access";
 import { useCurrentUser } from "../../Queries/session";
 import AuditTiles from "../audits/AuditTiles";
+import StoreTiles from "../manage/stores/StoreTiles";
 import UserTiles from "../manage/users/UserTiles";
 import OpenTicketsTile from "../tickets/OpenTicketsTile";
 import VisitTiles from "../visits/VisitTiles";
@@ -13,6 +14,7 @@ const MODULE_TILES = [
     { module: "audits", Tiles: AuditTiles },
     { module: "tickets", Tiles: OpenTicketsTile },
     { module: "visits", Tiles: VisitTiles },
+    { module: "stores", Tiles: StoreTiles },
     { module: "users", Tiles: UserTiles },
 ];
 

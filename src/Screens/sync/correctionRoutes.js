@@ -20,6 +20,7 @@ const CORRECTION_ROUTE_GETTERS = {
     ...TICKET_CORRECTION_ROUTE_GETTERS,
     user: item => ({ name: "UserForm", params: { userId: item.entityId } }),
     organisationSettings: () => ({ name: "OrganisationSettings" }),
+    store: item => ({ name: "StoreForm", params: { storeId: item.entityId } }),
 };
 
 export const getCorrectionRoute = item =>
