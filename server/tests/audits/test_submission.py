@@ -2,7 +2,6 @@ from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 import pytest
-from sqlalchemy import event
 
 from aislemark.access.roles import Role
 from aislemark.audits.models import Audit
@@ -22,6 +21,7 @@ from tests.support.factories import (
     reload_record,
     update_record,
 )
+from tests.support.statements import record_statements
 
 
 @pytest.fixture
@@ -253,14 +253,8 @@ def count_submission_statements(client, auditor, upload_photo, question_count):
     answers = [build_answer_input(item, photoIds=[upload_photo()]) for item in questions]
     check_in = CheckInFactory(visit=VisitFactory(assignee=auditor))
     payload = build_submission(check_in, template, answers=answers)
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_args):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    submit_audit(client, payload)
-    event.remove(db.engine, "before_cursor_execute", record_statement)
+    with record_statements() as statements:
+        submit_audit(client, payload)
     return len(statements)
 
 
