@@ -1,3 +1,5 @@
+import { MAX_PLAN_VISIT_COUNT } from "../Config/limits";
+
 const MESSAGES_BY_CODE = {
     // The phone and the connection
     network_error: "Can't reach the server. Check your connection.",
@@ -50,6 +52,14 @@ const MESSAGES_BY_CODE = {
     location_timeout:
         "Your phone found no location signal. Move near a window or step outside, and try again.",
     visit_not_today: "You can only check in on the day of the visit.",
+
+    // Beat plans
+    plan_visit_limit: `A plan holds at most ${MAX_PLAN_VISIT_COUNT} visits, and a day would have more.`,
+    assignee_cannot_visit:
+        "This auditor has been deactivated or can no longer be given visits.",
+    planned_store_inactive: "One of the stores has been deactivated.",
+    planned_template_unavailable:
+        "One of the questionnaires is archived or not published.",
 
     // Audits
     check_in_required:

@@ -5,6 +5,7 @@ import { STORE_ENTITIES } from "./stores/storeEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
+import { PLAN_ENTITIES } from "./plans/planEntities";
 
 /**
  * Every kind of outbox item. A descriptor has:
@@ -26,6 +27,7 @@ const OUTBOX_ENTITIES = [
     ...USER_OUTBOX_ENTITIES,
     ...ORGANISATION_OUTBOX_ENTITIES,
     ...STORE_ENTITIES,
+    ...PLAN_ENTITIES,
 ];
 
 export const getOutboxEntity = ({ entity, op }) =>

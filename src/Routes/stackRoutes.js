@@ -5,6 +5,7 @@ import { NOTIFICATION_ROUTES } from "./notificationRoutes";
 import { STORE_ROUTES } from "./storeRoutes";
 import { USER_ROUTES } from "./userRoutes";
 import { VISIT_ROUTES } from "./visitRoutes";
+import { PLAN_ROUTES } from "./planRoutes";
 
 /**
  * The signed-in screens above the tabs: `{ name, component, modules?, path? }`. A route needs one of
@@ -18,4 +19,5 @@ export const STACK_ROUTES = [
     ...NOTIFICATION_ROUTES,
     ...USER_ROUTES,
     ...STORE_ROUTES,
+    ...PLAN_ROUTES,
 ];

@@ -1,6 +1,7 @@
 import { AUDIT_RULES } from "./auditRules";
 import { CHECK_IN_RULES } from "./checkInRules";
 import { USER_OUTBOX_RULES } from "./userRules";
+import { PLAN_RULES } from "./planRules";
 
 /**
  * What the server does beyond `Domain`'s `applyItem`, keyed by "entity/op". Each part is optional:
@@ -12,4 +13,5 @@ import { USER_OUTBOX_RULES } from "./userRules";
  */
 export const OUTBOX_RULES = {...AUDIT_RULES,...CHECK_IN_RULES,
 ...USER_OUTBOX_RULES,
+...PLAN_RULES,
 };

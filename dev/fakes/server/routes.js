@@ -6,6 +6,7 @@ import { PASSWORD_ROUTES } from "./passwordRoutes";
 import { PHOTO_ROUTES } from "./photoRoutes";
 import { PULL_ROUTE } from "./pullRoute";
 import { STORE_HISTORY_ROUTE } from "./storeHistoryRoute";
+import { OVERVIEW_ROUTE } from "./overviewRoute";
 
 /**
  * Each route is `{ method, pattern, handleRequest, allowsAnonymous? }`. `handleRequest` receives
@@ -13,4 +14,5 @@ import { STORE_HISTORY_ROUTE } from "./storeHistoryRoute";
  */
 export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, ...AUDIT_ROUTES, STORE_HISTORY_ROUTE, ...NOTIFICATION_ROUTES,
 ...PASSWORD_ROUTES,
+OVERVIEW_ROUTE,
 ];

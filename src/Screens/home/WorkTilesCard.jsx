@@ -8,6 +8,7 @@ import StoreTiles from "../manage/stores/StoreTiles";
 import UserTiles from "../manage/users/UserTiles";
 import OpenTicketsTile from "../tickets/OpenTicketsTile";
 import VisitTiles from "../visits/VisitTiles";
+import PlanTiles from "../manage/plans/PlanTiles";
 
 /** `{ module, Tiles }`, in display order. `Tiles` renders the module's `MetricTile`s. */
 const MODULE_TILES = [
@@ -15,6 +16,7 @@ const MODULE_TILES = [
     { module: "tickets", Tiles: OpenTicketsTile },
     { module: "visits", Tiles: VisitTiles },
     { module: "stores", Tiles: StoreTiles },
+    { module: "beat_plans", Tiles: PlanTiles },
     { module: "users", Tiles: UserTiles },
 ];
 

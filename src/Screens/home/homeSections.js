@@ -4,6 +4,9 @@ import AttentionCard from "../audits/AttentionCard";
 import MyTicketsSection from "../tickets/MyTicketsSection";
 import TodayVisitsCard from "../visits/TodayVisitsCard";
 import WorkTilesCard from "./WorkTilesCard";
+import OverviewCard from "./manager/OverviewCard";
+import SetUpCard from "./manager/SetUpCard";
+import TeamVisitsCard from "./manager/TeamVisitsCard";
 
 /**
  * The cards of Home, in display order. A section needs one of its `modules`, if it lists any, and
@@ -21,6 +24,23 @@ const HOME_SECTIONS = [
         Section: MyTicketsSection,
         modules: ["tickets"],
         leadingRoles: ["resolver"],
+    },
+    {
+        key: "setUp",
+        Section: SetUpCard,
+        modules: ["stores", "templates", "users", "beat_plans"],
+        leadingRoles: ["manager", "admin"],
+    },
+    {
+        key: "teamVisits",
+        Section: TeamVisitsCard,
+        modules: ["beat_plans"],
+        leadingRoles: ["manager", "admin"],
+    },
+    {
+        key: "overview",
+        Section: OverviewCard,
+        leadingRoles: ["manager", "admin"],
     },
     { key: "workTiles", Section: WorkTilesCard },
     { key: "attention", Section: AttentionCard, modules: ["audits"] },

@@ -21,6 +21,11 @@ const CORRECTION_ROUTE_GETTERS = {
     user: item => ({ name: "UserForm", params: { userId: item.entityId } }),
     organisationSettings: () => ({ name: "OrganisationSettings" }),
     store: item => ({ name: "StoreForm", params: { storeId: item.entityId } }),
+    beatPlan: item => ({ name: "PlanForm", params: { planId: item.entityId } }),
+    visitSelection: item => ({
+        name: "VisitSelection",
+        params: { batchId: item.entityId },
+    }),
 };
 
 export const getCorrectionRoute = item =>

@@ -1,0 +1,5 @@
+/** @returns {Promise<import("./schema").components["schemas"]["Overview"]>} */
+export const fetchOverview = client =>
+    client.sendRequest("GET", "/overview", {
+        expectedKey: "oldestRejectedAudits",
+    });

@@ -1,0 +1,60 @@
+import { fetchOverview } from "../Api/overview";
+import { sortBy } from "../Domain/arrays";
+import { useLocalQuery } from "./useLocalQuery";
+import { useSnapshotQuery } from "./useServerQuery";
+
+const omitAudits = (overview, auditIds) => {
+    const audits = overview.oldestRejectedAudits.filter(
+        ({ id }) => !auditIds.includes(id),
+    );
+    const omittedCount = overview.oldestRejectedAudits.length - audits.length;
+    return {
+        ...overview,
+        oldestRejectedAudits: audits,
+        rejectedAuditCount: overview.rejectedAuditCount - omittedCount,
+    };
+};
+
+/** The last `GET /overview`, without the audits whose archiving is queued. */
+export const useOverview = () => {
+    const query = useSnapshotQuery({
+        snapshotId: "overview",
+        fetchData: fetchOverview,
+        staleTime: 0,
+    });
+    const { data: archivedIds = [] } = useLocalQuery({
+        queryKey: ["outbox", "archivedAuditIds"],
+        collections: ["outbox"],
+        read: view =>
+            view
+                .getRecords("outbox")
+                .filter(
+                    item =>
+                        item.entity === "auditArchive" &&
+                        item.state !== "failed",
+                )
+                .map(item => item.entityId),
+    });
+    return {
+        ...query,
+        data: query.data && omitAudits(query.data, archivedIds),
+    };
+};
+
+/** The audits that await QC, oldest first. */
+export const useReviewBacklog = () =>
+    useLocalQuery({
+        queryKey: ["audits", "reviewBacklog"],
+        collections: ["audits"],
+        read: view =>
+            sortBy(
+                view
+                    .getRecords("audits")
+                    .filter(
+                        audit =>
+                            ["submitted", "in_review"].includes(audit.status) &&
+                            !audit.archivedAt,
+                    ),
+                audit => audit.receivedAt,
+            ),
+    });

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import Avatar from "../../../Components/Avatar";
+import Card from "../../../Components/Card";
+import Icon from "../../../Components/Icon";
+import ListRow from "../../../Components/ListRow";
+import ProgressBar from "../../../Components/ProgressBar";
+import { palette } from "../../../Config/theme";
+import { summariseProgress } from "../../../Domain/plans/planProgress";
+import ProgressBadges from "./ProgressBadges";
+
+/** One auditor's progress on `date`. It opens their plan, or the form if they have no visits. */
+const AssigneeDayCard = ({ assignee: { id, name, visits }, date, now }) => {
+    const navigation = useNavigation();
+    if (visits.length === 0) {
+        return (
+            <Card
+                aria-label={`${name}, no visits, add a plan`}
+                onPress={() =>
+                    navigation.navigate("PlanForm", { assigneeId: id, date })
+                }
+            >
+                <ListRow
+                    leading={<Avatar name={name} tone="neutral" />}
+                    title={name}
+                    subtitle="No visits"
+                    trailing={<Icon name="plus" color={palette.link} />}
+                />
+            </Card>
+        );
+    }
+
+    const progress = summariseProgress(visits, now);
+    const fraction = progress.auditedCount / progress.visitCount;
+    return (
+        <Card
+            onPress={() =>
+                navigation.navigate("PlanDetail", {
+                    planId: visits[0].beatPlanId,
+                })
+            }
+        >
+            <ListRow
+                leading={<Avatar name={name} />}
+                title={name}
+                subtitle={`${progress.auditedCount} of ${progress.visitCount} audited`}
+                trailing={
+                    <Icon name="chevron-right" color={palette.outlineStrong} />
+                }
+            />
+            <ProgressBar
+                fraction={fraction}
+                tone={fraction === 1 ? "success" : "info"}
+            />
+            <ProgressBadges progress={progress} />
+        </Card>
+    );
+};
+
+export default AssigneeDayCard;

@@ -1,0 +1,50 @@
+import Screen from "../../../Components/Screen";
+import QueryView from "../../../Components/states/QueryView";
+import { useBeatPlan, usePlanningView } from "../../../Queries/plans";
+import RecordEditor from "../common/RecordEditor";
+import EditPlanForm from "./EditPlanForm";
+import NewPlanForm from "./NewPlanForm";
+
+/** Edits the plan or refused create `planId`. A new plan starts from `assigneeId`, `date` and `visits`. */
+const PlanFormScreen = ({ route }) => {
+    const { planId, ...defaults } = route.params ?? {};
+    const viewQuery = usePlanningView();
+    const planQuery = useBeatPlan(planId);
+    const title = planId ? "Edit plan" : "New plan";
+    const unresolvedQuery = [viewQuery, planQuery].find(
+        query => query.data === undefined,
+    );
+    if (unresolvedQuery) {
+        return (
+            <Screen title={title}>
+                <QueryView query={unresolvedQuery} />
+            </Screen>
+        );
+    }
+    return (
+        <RecordEditor
+            title={title}
+            entity="beatPlan"
+            collection="beatPlans"
+            recordId={planId}
+        >
+            {edit =>
+                edit.isNew ? (
+                    <NewPlanForm
+                        edit={edit}
+                        view={viewQuery.data}
+                        defaults={defaults}
+                    />
+                ) : (
+                    <EditPlanForm
+                        edit={edit}
+                        view={viewQuery.data}
+                        plan={planQuery.data}
+                    />
+                )
+            }
+        </RecordEditor>
+    );
+};
+
+export default PlanFormScreen;

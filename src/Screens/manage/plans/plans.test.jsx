@@ -1,0 +1,191 @@
+import { screen } from "@testing-library/react-native";
+import { buildPlanScenario } from "../../../../dev/testing/planScenario";
+import {
+    pressButton,
+    pressElement,
+    renderSignedInApp,
+    setConnected,
+} from "../../../../dev/testing/renderApp";
+import { sortBy } from "../../../Domain/arrays";
+
+const pressRole = (role, name) =>
+    pressElement(screen.getByRole(role, { name }));
+
+const openPlanDay = async statuses => {
+    const scenario = buildPlanScenario(statuses);
+    const phone = await renderSignedInApp(scenario);
+    await pressButton("View plans");
+    return { ...scenario, phone };
+};
+
+const listServerVisits = ({ server }, assignee) =>
+    sortBy(server.database.getRecords("visits"), visit => visit.order).filter(
+        visit => visit.assigneeId === assignee.id,
+    );
+
+const listServerStoreNames = (phone, assignee) =>
+    listServerVisits(phone, assignee).map(
+        visit => phone.server.database.getRecord("stores", visit.storeId).name,
+    );
+
+const startNorthPlan = async () => {
+    await pressButton(/^Karthik Iyer/);
+    await pressButton("Add stores");
+    await pressButton("Region: All regions");
+    await pressRole("radio", "North");
+    await pressButton("Select all");
+    await pressButton("Add 2 stores");
+};
+
+const openEditForm = async () => {
+    await pressButton(/Priya Raman/);
+    await pressButton("Edit plan");
+};
+
+describe("a new plan", () => {
+    it("shows at once offline and is sent after reconnecting", async () => {
+        const { phone, colleague } = await openPlanDay();
+        await setConnected(phone, false);
+        await startNorthPlan();
+
+        await pressButton("Assign plan");
+        expect(screen.getByText("0 of 2 audited")).toBeVisible();
+        await setConnected(phone, true);
+
+        expect(listServerStoreNames(phone, colleague)).toEqual([
+            "Airport Road",
+            "Temple Street",
+        ]);
+    });
+
+    it("counts the visits that a repeat creates", async () => {
+        await openPlanDay();
+        await startNorthPlan();
+
+        await pressRole("switch", "Repeat weekly");
+
+        expect(screen.getByText(/^8 visits on 4 days/)).toBeVisible();
+    });
+
+    it("can be corrected after a store was deactivated meanwhile", async () => {
+        const { phone, colleague, records } = await openPlanDay();
+        await startNorthPlan();
+        phone.server.putRecords({
+            stores: [{ ...records.stores[0], active: false }],
+        });
+        await pressButton("Assign plan");
+
+        await pressButton("Review");
+        await pressButton("Actions for Airport Road");
+        await pressButton("Remove from plan");
+        await pressButton("Assign plan");
+
+        expect(listServerStoreNames(phone, colleague)).toEqual([
+            "Temple Street",
+        ]);
+    });
+});
+
+describe("editing a plan", () => {
+    it("reorders its visits", async () => {
+        const { phone, auditor } = await openPlanDay(["planned", "planned"]);
+        await openEditForm();
+
+        await pressButton("Move Lake View up");
+        await pressButton("Save plan");
+
+        expect(listServerStoreNames(phone, auditor)).toEqual([
+            "Lake View",
+            "Airport Road",
+        ]);
+    });
+
+    it("changes the questionnaire of every visit that has not started", async () => {
+        const { phone, auditor, records } = await openPlanDay([
+            "checked_in",
+            "planned",
+        ]);
+        await openEditForm();
+
+        await pressButton(/^Questionnaire for all/);
+        await pressRole("radio", "Food safety");
+        await pressButton("Save plan");
+
+        expect(
+            listServerVisits(phone, auditor).map(visit => visit.templateId),
+        ).toEqual(records.templates.map(({ id }) => id));
+    });
+
+    it("keeps the input when another manager edited first", async () => {
+        const { phone, auditor } = await openPlanDay(["planned", "planned"]);
+        await openEditForm();
+        await pressButton("Move Lake View up");
+        phone.server.setInterceptor("/outbox", () =>
+            Response.json(
+                { code: "edit_conflict", message: "Conflict." },
+                { status: 409 },
+            ),
+        );
+        await pressButton("Save plan");
+        phone.server.setInterceptor("/outbox", null);
+
+        await pressButton("Review");
+        expect(
+            screen.getByText(/Their version has:.*Airport Road, Lake View/),
+        ).toBeVisible();
+        await pressButton("Save plan");
+
+        expect(listServerStoreNames(phone, auditor)).toEqual([
+            "Lake View",
+            "Airport Road",
+        ]);
+    });
+});
+
+it("keeps an audited visit when its plan is deleted", async () => {
+    const { phone, auditor } = await openPlanDay(["audited", "planned"]);
+    await pressButton(/Priya Raman/);
+
+    await pressButton("Plan actions");
+    await pressButton("Delete plan");
+    await pressButton("Delete");
+
+    expect(listServerStoreNames(phone, auditor)).toEqual(["Airport Road"]);
+});
+
+describe("a selection", () => {
+    it("reassigns the visits that have not started", async () => {
+        const { phone, colleague } = await openPlanDay([
+            "checked_in",
+            "planned",
+            "planned",
+        ]);
+        await pressButton("Select visits");
+        await pressButton("Select all");
+
+        await pressButton("Change 2 visits");
+        await pressButton(/^Reassign/);
+        await pressButton(/^To auditor/);
+        await pressRole("radio", "Karthik Iyer");
+        await pressButton("Reassign");
+
+        expect(listServerStoreNames(phone, colleague)).toEqual([
+            "Lake View",
+            "Temple Street",
+        ]);
+    });
+
+    it("does not cancel selected visits that a filter hides", async () => {
+        const { phone, auditor } = await openPlanDay(["planned", "planned"]);
+        await pressButton("Select visits");
+        await pressButton("Select all");
+        await pressButton("Store: All stores");
+        await pressRole("radio", /Lake View/);
+
+        await pressButton("Change 1 visit");
+        await pressButton(/^Cancel visits/);
+        await pressButton("Cancel 1 visit");
+
+        expect(listServerStoreNames(phone, auditor)).toEqual(["Airport Road"]);
+    });
+});

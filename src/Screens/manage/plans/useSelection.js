@@ -1,0 +1,22 @@
+import { useState } from "react";
+
+/** A set of record IDs in the order of their selection. `items` are the records that the list shows. */
+export const useSelection = (items, initialIds) => {
+    const [selectedIds, setSelectedIds] = useState(() => new Set(initialIds));
+    const isEverySelected = items.every(({ id }) => selectedIds.has(id));
+
+    const setSelected = (changedItems, isSelected) => {
+        const newIds = new Set(selectedIds);
+        changedItems.forEach(({ id }) =>
+            isSelected ? newIds.add(id) : newIds.delete(id),
+        );
+        setSelectedIds(newIds);
+    };
+
+    return {
+        selectedIds,
+        isEverySelected,
+        toggleItem: item => setSelected([item], !selectedIds.has(item.id)),
+        toggleAll: () => setSelected(items, !isEverySelected),
+    };
+};
