@@ -3,6 +3,7 @@ import { AUDIT_ROUTES } from "./auditRoutes";
 import { INSIGHTS_ROUTES } from "./insightsRoutes";
 import { NOTIFICATION_ROUTES } from "./notificationRoutes";
 import { STORE_ROUTES } from "./storeRoutes";
+import { TICKET_ROUTES } from "./ticketRoutes";
 import { USER_ROUTES } from "./userRoutes";
 import { VISIT_ROUTES } from "./visitRoutes";
 import { PLAN_ROUTES } from "./planRoutes";
@@ -20,4 +21,5 @@ export const STACK_ROUTES = [
     ...USER_ROUTES,
     ...STORE_ROUTES,
     ...PLAN_ROUTES,
+    ...TICKET_ROUTES,
 ];

@@ -7,6 +7,7 @@ import { PHOTO_ROUTES } from "./photoRoutes";
 import { PULL_ROUTE } from "./pullRoute";
 import { STORE_HISTORY_ROUTE } from "./storeHistoryRoute";
 import { OVERVIEW_ROUTE } from "./overviewRoute";
+import { TICKET_ROUTES } from "./ticketRoutes";
 
 /**
  * Each route is `{ method, pattern, handleRequest, allowsAnonymous? }`. `handleRequest` receives
@@ -14,5 +15,4 @@ import { OVERVIEW_ROUTE } from "./overviewRoute";
  */
 export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, ...AUDIT_ROUTES, STORE_HISTORY_ROUTE, ...NOTIFICATION_ROUTES,
 ...PASSWORD_ROUTES,
-OVERVIEW_ROUTE,
-];
+OVERVIEW_ROUTE, ...TICKET_ROUTES];
