@@ -1,5 +1,6 @@
 import AuditsTabScreen from "../Screens/audits/list/AuditsTabScreen";
 import HomeTabScreen from "../Screens/home/HomeTabScreen";
+import InsightsTabScreen from "../Screens/insights/InsightsTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
 import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
@@ -19,6 +20,13 @@ export const TAB_ROUTES = [
         icon: "map-marker-path",
         component: BeatPlanScreen,
         modules: ["visits"],
+    },
+    {
+        name: "Insights",
+        label: "Insights",
+        icon: "chart-line",
+        component: InsightsTabScreen,
+        modules: ["insights"],
     },
     {
         name: "Audits",

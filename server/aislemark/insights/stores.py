@@ -7,6 +7,7 @@ from sqlalchemy import func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from aislemark.audit_history.filters import build_region_conditions, build_template_conditions
+from aislemark.audits.embedded_records import select_previous_audit
 from aislemark.audits.models import Audit
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
@@ -14,7 +15,6 @@ from aislemark.insights.ranking import Ranking
 from aislemark.insights.scope import InsightScope
 from aislemark.insights.scores import AVERAGE_SCORE, round_pct
 from aislemark.stores.models import Store
-from aislemark.templates.models import Template
 
 UNAUDITED_DAY_COUNT = 30
 
@@ -40,31 +40,19 @@ def rank_stores(scope: InsightScope) -> Ranking:
 
 def count_repeat_findings(scope: InsightScope, store_ids: list[UUID]) -> dict[UUID, int]:
     """Count the findings of each store's latest counted audit that its previous audit has too."""
-    latest = (
-        select(Audit.store_id, Audit.submitted_at, Audit.failed_question_ids, Template.family_id)
-        .join(Template, Template.id == Audit.template_id)
+    latest_audit_ids = (
+        select(Audit.id)
         .where(Audit.store_id.in_(store_ids), *scope.counted_audit_conditions)
         .ext(distinct_on(Audit.store_id))
         .order_by(Audit.store_id, Audit.submitted_at.desc())
-        .subquery()
+        .correlate(None)
     )
-    previous_failed_ids = (
-        select(Audit.failed_question_ids)
-        .join(Template, Template.id == Audit.template_id)
-        .where(
-            Audit.store_id == latest.c.store_id,
-            Audit.submitted_at < latest.c.submitted_at,
-            Audit.archived_at.is_(None),
-            Template.family_id == latest.c.family_id,
-        )
-        .order_by(Audit.submitted_at.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-    statement = select(latest.c.store_id, latest.c.failed_question_ids, previous_failed_ids)
+    statement = select(Audit.store_id, Audit.failed_question_ids, select_previous_audit())
+    rows = db.session.execute(statement.where(Audit.id.in_(latest_audit_ids)))
     return {
-        store_id: len(set(failed_ids).intersection(previous_ids or []))
-        for store_id, failed_ids, previous_ids in db.session.execute(statement)
+        store_id: len(set(map(UUID, previous_audit["failedQuestionIds"])) & set(failed_ids))
+        for store_id, failed_ids, previous_audit in rows
+        if previous_audit
     }
 
 

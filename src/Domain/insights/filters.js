@@ -10,6 +10,8 @@ export const PERIOD_LABELS = {
     last_month: "Last month",
 };
 
+export const DEFAULT_FILTERS = { period: "last_8_weeks" };
+
 /** Returns "7 Jan" or "1 Jan – 7 Jan". */
 export const formatDateRange = ({ dateFrom, dateTo }) =>
     dateFrom === dateTo

@@ -14,6 +14,7 @@ import { useOwnVisits } from "../../Queries/visits";
 import { useCurrentTime } from "../common/useCurrentTime";
 import FailedCheckInsNotice from "../manage/stores/FailedCheckInsNotice";
 import StoreTicketsCard from "../tickets/StoreTicketsCard";
+import StoreScoreTrendCard from "../insights/StoreScoreTrendCard";
 import RecentAuditsCard from "./RecentAuditsCard";
 import StoreLocationCard from "./StoreLocationCard";
 import StoreVisitCard from "./StoreVisitCard";
@@ -90,6 +91,9 @@ const StoreDetailScreen = ({ navigation, route }) => {
                         )}
                         <StoreLocationCard store={store} />
                         {visit && <StoreVisitCard visit={visit} now={now} />}
+                        {readsAudits && (
+                            <StoreScoreTrendCard storeId={storeId} />
+                        )}
                         {readsAudits && <RecentAuditsCard storeId={storeId} />}
                         {readsTickets && <StoreTicketsCard storeId={storeId} />}
                     </ScreenScroll>

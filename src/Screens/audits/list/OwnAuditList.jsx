@@ -38,7 +38,13 @@ const renderEntry = entry =>
     );
 
 /** The user's drafts and audits, from the phone. `filter` is a key of `ENTRY_FILTERS`, or undefined. */
-const OwnAuditList = ({ searchText, filter, onFilterChange, onClear }) => {
+const OwnAuditList = ({
+    searchText,
+    filter,
+    scopeSelector,
+    onFilterChange,
+    onClear,
+}) => {
     const query = useOwnAuditEntries();
     const requestSync = useRequestSync();
     const listMatches = entries =>
@@ -51,6 +57,7 @@ const OwnAuditList = ({ searchText, filter, onFilterChange, onClear }) => {
     return (
         <>
             <FilterBar>
+                {scopeSelector}
                 {Object.entries(ENTRY_FILTERS).map(([name, { label }]) => (
                     <Chip
                         key={name}

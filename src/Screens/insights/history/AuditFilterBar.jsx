@@ -17,7 +17,7 @@ const STATUS_OPTIONS = ["submitted", "in_review", "approved", "rejected"].map(
     }),
 );
 
-const AuditFilterBar = ({ filters, onChange }) => {
+const AuditFilterBar = ({ filters, scopeSelector, onChange }) => {
     const [isPeriodOpen, setIsPeriodOpen] = useState(false);
     const { data: users = [] } = useUsers();
     const storeOptions = useStoreOptions({ includesInactive: true });
@@ -47,6 +47,7 @@ const AuditFilterBar = ({ filters, onChange }) => {
 
     return (
         <FilterBar>
+            {scopeSelector}
             <Chip
                 label={formatPeriod(filters)}
                 aria-label={`Period: ${formatPeriod(filters)}`}

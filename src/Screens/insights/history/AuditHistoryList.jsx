@@ -1,13 +1,8 @@
-import { StyleSheet, View } from "react-native";
-
 import Badge from "../../../Components/Badge";
-import SearchField from "../../../Components/forms/SearchField";
 import RecordList from "../../../Components/RecordList";
 import EmptyState from "../../../Components/states/EmptyState";
 import NoResultsState from "../../../Components/states/NoResultsState";
 import QueryView from "../../../Components/states/QueryView";
-import { MAX_NAME_LENGTH } from "../../../Config/limits";
-import { space } from "../../../Config/theme";
 import { formatScore, getScoreTone } from "../../../Domain/scoreDisplay";
 import { useAuditHistory } from "../../../Queries/auditHistory";
 import AuditCard from "../../audits/AuditCard";
@@ -27,30 +22,19 @@ const CategoryScoreBadge = ({ audit, categoryId }) => {
     );
 };
 
-/** The server's audits, with search and filters. `filterState` comes from `useAuditFilters`. */
-const AuditHistoryList = ({ filterState }) => {
-    const {
-        filters,
-        setFilters,
-        searchText,
-        setSearchText,
-        queryFilters,
-        isChanged,
-        resetFilters,
-    } = filterState;
+/** The server's audits, below their filters. `filterState` comes from `useAuditFilters`. */
+const AuditHistoryList = ({ filterState, scopeSelector }) => {
+    const { filters, setFilters, queryFilters, isChanged, resetFilters } =
+        filterState;
     const query = useAuditHistory(queryFilters);
 
     return (
         <>
-            <View style={styles.search}>
-                <SearchField
-                    label="Search by store or auditor"
-                    maxLength={MAX_NAME_LENGTH}
-                    value={searchText}
-                    onChange={setSearchText}
-                />
-            </View>
-            <AuditFilterBar filters={filters} onChange={setFilters} />
+            <AuditFilterBar
+                scopeSelector={scopeSelector}
+                filters={filters}
+                onChange={setFilters}
+            />
             <QueryView query={query}>
                 {audits => (
                     <RecordList
@@ -82,9 +66,5 @@ const AuditHistoryList = ({ filterState }) => {
         </>
     );
 };
-
-const styles = StyleSheet.create({
-    search: { paddingHorizontal: space.lg, paddingTop: space.md },
-});
 
 export default AuditHistoryList;

@@ -1,5 +1,7 @@
 import Screen from "../../../Components/Screen";
+import ExportButton from "../ExportButton";
 import AuditHistoryList from "./AuditHistoryList";
+import AuditSearchField from "./AuditSearchField";
 import { useAuditFilters } from "./useAuditFilters";
 
 /** Route parameters: `title`, `subtitle?`, and `filters`, the query parameters of `GET /audits`. */
@@ -8,7 +10,12 @@ const AuditHistoryScreen = ({ route }) => {
     const filterState = useAuditFilters(filters);
 
     return (
-        <Screen title={title} subtitle={subtitle}>
+        <Screen
+            title={title}
+            subtitle={subtitle}
+            headerContent={<AuditSearchField filterState={filterState} />}
+            actions={<ExportButton auditFilters={filterState.queryFilters} />}
+        >
             <AuditHistoryList filterState={filterState} />
         </Screen>
     );

@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+
+import EmptyState from "../../Components/states/EmptyState";
+import { useHasModule } from "../../Queries/session";
+import CountedAuditsCard from "./CountedAuditsCard";
+import OverviewCard from "./OverviewCard";
+import RankingCard from "./rankings/RankingCard";
+import { RANKINGS } from "./rankings/rankings";
+import ResolutionTimeCard from "./ResolutionTimeCard";
+import TicketBacklogCard from "./TicketBacklogCard";
+
+const hasActivity = ({
+    organisationHasAudits,
+    visits,
+    ticketBacklog,
+    resolutionTimes,
+}) =>
+    organisationHasAudits ||
+    visits.dueCount > 0 ||
+    resolutionTimes.length > 0 ||
+    Object.values(ticketBacklog).some(count => count > 0);
+
+const InsightsDashboard = ({ insights, scope, onEditFilters }) => {
+    const navigation = useNavigation();
+    const canPlanVisits = useHasModule("beat_plans");
+
+    if (!hasActivity(insights)) {
+        return (
+            <EmptyState
+                icon="chart-line"
+                title="No insights yet"
+                message="Scores and trends appear here after your team's first audit."
+                action={
+                    canPlanVisits && {
+                        label: "Plan visits",
+                        onPress: () => navigation.navigate("PlanDay"),
+                    }
+                }
+            />
+        );
+    }
+
+    return (
+        <>
+            <OverviewCard
+                insights={insights}
+                scope={scope}
+                onEditFilters={onEditFilters}
+            />
+            {Object.keys(RANKINGS)
+                .filter(
+                    name =>
+                        insights.scores.countedCount > 0 ||
+                        !RANKINGS[name].needsScores,
+                )
+                .map(name => (
+                    <RankingCard
+                        key={name}
+                        name={name}
+                        page={insights.rankings[name]}
+                        scope={scope}
+                    />
+                ))}
+            <TicketBacklogCard backlog={insights.ticketBacklog} scope={scope} />
+            <ResolutionTimeCard
+                resolutionTimes={insights.resolutionTimes}
+                scope={scope}
+            />
+            <CountedAuditsCard scores={insights.scores} scope={scope} />
+        </>
+    );
+};
+
+export default InsightsDashboard;
