@@ -1,11 +1,11 @@
 import { tones } from "../../Config/theme";
+import { groupBy } from "../arrays";
 import { findNextVisit } from "./visitDetails";
 import { getVisitStatus, VISIT_STATUS_DISPLAY } from "./visitStatus";
 
 /** Returns one `StoreMap` pin per store. Its `id` is that of the store's next visit among `visits`. */
 export const createMapPins = (visits, now) =>
-    [...new Set(visits.map(visit => visit.storeId))].map(storeId => {
-        const storeVisits = visits.filter(visit => visit.storeId === storeId);
+    [...groupBy(visits, visit => visit.storeId).values()].map(storeVisits => {
         const visit = findNextVisit(storeVisits, now) ?? storeVisits[0];
         const { tone } = VISIT_STATUS_DISPLAY[getVisitStatus(visit, now)];
         return {

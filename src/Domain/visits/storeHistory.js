@@ -1,9 +1,9 @@
 import { DAY_MS } from "../../Config/durations";
 import { MAX_HISTORY_AUDIT_COUNT } from "../../Config/limits";
 import { sortBy } from "../arrays";
+import { isUnresolved } from "../tickets/rules";
 
 const PREFETCH_HORIZON_MS = 7 * DAY_MS;
-const UNRESOLVED_TICKET_STATUSES = ["open", "in_progress"];
 
 /** A user needs one of these modules to see a store's audit summaries. */
 export const AUDIT_HISTORY_MODULES = ["audits", "qc", "insights"];
@@ -57,5 +57,5 @@ export const mergeStoreHistories = histories => ({
     tickets: mergeRecords(
         histories.flatMap(history => history.tickets),
         "createdAt",
-    ).filter(ticket => UNRESOLVED_TICKET_STATUSES.includes(ticket.status)),
+    ).filter(isUnresolved),
 });

@@ -1,4 +1,4 @@
-import { sortBy } from "../arrays";
+import { groupBy, sortBy } from "../arrays";
 import { getVisitStatus, isVisitToday } from "./visitStatus";
 
 export const VISIT_DETAIL_COLLECTIONS = [
@@ -14,8 +14,8 @@ const indexByVisitId = records =>
     new Map(records.map(record => [record.visitId, record]));
 
 /**
- * Returns the visits of `userId` in planned order. Each also has its `store`, `templateName`,
- * `stopNumber` (from 1 on each date), `checkIn` (the passed one, or else the latest attempt),
+ * Returns the visits of `userId`, each date's in planned order. Each also has its `store`,
+ * `templateName`, `stopNumber` (from 1), `checkIn` (the passed one, or else the latest attempt),
  * `auditId` (once submitted) and `hasDraft`.
  */
 export const readVisitDetails = (view, userId) => {
@@ -37,20 +37,22 @@ export const readVisitDetails = (view, userId) => {
                 view.getRecord("stores", visit.storeId),
         );
 
-    const stopCountsByDate = new Map();
-    return sortBy(visits, visit => visit.order).map(visit => {
-        const stopNumber = (stopCountsByDate.get(visit.date) ?? 0) + 1;
-        stopCountsByDate.set(visit.date, stopNumber);
-        return {
-            ...visit,
-            store: view.getRecord("stores", visit.storeId),
-            templateName: view.getRecord("templates", visit.templateId)?.name,
-            stopNumber,
-            checkIn: checkInsByVisitId.get(visit.id),
-            auditId: auditsByVisitId.get(visit.id)?.id,
-            hasDraft: draftsByVisitId.has(visit.id),
-        };
+    const addDetails = (visit, index) => ({
+        ...visit,
+        store: view.getRecord("stores", visit.storeId),
+        templateName: view.getRecord("templates", visit.templateId)?.name,
+        stopNumber: index + 1,
+        checkIn: checkInsByVisitId.get(visit.id),
+        auditId: auditsByVisitId.get(visit.id)?.id,
+        hasDraft: draftsByVisitId.has(visit.id),
     });
+    const visitsByDate = groupBy(
+        sortBy(visits, visit => visit.order),
+        visit => visit.date,
+    );
+    return [...visitsByDate.values()].flatMap(dateVisits =>
+        dateVisits.map(addDetails),
+    );
 };
 
 /** Returns "viewAudit", "continueAudit", "startAudit", "checkIn", or null outside the visit's date. */

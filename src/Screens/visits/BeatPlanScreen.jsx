@@ -28,7 +28,7 @@ const BeatPlanScreen = ({ navigation, route }) => {
     const visits = visitsQuery.data ?? [];
     const today = getPlanToday(visits, now);
     const date = route.params?.date ?? today;
-    const nextPlanDate = findNextPlanDate(visits, date);
+    const nextPlanDate = date >= today && findNextPlanDate(visits, date);
     // Today is selected by having no date, so that the screen follows midnight.
     const selectDate = value =>
         navigation.setParams({ date: value === today ? undefined : value });

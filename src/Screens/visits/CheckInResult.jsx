@@ -14,7 +14,7 @@ const MIN_HEIGHT_FOR_DIAGRAM = 600;
 
 const LOCATING_DESCRIPTION = {
     title: "Finding your location…",
-    message: "Stay at the store. This takes a few seconds.",
+    message: "This takes a few seconds.",
 };
 const VERDICTS = {
     pending: { icon: "dots-horizontal", tone: "neutral", label: "measuring" },
@@ -97,12 +97,7 @@ const CheckInResult = ({ store, checkIn }) => {
 
 const styles = StyleSheet.create({
     texts: { alignItems: "center", gap: space.sm, paddingVertical: space.sm },
-    title: {
-        ...textStyles.title,
-        fontSize: 20,
-        lineHeight: 28,
-        textAlign: "center",
-    },
+    title: { ...textStyles.title, textAlign: "center" },
     message: { ...textStyles.secondary, maxWidth: 280, textAlign: "center" },
 });
 

@@ -7,7 +7,7 @@ import { isAccurateEnough } from "../../Domain/visits/geofence";
 
 const WIDTH = 256;
 const HEIGHT = 196;
-const CENTER_Y = 122;
+const FENCE_MARGIN = 8;
 const FENCE_RADIUS = 68;
 const STORE_MARKER_SIZE = 44;
 const LABEL_WIDTH = 80;
@@ -19,15 +19,19 @@ const OUTSIDE_OFFSET = 172;
 
 const calculateLayout = (radiusM, distanceM = 0) => {
     const isOutside = distanceM > radiusM;
-    const centerX = isOutside ? FENCE_RADIUS + 8 : WIDTH / 2;
+    const centerX = isOutside ? FENCE_RADIUS + FENCE_MARGIN : WIDTH / 2;
+    const centerY = isOutside
+        ? HEIGHT - FENCE_RADIUS - FENCE_MARGIN
+        : HEIGHT / 2;
     const offset = isOutside
         ? OUTSIDE_OFFSET
         : MIN_INSIDE_OFFSET +
           ((MAX_INSIDE_OFFSET - MIN_INSIDE_OFFSET) * distanceM) / radiusM;
     return {
         centerX,
+        centerY,
         userX: centerX + offset * Math.cos(BEARING_RADIANS),
-        userY: CENTER_Y - offset * Math.sin(BEARING_RADIANS),
+        userY: centerY - offset * Math.sin(BEARING_RADIANS),
     };
 };
 
@@ -42,7 +46,7 @@ const DiagramLabel = ({ x, top, color, children }) => (
 
 /** Illustrates the store area and, with `checkIn`, where the user is. The adjacent text says the same. */
 const GeofenceDiagram = ({ radiusM, checkIn }) => {
-    const { centerX, userX, userY } = calculateLayout(
+    const { centerX, centerY, userX, userY } = calculateLayout(
         radiusM,
         checkIn?.distanceM,
     );
@@ -54,7 +58,7 @@ const GeofenceDiagram = ({ radiusM, checkIn }) => {
             <Svg width={WIDTH} height={HEIGHT}>
                 <Circle
                     cx={centerX}
-                    cy={CENTER_Y}
+                    cy={centerY}
                     r={FENCE_RADIUS}
                     fill={tones.info.tint}
                     stroke={palette.graphic}
@@ -65,7 +69,7 @@ const GeofenceDiagram = ({ radiusM, checkIn }) => {
                     <>
                         <Line
                             x1={centerX}
-                            y1={CENTER_Y}
+                            y1={centerY}
                             x2={userX}
                             y2={userY}
                             stroke={palette.outlineStrong}
@@ -93,19 +97,22 @@ const GeofenceDiagram = ({ radiusM, checkIn }) => {
             <View
                 style={[
                     styles.storeMarker,
-                    { left: centerX - STORE_MARKER_SIZE / 2 },
+                    {
+                        left: centerX - STORE_MARKER_SIZE / 2,
+                        top: centerY - STORE_MARKER_SIZE / 2,
+                    },
                 ]}
             >
                 <Icon name="storefront-outline" color={palette.inverseText} />
             </View>
-            <DiagramLabel x={centerX} top={CENTER_Y + 33} color={palette.link}>
+            <DiagramLabel x={centerX} top={centerY + 33} color={palette.link}>
                 {formatMeters(radiusM)}
             </DiagramLabel>
             {checkIn && (
                 <DiagramLabel
                     x={userX + 4}
                     top={userY + 18}
-                    color={palette.secondaryText}
+                    color={palette.text}
                 >
                     You
                 </DiagramLabel>
@@ -118,7 +125,6 @@ const styles = StyleSheet.create({
     diagram: { width: WIDTH, height: HEIGHT, alignSelf: "center" },
     storeMarker: {
         position: "absolute",
-        top: CENTER_Y - STORE_MARKER_SIZE / 2,
         width: STORE_MARKER_SIZE,
         height: STORE_MARKER_SIZE,
         alignItems: "center",

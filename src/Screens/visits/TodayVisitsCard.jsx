@@ -35,6 +35,7 @@ const DayProgress = ({ visits, onViewPlan }) => {
     return (
         <View style={styles.progress}>
             <ProgressRing
+                size={52}
                 fraction={auditedCount / visits.length}
                 label={`${auditedCount}/${visits.length}`}
                 tone={remainingCount > 0 ? "info" : "success"}
@@ -173,7 +174,7 @@ const styles = StyleSheet.create({
         flexDirection: "row",
         flexWrap: "wrap",
         alignItems: "center",
-        columnGap: space.md,
+        columnGap: space.sm,
     },
     progressTexts: { flexGrow: 1, flexShrink: 1 },
     moreButton: { marginVertical: -space.md },
