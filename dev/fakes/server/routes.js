@@ -1,3 +1,4 @@
+import { AUDIT_HISTORY_ROUTE } from "./auditHistoryRoute";
 import { AUDIT_ROUTES } from "./auditRoutes";
 import { AUTH_ROUTES } from "./authRoutes";
 import { NOTIFICATION_ROUTES } from "./notifications";
@@ -13,6 +14,6 @@ import { TICKET_ROUTES } from "./ticketRoutes";
  * Each route is `{ method, pattern, handleRequest, allowsAnonymous? }`. `handleRequest` receives
  * `{ request, params, query, state, user, token }` and returns the JSON body or a `Response`.
  */
-export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, ...AUDIT_ROUTES, STORE_HISTORY_ROUTE, ...NOTIFICATION_ROUTES,
+export const ROUTES = [...AUTH_ROUTES, PULL_ROUTE, OUTBOX_ROUTE, ...PHOTO_ROUTES, ...AUDIT_ROUTES, AUDIT_HISTORY_ROUTE, STORE_HISTORY_ROUTE, ...NOTIFICATION_ROUTES,
 ...PASSWORD_ROUTES,
 OVERVIEW_ROUTE, ...TICKET_ROUTES];

@@ -4,6 +4,7 @@ import EmptyState from "../../Components/states/EmptyState";
 import { hasModule } from "../../Domain/access";
 import { useCurrentUser } from "../../Queries/session";
 import AuditTiles from "../audits/AuditTiles";
+import InsightsTiles from "../insights/InsightsTiles";
 import StoreTiles from "../manage/stores/StoreTiles";
 import UserTiles from "../manage/users/UserTiles";
 import OpenTicketsTile from "../tickets/OpenTicketsTile";
@@ -15,6 +16,7 @@ const MODULE_TILES = [
     { module: "audits", Tiles: AuditTiles },
     { module: "tickets", Tiles: OpenTicketsTile },
     { module: "visits", Tiles: VisitTiles },
+    { module: "insights", Tiles: InsightsTiles },
     { module: "stores", Tiles: StoreTiles },
     { module: "beat_plans", Tiles: PlanTiles },
     { module: "users", Tiles: UserTiles },
