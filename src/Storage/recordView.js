@@ -35,6 +35,16 @@ const createView = (storedCollections, overlay) => {
     };
 };
 
+// A defect in one item's `applyItem` must not fail every screen. The item is still sent.
+const getItemChanges = (item, view) => {
+    try {
+        return getOutboxEntity(item).applyItem(item, view);
+    } catch (error) {
+        console.error(`applyItem failed for ${item.entity}/${item.op}.`, error);
+        return {};
+    }
+};
+
 const addToOverlay = (overlay, { records = {}, removedIds = {} }) => {
     const setRecord = (collection, id, record) =>
         overlay.set(
@@ -84,7 +94,7 @@ export const createRecordView = database => {
         for (const item of items.filter(
             queuedItem => !isConflicted(queuedItem),
         )) {
-            addToOverlay(overlay, getOutboxEntity(item).applyItem(item, view));
+            addToOverlay(overlay, getItemChanges(item, view));
         }
         return overlay;
     };

@@ -5,6 +5,12 @@ import { ROUTES } from "./routes";
 
 const SLOW_RESPONSE_DELAY_MS = 3000;
 
+const delayResponse = ({ signal }) =>
+    new Promise((resolve, reject) => {
+        setTimeout(resolve, SLOW_RESPONSE_DELAY_MS);
+        signal.addEventListener("abort", () => reject(signal.reason));
+    });
+
 const routeRequest = async (request, state) => {
     const { pathname, searchParams } = new URL(request.url);
     const route = ROUTES.find(({ method, pattern }) => method === request.method && pattern.test(pathname));
@@ -54,7 +60,7 @@ export const createFakeServer = () => {
             throw new TypeError("Network request failed");
         }
         if (state.mode === "slow") {
-            await new Promise(resolve => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
+            await delayResponse(request);
         }
         const interceptRequest = interceptorsByPath.get(new URL(request.url).pathname);
         return interceptRequest ? interceptRequest(request, respond) : respond(request);
