@@ -14,12 +14,13 @@ def read_tzdata_table(file_name: str) -> list[list[str]]:
 
 
 def read_countries_by_time_zone() -> dict[str, str]:
+    """Return each zone's country, with its area if the country has several zones."""
     country_names = {row[0]: row[1] for row in read_tzdata_table("iso3166.tab")}
     # tzdata's "Britain (UK)" is not the name that users search for.
     country_names["GB"] = "United Kingdom"
     return {
-        time_zone: country_names[country_code]
-        for country_code, _coordinates, time_zone, *_comment in read_tzdata_table("zone.tab")
+        time_zone: " - ".join([country_names[country_code], *area])
+        for country_code, _coordinates, time_zone, *area in read_tzdata_table("zone.tab")
     }
 
 

@@ -4,20 +4,38 @@ import { sortItems } from "../Domain/outboxOrder";
 import { useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 
-const readEditBase = (view, { entity, collection, id, isNew }) => {
-    const record = view.getRecord(collection, id) ?? null;
+const readEditBase = async (
+    view,
+    database,
+    { entity, collection, id, isNew },
+) => {
+    const currentRecord = view.getRecord(collection, id) ?? null;
     const refusedItems = sortItems(view.getRecords("outbox")).filter(
         item =>
             item.entity === entity &&
             item.entityId === id &&
             item.state === "failed",
     );
-    return isNew || record || refusedItems.length > 0
-        ? { record, refusedItems }
-        : null;
+    if (!isNew && !currentRecord && refusedItems.length === 0) {
+        return null;
+    }
+    // The view still applies a refused update, so a form that sends only changed fields would drop it.
+    const serverRecord =
+        refusedItems[0]?.op === "update"
+            ? await database.getRecord(collection, id)
+            : null;
+    return {
+        record: serverRecord ?? currentRecord,
+        values: Object.assign(
+            {},
+            currentRecord,
+            ...refusedItems.map(item => item.payload),
+        ),
+        refusedItems,
+    };
 };
 
-const createEdit = (outbox, { entity, id, record, refusedItems }) => {
+const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
     const [refusedItem = null, ...laterItems] = refusedItems;
     const isNew = !record || refusedItem?.op === "create";
     const discardItems = items =>
@@ -41,11 +59,7 @@ const createEdit = (outbox, { entity, id, record, refusedItems }) => {
         id,
         isNew,
         record,
-        values: Object.assign(
-            {},
-            record,
-            ...refusedItems.map(item => item.payload),
-        ),
+        values,
         refusedItem,
         saveEdit,
         discardRefusedEdit: () => discardItems(refusedItems),
@@ -57,21 +71,26 @@ const createEdit = (outbox, { entity, id, record, refusedItems }) => {
  * `data` has:
  *
  * - `id`, and `isNew`: whether saving creates the record.
- * - `record`: the record when the form opened, or null.
+ * - `record`: the record when the form opened, without its refused updates, or null.
  * - `refusedItem`: the record's failed or conflicted item, or null.
  * - `values`: `record` overlaid with the input of its failed items.
  * - `saveEdit(payload, itemOptions?)`: queues the change, which replaces the failed items.
  * - `discardRefusedEdit()`: removes the failed items.
  */
 export const useRecordEdit = ({ entity, collection, recordId }) => {
-    const { outbox } = useSession();
+    const { database, outbox } = useSession();
     const [formId] = useState(createUuid);
     const id = recordId ?? formId;
     return useLocalQuery({
         queryKey: [collection, "edit", id, formId],
         collections: [collection, "outbox"],
         read: view =>
-            readEditBase(view, { entity, collection, id, isNew: !recordId }),
+            readEditBase(view, database, {
+                entity,
+                collection,
+                id,
+                isNew: !recordId,
+            }),
         select: base => base && createEdit(outbox, { entity, id, ...base }),
         // Not read again: a pull that advanced `baseUpdatedAt` under the open form would hide a conflict.
         meta: { collections: [] },

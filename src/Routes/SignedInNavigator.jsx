@@ -2,6 +2,7 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { ScreenBannerContext } from "../Components/Screen";
 import { SessionContext, useCurrentUser } from "../Queries/session";
 import StatusBanner from "../Screens/common/StatusBanner";
+import SyncFailureAnnouncer from "../Screens/sync/SyncFailureAnnouncer";
 import DeepLinkHandler from "./DeepLinkHandler";
 import StackNavigator from "./StackNavigator";
 import { STACK_ROUTES } from "./stackRoutes";
@@ -24,6 +25,7 @@ const SignedInNavigator = ({ session, pendingLink }) => {
                         routes={[...ROUTES, ...getHiddenTabRoutes(user)]}
                     >
                         <DeepLinkHandler pendingLink={pendingLink} />
+                        <SyncFailureAnnouncer />
                     </StackNavigator>
                 </ScreenBannerContext>
             </QueryClientProvider>

@@ -13,6 +13,7 @@ from aislemark.auth.models import UserSession
 from aislemark.clock import get_current_time
 from aislemark.errors import UNAUTHENTICATED, ApiError
 from aislemark.extensions import db
+from aislemark.live.signals import signal_sessions
 from aislemark.organisations.models import Organisation
 from aislemark.users.models import User
 
@@ -72,6 +73,10 @@ def revoke_session(session_id: UUID) -> None:
 
 
 def revoke_user_sessions(user_id: UUID, kept_session_id: UUID | None = None) -> None:
-    db.session.execute(
-        delete(UserSession).where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
-    )
+    revoked_ids = db.session.scalars(
+        delete(UserSession)
+        .where(UserSession.user_id == user_id, UserSession.id != kept_session_id)
+        .returning(UserSession.id)
+    ).all()
+    # The pull gets 401, which returns an open app to Sign-in at once.
+    signal_sessions(revoked_ids)

@@ -1,6 +1,6 @@
 """Tells connected phones to pull. An event carries no data, so it needs no authorisation."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from flask import current_app
@@ -33,6 +33,11 @@ def signal_organisation(organisation_id: UUID) -> None:
     run_after_commit(lambda: emit_pull_event(User.organisation_id == organisation_id))
 
 
+def signal_sessions(session_ids: Sequence[UUID]) -> None:
+    """After the commit, tell the phones of `session_ids` to pull, even if they were revoked."""
+    run_after_commit(lambda: emit_to_sessions(session_ids))
+
+
 def emit_pull_event(*user_conditions: ColumnElement[bool]) -> None:
     # A user has one room per session. Selecting the valid sessions for each event excludes the
     # open socket of a revoked session or a deactivated user, whichever process holds it.
@@ -41,7 +46,11 @@ def emit_pull_event(*user_conditions: ColumnElement[bool]) -> None:
         .join(User)
         .where(User.active, UserSession.expires_at > get_current_time(), *user_conditions)
     )
-    rooms = [str(session_id) for session_id in db.session.scalars(statement)]
+    emit_to_sessions(db.session.scalars(statement))
+
+
+def emit_to_sessions(session_ids: Iterable[UUID]) -> None:
+    rooms = [str(session_id) for session_id in session_ids]
     # Socket.IO treats an empty list as a broadcast.
     if rooms:
         current_app.extensions["socketio"].emit(PULL_EVENT, to=rooms)

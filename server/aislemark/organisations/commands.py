@@ -30,7 +30,7 @@ class FieldParamType(click.ParamType[str]):
 
     def convert(self, value: Any, param: click.Parameter | None, ctx: click.Context | None) -> str:
         try:
-            return self.field.deserialize(value)
+            return str(self.field.deserialize(value))
         except ValidationError as error:
             self.fail(" ".join(error.messages), param, ctx)
 

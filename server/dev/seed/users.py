@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 from werkzeug.security import generate_password_hash
 
 from aislemark.access.roles import DEFAULT_MODULES, Role
+from aislemark.clock import get_current_time
 from aislemark.models import JsonObject
 from aislemark.users.models import User
 from dev.seed.context import SeedContext, read_seed_file
@@ -26,3 +29,6 @@ def add_user(context: SeedContext, description: JsonObject) -> User:
 
 def seed_users(context: SeedContext) -> None:
     context.users = [add_user(context, user) for user in read_seed_file("users")["users"]]
+    for index, user in enumerate(context.users):
+        if user.last_sync_at is None:
+            user.last_sync_at = get_current_time() - timedelta(minutes=47 * index)

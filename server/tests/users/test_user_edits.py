@@ -71,6 +71,15 @@ def test_deactivation_ends_sessions_at_once(sign_in, manager_client):
     assert user_client.get("/me").status_code == 401
 
 
+def test_deactivation_signals_the_revoked_session(manager_client, connect_socket):
+    user = UserFactory()
+    socket = connect_socket(user)
+
+    set_user_active(manager_client, user, active=False)
+
+    assert [event["name"] for event in socket.get_received()] == ["pull"]
+
+
 def test_restored_user_needs_a_new_sign_in(sign_in, manager_client):
     user = UserFactory()
     user_client = sign_in(user)

@@ -18,7 +18,7 @@ const ForgotPasswordScreen = ({ navigation, route }) => {
     return (
         <AuthLayout
             title="Forgot password?"
-            subtitle="We'll e-mail you a code to choose a new one."
+            subtitle="We'll e-mail you a code to reset it."
         >
             {form.errorMessage && (
                 <Notice tone="error" message={form.errorMessage} />

@@ -8,8 +8,8 @@ import {
     useLocalTickets,
 } from "../../Queries/tickets";
 
-/** Lets a manager choose the assignee of `ticket`, and shows each user's workload. */
-const AssigneeSheet = ({ ticket, onClose }) => {
+/** Lets a manager replace the common assignee of `tickets`, and shows each user's workload. */
+const AssigneeSheet = ({ tickets, onClose }) => {
     const { data: users } = useAssignableUsers();
     const { data: openTickets } = useLocalTickets({ status: "unresolved" });
     const assignTicket = useAssignTicket();
@@ -18,6 +18,7 @@ const AssigneeSheet = ({ ticket, onClose }) => {
         return null;
     }
 
+    const currentAssigneeId = tickets[0].assigneeId;
     const countOpenTickets = user =>
         openTickets.filter(({ assigneeId }) => assigneeId === user.id).length;
     const options = users.map(user => ({
@@ -29,8 +30,10 @@ const AssigneeSheet = ({ ticket, onClose }) => {
         ),
     }));
     const selectAssignee = assigneeId => {
-        if (assigneeId !== ticket.assigneeId) {
-            assignTicket(ticket, assigneeId).catch(showError);
+        if (assigneeId !== currentAssigneeId) {
+            Promise.all(
+                tickets.map(ticket => assignTicket(ticket, assigneeId)),
+            ).catch(showError);
         }
     };
 
@@ -38,7 +41,7 @@ const AssigneeSheet = ({ ticket, onClose }) => {
         <SelectSheet
             title="Assign to"
             options={options}
-            value={ticket.assigneeId}
+            value={currentAssigneeId}
             onSelect={selectAssignee}
             onClose={onClose}
         />

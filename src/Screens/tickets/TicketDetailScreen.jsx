@@ -78,7 +78,7 @@ const TicketDetail = ({ ticket, getUserName }) => {
                 />
             )}
             {openSheet === "assignee" && (
-                <AssigneeSheet ticket={ticket} onClose={closeSheet} />
+                <AssigneeSheet tickets={[ticket]} onClose={closeSheet} />
             )}
         </Screen>
     );

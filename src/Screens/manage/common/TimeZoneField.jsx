@@ -10,7 +10,7 @@ const createOption = timeZone => {
         ? {
               value: timeZone,
               label: `${city}, ${country}`,
-              description: timeZone,
+              description: timeZone.replaceAll("_", " "),
           }
         : { value: timeZone, label: timeZone };
 };

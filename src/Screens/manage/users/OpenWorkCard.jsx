@@ -2,50 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
-import SelectSheet from "../../../Components/overlays/SelectSheet";
-import {
-    useShowError,
-    useSnackbar,
-} from "../../../Components/overlays/SnackbarProvider";
 import RowGroup from "../../../Components/RowGroup";
-import { hasModule, ROLE_LABELS } from "../../../Domain/access";
+import { hasModule } from "../../../Domain/access";
 import { formatCount } from "../../../Domain/text";
 import { useOpenVisitCount } from "../../../Queries/plans";
-import {
-    useAssignableUsers,
-    useAssignTicket,
-    useLocalTickets,
-} from "../../../Queries/tickets";
+import { useLocalTickets } from "../../../Queries/tickets";
+import AssigneeSheet from "../../tickets/AssigneeSheet";
 
-const UNASSIGNED_OPTION = {
-    value: null,
-    label: "Nobody",
-    description: "Any resolver can take them",
-};
-
-const TicketReassignmentRow = ({ userId, tickets }) => {
+const TicketReassignmentRow = ({ tickets }) => {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const { data: assignableUsers = [] } = useAssignableUsers();
-    const assignTicket = useAssignTicket();
-    const showSnackbar = useSnackbar();
-    const showError = useShowError();
-
-    const reassignTickets = async assigneeId => {
-        await Promise.all(
-            tickets.map(ticket => assignTicket(ticket, assigneeId)),
-        );
-        showSnackbar(
-            `${formatCount(tickets.length, "ticket")} ${assigneeId ? "reassigned" : "unassigned"}`,
-        );
-    };
-
-    const userOptions = assignableUsers
-        .filter(user => user.id !== userId)
-        .map(user => ({
-            value: user.id,
-            label: user.name,
-            description: ROLE_LABELS[user.role],
-        }));
     return (
         <>
             <ListRow
@@ -56,12 +21,8 @@ const TicketReassignmentRow = ({ userId, tickets }) => {
                 onPress={() => setIsSheetOpen(true)}
             />
             {isSheetOpen && (
-                <SelectSheet
-                    title={`Give ${formatCount(tickets.length, "ticket")} to`}
-                    options={[...userOptions, UNASSIGNED_OPTION]}
-                    onSelect={assigneeId =>
-                        reassignTickets(assigneeId).catch(showError)
-                    }
+                <AssigneeSheet
+                    tickets={tickets}
                     onClose={() => setIsSheetOpen(false)}
                 />
             )}
@@ -101,12 +62,7 @@ const OpenWorkCard = ({ account }) => {
                         }
                     />
                 )}
-                {offersTickets && (
-                    <TicketReassignmentRow
-                        userId={account.id}
-                        tickets={tickets}
-                    />
-                )}
+                {offersTickets && <TicketReassignmentRow tickets={tickets} />}
             </RowGroup>
         </Card>
     );

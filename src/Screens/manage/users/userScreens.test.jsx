@@ -11,6 +11,7 @@ import {
     pressButton,
     pressElement,
     renderSignedInApp,
+    restartApp,
     resumeApp,
     setConnected,
 } from "../../../../dev/testing/renderApp";
@@ -67,6 +68,21 @@ describe("the list", () => {
         expect(screen.queryByText("Karthik Iyer")).toBeNull();
     });
 
+    it("keeps the last sync times for offline use", async () => {
+        const phone = await renderSignedInApp({ user: manager });
+        const syncTimesByUserId = { [manager.id]: "2020-03-04T12:00:00" };
+        phone.server.setInterceptor("/users/sync-times", () =>
+            Response.json({ syncTimesByUserId }),
+        );
+        await pressButton("Users: 1");
+        await setConnected(phone, false);
+
+        await restartApp(phone);
+        await pressButton("Users: 1");
+
+        expect(screen.getByText(/Last sync: 4 Mar 2020/)).toBeOnTheScreen();
+    });
+
     it("finds a user by e-mail", async () => {
         await openUserList();
 
@@ -99,6 +115,15 @@ describe("an invitation", () => {
         expect(
             screen.getByText("Karthik Iyer already has this e-mail."),
         ).toBeOnTheScreen();
+    });
+
+    it("replaces its confirmation when the server refuses it", async () => {
+        const { server } = await openUserList();
+        server.setMode("refusing");
+
+        await submitInvitation("meena@example.com");
+
+        expect(screen.getByText(/didn't go through/)).toBeOnTheScreen();
     });
 
     it("can be corrected after the server refuses it", async () => {
