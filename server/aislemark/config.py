@@ -32,7 +32,8 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
     "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
     "SQLALCHEMY_ENGINE_OPTIONS": {
-        "connect_args": {"options": "-c timezone=UTC"},
+        # JIT compilation takes longer than the aggregates whose estimated cost triggers it.
+        "connect_args": {"options": "-c timezone=UTC -c jit=off"},
         "hide_parameters": True,
         "json_deserializer": orjson.loads,
         "json_serializer": serialise_json,

@@ -5,7 +5,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, any_, func, or_, select
 
 from aislemark.audit_history.periods import resolve_period
 from aislemark.audits.models import Audit, AuditStatus
@@ -73,7 +73,9 @@ def build_template_conditions(
     if "template_family_id" not in filters:
         return []
     is_in_family = Template.family_id == filters["template_family_id"]
-    return [template_id_column.in_(select_ids(Template, organisation_id, is_in_family))]
+    template_ids = select_ids(Template, organisation_id, is_in_family).scalar_subquery()
+    # Unlike IN, ANY(ARRAY(...)) is not planned as a join, so `max` can stop at its first match.
+    return [template_id_column == any_(func.array(template_ids))]
 
 
 def build_search_condition(organisation_id: UUID, word: str) -> Condition:

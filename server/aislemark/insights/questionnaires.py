@@ -3,13 +3,13 @@
 from typing import Any
 
 from sqlalchemy import CTE, Boolean, Label, Numeric, Uuid, column, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 
 from aislemark.audits.models import Audit
 from aislemark.insights.ranking import Ranking
 from aislemark.insights.scope import InsightScope
 from aislemark.insights.scores import round_pct
-from aislemark.insights.template_parts import expand_json_array, select_categories, select_questions
+from aislemark.insights.template_parts import select_categories, select_questions
 
 
 def select_latest_values(parts: CTE, *column_names: str) -> list[Label[Any]]:
@@ -22,22 +22,19 @@ def select_latest_values(parts: CTE, *column_names: str) -> list[Label[Any]]:
 
 def rank_categories(scope: InsightScope) -> Ranking:
     """Order the categories by their average score, lowest first."""
-    score = expand_json_array(
-        Audit.category_scores,
-        column("categoryId", Uuid),
-        column("pct", Numeric),
-        column("hasApplicableAnswers", Boolean),
-    )
+    # `expand_json_array` takes a quarter longer here, since it parses every value from text.
+    scores = func.jsonb_array_elements(Audit.category_scores).table_valued(column("value", JSONB))
+    score = scores.c.value
     totals = (
         select(
             Audit.template_id,
-            score.c.categoryId,
-            func.sum(score.c.pct).label("pct_sum"),
+            score["categoryId"].astext.label("category_id"),
+            func.sum(score["pct"].cast(Numeric)).label("pct_sum"),
             func.count().label("audit_count"),
         )
-        .join_from(Audit, score, score.c.hasApplicableAnswers)
+        .join_from(Audit, scores, score["hasApplicableAnswers"].cast(Boolean))
         .where(*scope.counted_audit_conditions)
-        .group_by(Audit.template_id, score.c.categoryId)
+        .group_by(Audit.template_id, "category_id")
         .subquery()
     )
     category = select_categories(scope.organisation_id)
@@ -49,7 +46,7 @@ def rank_categories(scope: InsightScope) -> Ranking:
             round_pct(func.sum(totals.c.pct_sum) / audit_count).label("average_pct"),
             audit_count.label("audit_count"),
         )
-        .join_from(category, totals, totals.c.categoryId == category.c.id)
+        .join_from(category, totals, totals.c.category_id.cast(Uuid) == category.c.id)
         .where(totals.c.template_id == category.c.template_id)
         .group_by(category.c.id)
         .order_by("average_pct", "name", category.c.id)

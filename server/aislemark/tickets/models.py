@@ -40,6 +40,8 @@ class Ticket(EditableRecord):
         create_revision_index(__tablename__),
         UniqueConstraint("organisation_id", "number"),
         Index(None, "organisation_id", "created_at"),
+        Index(None, "organisation_id", "resolved_at"),
+        Index(None, "organisation_id", "status"),
         Index(
             "ix_tickets_awaiting_overdue_alert",
             "due_at",

@@ -335,6 +335,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_tickets_organisation_id_resolved_at"),
+        "tickets",
+        ["organisation_id", "resolved_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_organisation_id_status"),
+        "tickets",
+        ["organisation_id", "status"],
+        unique=False,
+    )
+    op.create_index(
         "ix_tickets_revision", "tickets", ["organisation_id", "revision", "id"], unique=False
     )
     op.create_index(op.f("ix_tickets_store_id"), "tickets", ["store_id"], unique=False)
@@ -531,6 +543,8 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_tickets_store_id"), table_name="tickets")
     op.drop_index("ix_tickets_revision", table_name="tickets")
+    op.drop_index(op.f("ix_tickets_organisation_id_status"), table_name="tickets")
+    op.drop_index(op.f("ix_tickets_organisation_id_resolved_at"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_organisation_id_created_at"), table_name="tickets")
     op.drop_index(
         "ix_tickets_awaiting_overdue_alert",
