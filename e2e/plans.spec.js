@@ -33,7 +33,7 @@ test("a plan created and edited offline reaches the server as edited", async ({
     await manager.phone.setDevice({ network: "offline" });
     await manager.assignPlanForTomorrow(users.auditor.name, STORE_NAMES);
 
-    await manager.pressButton(/0 of 3 audited/);
+    await manager.pressButton(/3 visits/);
     await manager.pressButton("Edit plan");
     await manager.pressButton("Move Lake View up");
     await manager.pressButton("Save plan");

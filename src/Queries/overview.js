@@ -1,3 +1,4 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import { fetchOverview } from "../Api/overview";
 import { sortBy } from "../Domain/arrays";
 import { useLocalQuery } from "./useLocalQuery";
@@ -23,7 +24,7 @@ export const useOverview = () => {
         staleTime: 0,
     });
     const { data: archivedIds = [] } = useLocalQuery({
-        queryKey: ["outbox", "archivedAuditIds"],
+        queryKey: ["outbox", "archivedAuditIds", query.fetchedAt],
         collections: ["outbox"],
         read: view =>
             view
@@ -34,6 +35,11 @@ export const useOverview = () => {
                         item.state !== "failed",
                 )
                 .map(item => item.entityId),
+        // An acknowledged item leaves the outbox before the next snapshot arrives, so IDs accumulate until then.
+        structuralSharing: (earlierIds = [], ids) => [
+            ...new Set([...earlierIds, ...ids]),
+        ],
+        placeholderData: keepPreviousData,
     });
     return {
         ...query,

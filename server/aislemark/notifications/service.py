@@ -1,7 +1,8 @@
 """Creates the alerts that other features raise."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import timedelta
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,6 +14,14 @@ from aislemark.sync.revisions import Write
 from aislemark.users.models import User
 
 EMAIL_DELAY = timedelta(minutes=15)
+
+
+class NotificationContent(NamedTuple):
+    kind: NotificationKind
+    ref_type: ReferenceType
+    ref_id: UUID
+    title: str
+    body: str
 
 
 def create_notifications(
@@ -27,14 +36,27 @@ def create_notifications(
     body: str,
     sends_email: bool = True,
 ) -> None:
-    """Alert each active user in `recipient_ids` once, except `actor_id`, and signal their phones.
+    """Send each user in `recipient_ids` the same alert; see `create_personal_notifications`."""
+    content = NotificationContent(kind, ref_type, ref_id, title, body)
+    contents = {user_id: content for user_id in recipient_ids if user_id is not None}
+    create_personal_notifications(write, contents, actor_id=actor_id, sends_email=sends_email)
+
+
+def create_personal_notifications(
+    write: Write,
+    contents_by_user_id: Mapping[UUID, NotificationContent],
+    *,
+    actor_id: UUID | None,
+    sends_email: bool = True,
+) -> None:
+    """Alert each active user in `contents_by_user_id`, except `actor_id`, and signal their phones.
 
     With `sends_email`, an alert that is still unread after `EMAIL_DELAY` is also e-mailed.
     """
     user_ids = db.session.scalars(
         select(User.id).where(
             User.organisation_id == write.organisation_id,
-            User.id.in_(set(recipient_ids) - {actor_id, None}),
+            User.id.in_(contents_by_user_id.keys() - {actor_id}),
             User.active,
         )
     ).all()
@@ -42,13 +64,9 @@ def create_notifications(
         Notification(
             organisation_id=write.organisation_id,
             user_id=user_id,
-            kind=kind,
-            ref_type=ref_type,
-            ref_id=ref_id,
-            title=title,
-            body=body,
             created_at=write.time,
             email_due_at=write.time + EMAIL_DELAY if sends_email else None,
+            **contents_by_user_id[user_id]._asdict(),
         )
         for user_id in user_ids
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 from aislemark.access.roles import Module
 from aislemark.live.signals import signal_module
 from aislemark.notifications.models import NotificationKind, ReferenceType
-from aislemark.notifications.service import create_notifications
+from aislemark.notifications.service import NotificationContent, create_personal_notifications
 from aislemark.outbox.handler import OutboxContext
 from aislemark.planning.batch import PlanChange
 
@@ -43,21 +43,21 @@ def describe_changes(changes: Sequence[PlanChange]) -> tuple[str, str]:
     return title, f"{summary or 'New order of visits'} {period}"
 
 
+def build_alert(changes: Sequence[PlanChange]) -> NotificationContent:
+    title, body = describe_changes(changes)
+    return NotificationContent(
+        NotificationKind.ASSIGNMENT, ReferenceType.BEAT_PLAN, changes[0].plan.id, title, body
+    )
+
+
 def announce_changes(context: OutboxContext, changes: Sequence[PlanChange]) -> None:
     """Send each assignee one alert, which refers to their earliest changed plan."""
     changes_by_assignee_id: defaultdict[UUID, list[PlanChange]] = defaultdict(list)
     for change in sorted(changes, key=lambda change: change.plan.date):
         changes_by_assignee_id[change.plan.assignee_id].append(change)
-    for assignee_id, assignee_changes in changes_by_assignee_id.items():
-        title, body = describe_changes(assignee_changes)
-        create_notifications(
-            context.write,
-            actor_id=context.actor.id,
-            recipient_ids=[assignee_id],
-            kind=NotificationKind.ASSIGNMENT,
-            ref_type=ReferenceType.BEAT_PLAN,
-            ref_id=assignee_changes[0].plan.id,
-            title=title,
-            body=body,
-        )
+    alerts = {
+        assignee_id: build_alert(assignee_changes)
+        for assignee_id, assignee_changes in changes_by_assignee_id.items()
+    }
+    create_personal_notifications(context.write, alerts, actor_id=context.actor.id)
     signal_module(context.actor.organisation_id, Module.BEAT_PLANS)

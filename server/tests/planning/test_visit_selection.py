@@ -106,9 +106,10 @@ def test_visit_of_another_organisation_returns_404(client):
 
 def test_statement_count_is_independent_of_the_visit_count(client):
     def count_statements(day_count, visit_count):
-        auditor = UserFactory()
         days = [MONDAY + timedelta(days=offset) for offset in range(day_count)]
-        visits = [visit for day in days for visit in create_plan_visits(auditor, visit_count, day)]
+        visits = [
+            visit for day in days for visit in create_plan_visits(UserFactory(), visit_count, day)
+        ]
         payload = {
             "action": "reassign",
             "visitIds": [visit.id for visit in visits[::2]],

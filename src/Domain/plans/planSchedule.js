@@ -27,3 +27,10 @@ export const inferSchedule = dates => {
             : DEFAULT_WEEK_COUNT,
     };
 };
+
+/** Returns `schedule` with each of its dates one day later. */
+export const advanceSchedule = schedule => ({
+    ...schedule,
+    date: addCalendarDays(schedule.date, 1),
+    weekdays: schedule.weekdays.map(weekday => (weekday + 1) % DAYS_PER_WEEK),
+});

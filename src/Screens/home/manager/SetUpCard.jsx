@@ -43,7 +43,7 @@ const SetUpCard = () => {
             />
         );
     return (
-        <Card title="Get ready for your first audit">
+        <Card title="Get ready to audit">
             <Text
                 style={textStyles.caption}
             >{`${doneCount} of ${steps.length} done`}</Text>

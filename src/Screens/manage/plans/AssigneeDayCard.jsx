@@ -1,11 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
+import { Text } from "react-native";
 import Avatar from "../../../Components/Avatar";
 import Card from "../../../Components/Card";
 import Icon from "../../../Components/Icon";
 import ListRow from "../../../Components/ListRow";
 import ProgressBar from "../../../Components/ProgressBar";
-import { palette } from "../../../Config/theme";
+import { palette, textStyles } from "../../../Config/theme";
+import { getCalendarDate } from "../../../Domain/dates";
 import { summariseProgress } from "../../../Domain/plans/planProgress";
+import { formatCount } from "../../../Domain/text";
+import { getRecordName } from "./planDisplay";
 import ProgressBadges from "./ProgressBadges";
 
 /** One auditor's progress on `date`. It opens their plan, or the form if they have no visits. */
@@ -29,6 +33,7 @@ const AssigneeDayCard = ({ assignee: { id, name, visits }, date, now }) => {
         );
     }
 
+    const isUpcoming = date > getCalendarDate(now);
     const progress = summariseProgress(visits, now);
     const fraction = progress.auditedCount / progress.visitCount;
     return (
@@ -42,15 +47,25 @@ const AssigneeDayCard = ({ assignee: { id, name, visits }, date, now }) => {
             <ListRow
                 leading={<Avatar name={name} />}
                 title={name}
-                subtitle={`${progress.auditedCount} of ${progress.visitCount} audited`}
+                subtitle={
+                    isUpcoming
+                        ? formatCount(visits.length, "visit")
+                        : `${progress.auditedCount} of ${progress.visitCount} audited`
+                }
                 trailing={
                     <Icon name="chevron-right" color={palette.outlineStrong} />
                 }
             />
-            <ProgressBar
-                fraction={fraction}
-                tone={fraction === 1 ? "success" : "info"}
-            />
+            {isUpcoming ? (
+                <Text numberOfLines={2} style={textStyles.caption}>
+                    {visits.map(visit => getRecordName(visit.store)).join(", ")}
+                </Text>
+            ) : (
+                <ProgressBar
+                    fraction={fraction}
+                    tone={fraction === 1 ? "success" : "info"}
+                />
+            )}
             <ProgressBadges progress={progress} />
         </Card>
     );

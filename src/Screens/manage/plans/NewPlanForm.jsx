@@ -1,18 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
+import Button from "../../../Components/Button";
 import Card from "../../../Components/Card";
 import ControlledField from "../../../Components/forms/ControlledField";
 import SelectField from "../../../Components/forms/SelectField";
+import { useUnsavedChangesPrompt } from "../../../Components/forms/useUnsavedChangesPrompt";
+import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import Screen from "../../../Components/Screen";
 import ScreenFooter from "../../../Components/ScreenFooter";
 import ScreenScroll from "../../../Components/ScreenScroll";
 import { addCalendarDays, getCalendarDate } from "../../../Domain/dates";
 import { buildCreatePayload } from "../../../Domain/plans/planFormValues";
 import { previewNewPlan } from "../../../Domain/plans/planPreviews";
-import { inferSchedule } from "../../../Domain/plans/planSchedule";
+import {
+    advanceSchedule,
+    inferSchedule,
+} from "../../../Domain/plans/planSchedule";
 import { formatCount } from "../../../Domain/text";
 import { listVisitDependencies, useAssignees } from "../../../Queries/plans";
-import { useCloseSavedForm } from "../../common/useCloseSavedForm";
 import { useCurrentTime } from "../../common/useCurrentTime";
 import RefusedEditNotice from "../common/RefusedEditNotice";
 import { createNameOptions } from "./planDisplay";
@@ -21,30 +27,47 @@ import ScheduleField from "./ScheduleField";
 import VisitListField from "./VisitListField";
 
 const NewPlanForm = ({ edit, view, defaults }) => {
+    const navigation = useNavigation();
+    const showSnackbar = useSnackbar();
     const today = getCalendarDate(useCurrentTime());
     const { data: assignees } = useAssignees();
     const {
         assigneeId = null,
         date = addCalendarDays(today, 1),
         dates = [date],
+        schedule = inferSchedule(dates),
         visits = [],
     } = { ...defaults, ...edit.values };
-    const { control, formState, handleSubmit } = useForm({
-        defaultValues: { assigneeId, schedule: inferSchedule(dates), visits },
+    const { control, formState } = useForm({
+        defaultValues: { assigneeId, schedule, visits },
     });
-    const closeSavedForm = useCloseSavedForm(formState.isDirty);
+    const markSaved = useUnsavedChangesPrompt(formState.isDirty);
     const values = useWatch({ control });
     const preview = useMemo(
         () => previewNewPlan(view, buildCreatePayload(values), today),
         [view, values, today],
     );
 
-    const savePlan = handleSubmit(async () => {
+    const savePlan = async () => {
         await edit.saveEdit(buildCreatePayload(values), {
             dependsOn: listVisitDependencies(values.visits, values.assigneeId),
         });
-        closeSavedForm(`${formatCount(preview.addedCount, "visit")} planned`);
-    });
+        markSaved();
+        showSnackbar(`${formatCount(preview.addedCount, "visit")} planned`);
+    };
+
+    const saveAndClose = async () => {
+        await savePlan();
+        navigation.goBack();
+    };
+
+    const saveAndOpenNextDay = async () => {
+        await savePlan();
+        navigation.replace("PlanForm", {
+            assigneeId: values.assigneeId,
+            schedule: advanceSchedule(values.schedule),
+        });
+    };
 
     return (
         <Screen
@@ -55,7 +78,7 @@ const NewPlanForm = ({ edit, view, defaults }) => {
                     primary={{
                         label: "Assign plan",
                         disabled: !preview.isValid,
-                        onPress: savePlan,
+                        onPress: saveAndClose,
                     }}
                 />
             }
@@ -84,6 +107,14 @@ const NewPlanForm = ({ edit, view, defaults }) => {
                         name="visits"
                         view={view}
                     />
+                    {preview.isValid && (
+                        <Button
+                            variant="text"
+                            label="Assign, then plan the next day"
+                            trailingIcon="arrow-right"
+                            onPress={saveAndOpenNextDay}
+                        />
+                    )}
                 </ScreenScroll>
             </PlanPrerequisiteGate>
         </Screen>

@@ -5,7 +5,7 @@ import RecordEditor from "../common/RecordEditor";
 import EditPlanForm from "./EditPlanForm";
 import NewPlanForm from "./NewPlanForm";
 
-/** Edits the plan or refused create `planId`. A new plan starts from `assigneeId`, `date` and `visits`. */
+/** Edits the plan or refused create `planId`. A new plan starts from `assigneeId`, `visits`, and `date` or `schedule`. */
 const PlanFormScreen = ({ route }) => {
     const { planId, ...defaults } = route.params ?? {};
     const viewQuery = usePlanningView();

@@ -64,7 +64,7 @@ const ScheduleField = ({ value, minimumDate, onChange }) => {
                                         icon={
                                             weekdays.includes(weekday)
                                                 ? "check"
-                                                : undefined
+                                                : "plus"
                                         }
                                         onPress={() =>
                                             updateSchedule({

@@ -7,6 +7,7 @@ import {
     setConnected,
 } from "../../../../dev/testing/renderApp";
 import { sortBy } from "../../../Domain/arrays";
+import { addCalendarDays, formatDate } from "../../../Domain/dates";
 
 const pressRole = (role, name) =>
     pressElement(screen.getByRole(role, { name }));
@@ -65,6 +66,20 @@ describe("a new plan", () => {
         await pressRole("switch", "Repeat weekly");
 
         expect(screen.getByText(/^8 visits on 4 days/)).toBeVisible();
+    });
+
+    it("continues with the same auditor on the next day", async () => {
+        await openPlanDay();
+        await startNorthPlan();
+
+        await pressButton("Assign, then plan the next day");
+
+        const expectedDate = formatDate(
+            addCalendarDays(Date.now(), 1),
+            "EEE d MMM yyyy",
+        );
+        expect(screen.getByLabelText("Auditor: Karthik Iyer")).toBeVisible();
+        expect(screen.getByLabelText(`Date: ${expectedDate}`)).toBeVisible();
     });
 
     it("can be corrected after a store was deactivated meanwhile", async () => {
