@@ -14,7 +14,8 @@ from aislemark.limits import MAX_HISTORY_AUDIT_COUNT
 from aislemark.models import JsonObject
 from aislemark.stores.models import Store
 from aislemark.sync.collection import select_schema_columns
-from aislemark.tickets.models import UNRESOLVED_STATUSES, Ticket
+from aislemark.tickets.filters import IS_UNRESOLVED
+from aislemark.tickets.models import Ticket
 from aislemark.tickets.schemas import TicketSummarySchema
 
 SELECT_AUDIT_SUMMARIES = select_schema_columns(Audit, AuditSummarySchema)
@@ -42,8 +43,7 @@ def read_unresolved_tickets(organisation_id: UUID, store_ids: list[UUID]) -> Seq
     statement = SELECT_TICKET_SUMMARIES.where(
         Ticket.organisation_id == organisation_id,
         Ticket.store_id.in_(store_ids),
-        Ticket.status.in_(UNRESOLVED_STATUSES),
-        Ticket.archived_at.is_(None),
+        IS_UNRESOLVED,
     ).order_by(Ticket.created_at.desc())
     return db.session.execute(statement).mappings().all()
 
