@@ -32,7 +32,8 @@ def authenticate_socket(auth: object = None) -> bool:
 def register_socket_server(app: Flask, async_mode: AsyncMode) -> None:
     """Serve `/socket.io`. Without `REDIS_URL`, events reach only this process's sockets."""
     redis_url = app.config["REDIS_URL"]
-    socket_server = SocketIO(
+    # The type stubs omit `transports`.
+    socket_server = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode=async_mode,
         client_manager=(

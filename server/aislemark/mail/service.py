@@ -21,8 +21,10 @@ def deliver_email(recipient: str, subject: str, body: str) -> None:
 
 def publish_email_task(recipient: str, subject: str, body: str) -> None:
     try:
-        # `argsrepr` keeps password reset codes out of the worker's log.
-        deliver_email.apply_async((recipient, subject, body), argsrepr="(redacted)", retry=False)
+        # `argsrepr`, which the type stubs omit, keeps reset codes out of the worker's log.
+        deliver_email.apply_async(  # type: ignore[call-arg]
+            (recipient, subject, body), argsrepr="(redacted)", retry=False
+        )
     except OperationalError as error:
         current_app.logger.warning("The broker is unreachable (%s); using SMTP directly.", error)
         send_email(recipient, subject, body)

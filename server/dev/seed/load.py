@@ -2,6 +2,7 @@
 
 from aislemark.extensions import db
 from dev.seed.context import SeedContext
+from dev.seed.notifications import seed_plan_notifications
 from dev.seed.organisation import seed_organisation
 from dev.seed.plans import seed_plans
 from dev.seed.stores import seed_stores
@@ -17,6 +18,7 @@ def load_seed() -> SeedContext:
     seed_stores(context)
     seed_templates(context)
     seed_plans(context)
+    seed_plan_notifications(context)
     seed_tickets(context)
     db.session.commit()
     return context

@@ -22,8 +22,8 @@ const SUMMARY_TITLE_COUNT = 3;
 
 const describeNotifications = notifications => {
     if (notifications.length === 1) {
-        const [{ kind, title, body }] = notifications;
-        return { ...NOTIFICATION_ICONS[kind], title, body };
+        const [{ refType, title, body }] = notifications;
+        return { ...NOTIFICATION_ICONS[refType], title, body };
     }
     return {
         icon: "bell-ring-outline",

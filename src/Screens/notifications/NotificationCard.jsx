@@ -1,13 +1,13 @@
 import { StyleSheet, Text, View } from "react-native";
 import Card from "../../Components/Card";
 import IconTile from "../../Components/IconTile";
-import { palette, radii, space, textStyles } from "../../Config/theme";
+import { palette, radii, textStyles } from "../../Config/theme";
 import { formatTime } from "../../Domain/dates";
 import { NOTIFICATION_ICONS } from "./notificationIcons";
 
 const NotificationCard = ({ notification, onPress }) => {
-    const { title, body, kind, createdAt, readAt } = notification;
-    const { icon, tone } = NOTIFICATION_ICONS[kind];
+    const { title, body, refType, createdAt, readAt } = notification;
+    const { icon, tone } = NOTIFICATION_ICONS[refType];
     const isUnread = !readAt;
     const time = formatTime(createdAt);
     const label = [isUnread && "Unread", title, body, time]
@@ -20,14 +20,12 @@ const NotificationCard = ({ notification, onPress }) => {
                 <Text style={isUnread ? textStyles.button : textStyles.body}>
                     {title}
                 </Text>
-                <Text numberOfLines={3} style={textStyles.secondary}>
+                <Text numberOfLines={2} style={textStyles.secondary}>
                     {body}
                 </Text>
-            </View>
-            <View style={styles.status}>
                 <Text style={textStyles.caption}>{time}</Text>
-                {isUnread && <View style={styles.dot} />}
             </View>
+            {isUnread && <View style={styles.dot} />}
         </Card>
     );
 };
@@ -35,10 +33,10 @@ const NotificationCard = ({ notification, onPress }) => {
 const styles = StyleSheet.create({
     card: { flexDirection: "row" },
     texts: { flex: 1 },
-    status: { alignItems: "flex-end", gap: space.sm, paddingTop: 2 },
     dot: {
         width: 10,
         height: 10,
+        marginTop: 6,
         borderRadius: radii.round,
         backgroundColor: palette.primary,
     },

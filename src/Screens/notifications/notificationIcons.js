@@ -1,6 +1,6 @@
-/** The `IconTile` props of each notification kind. */
+/** The `IconTile` props of each `refType`. */
 export const NOTIFICATION_ICONS = {
-    assignment: { icon: "calendar-check-outline", tone: "info" },
-    approval: { icon: "clipboard-check-outline", tone: "indigo" },
+    beat_plan: { icon: "calendar-check-outline", tone: "info" },
+    audit: { icon: "clipboard-check-outline", tone: "indigo" },
     ticket: { icon: "wrench-outline", tone: "warning" },
 };
