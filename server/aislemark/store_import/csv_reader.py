@@ -16,6 +16,7 @@ from aislemark.store_import.table import (
     score_header,
 )
 
+# Unrestricted, the library reads most short Windows-1252 files as another code page.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # The comma is last, so it loses a tie: it also occurs in addresses and decimal numbers.
 DELIMITERS = "\t;|,"
@@ -51,8 +52,9 @@ def parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
 
 def read_csv(content: bytes) -> Table:
     match = from_bytes(content, cp_isolation=ENCODINGS).best()
-    if match is None or "\0" in (text := str(match)):
+    if match is None:
         message = "The file is neither XLSX nor CSV in UTF-8, UTF-16 or Windows-1252."
         raise ApiError(IMPORT_UNREADABLE, message)
+    text = str(match)
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
     return build_table(parse_records(text, delimiter))

@@ -9,7 +9,7 @@ from typing import Any, NamedTuple
 
 from marshmallow import ValidationError
 
-from aislemark.errors import PAYLOAD_TOO_LARGE, VALIDATION_FAILED, ApiError
+from aislemark.errors import IMPORT_UNREADABLE, PAYLOAD_TOO_LARGE, VALIDATION_FAILED, ApiError
 from aislemark.limits import MAX_IMPORT_BYTES, MAX_NAME_LENGTH
 from aislemark.store_import.cells import STORE_FIELDS, join_cells, parse_value
 from aislemark.store_import.csv_reader import read_csv
@@ -19,6 +19,7 @@ from aislemark.store_import.table import MAX_EXCERPT_LENGTH, Row, Table
 from aislemark.store_import.xlsx_reader import read_xlsx
 
 ZIP_SIGNATURE = b"PK\x03\x04"
+OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 FORMULA_ERROR = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|SPILL!)")
 # Excel saves a long number as 1.23457E+11, without its last digits.
 ROUNDED_NUMBER = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
@@ -45,6 +46,8 @@ class ParsedRows:
 def read_table(content: bytes, sheet_name: str | None = None) -> Table:
     if len(content) > MAX_IMPORT_BYTES:
         raise ApiError(PAYLOAD_TOO_LARGE, f"The file has over {MAX_IMPORT_BYTES} bytes.")
+    if content.startswith(OLE_SIGNATURE):
+        raise ApiError(IMPORT_UNREADABLE, "The file is legacy XLS or has a password.")
     return (
         read_xlsx(content, sheet_name) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
     )

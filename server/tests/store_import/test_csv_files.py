@@ -3,6 +3,7 @@ import pytest
 from aislemark.errors import ApiError
 from aislemark.limits import MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT
 from aislemark.store_import.parsing import read_table
+from tests.support.api_client import create_jpeg
 from tests.support.store_imports import build_csv, parse_values
 
 HEADER = "Code,Name,Latitude,Longitude"
@@ -27,6 +28,9 @@ EQUIVALENT_FILES = {
     "hemispheres": [HEADER, "0042,Café São João,38.7223° N,9.1393° W"],
     "formula text marker": [HEADER, ROW.replace("0042", '="0042"')],
     "apostrophe text marker": [HEADER, "'" + ROW],
+    "exponents": [HEADER, "0042,Café São João,3.87223E+01,-9.1393e0"],
+    "full-width digits": [HEADER, ROW.replace("38.", "\uff13\uff18\uff0e")],
+    "NUL padding": [HEADER, ROW.replace("João", "João\0")],
     "decomposed accents": [HEADER, ROW.replace("é", "e\u0301")],
 }
 
@@ -74,7 +78,8 @@ def test_file_at_the_row_limit_is_read_whole():
 REFUSED_FILES = {
     "no bytes": (b"", "no data rows"),
     "only a header": (build_csv(HEADER), "no data rows"),
-    "legacy XLS": (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(500), "neither XLSX nor CSV"),
+    "legacy XLS": (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1" + bytes(500), "legacy XLS"),
+    "image": (create_jpeg(), "neither XLSX nor CSV"),
     "unclosed quote": (build_csv(HEADER, ROW, '2,"Mall,9.9,78.1', ROW), "Row 3 has an unbalanced"),
     "too many rows": (build_csv(HEADER, *["1"] * (MAX_IMPORT_ROW_COUNT + 1)), "over 50000 rows"),
     "too many columns": (build_csv(HEADER + ",x" * MAX_IMPORT_COLUMN_COUNT, ROW), "200 columns"),

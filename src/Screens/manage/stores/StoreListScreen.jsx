@@ -1,5 +1,7 @@
-import IconButton from "../../../Components/IconButton";
+import { useState } from "react";
 import FloatingButton from "../../../Components/FloatingButton";
+import SearchField from "../../../Components/forms/SearchField";
+import IconButton from "../../../Components/IconButton";
 import Screen from "../../../Components/Screen";
 import ScreenScroll from "../../../Components/ScreenScroll";
 import EmptyState from "../../../Components/states/EmptyState";
@@ -10,12 +12,13 @@ import { useStores } from "../../../Queries/stores";
 import { useRequestSync } from "../../../Queries/sync";
 import FirstSyncGate from "../../common/FirstSyncGate";
 import RefusedEditList from "../common/RefusedEditList";
-import SearchableStoreList from "./SearchableStoreList";
+import FilteredStoreList from "./FilteredStoreList";
 
 const StoreListScreen = ({ navigation }) => {
     const storesQuery = useStores();
     const activeCount = useActiveStoreCount();
     const requestSync = useRequestSync();
+    const [searchText, setSearchText] = useState("");
     const importAction = {
         icon: "file-import-outline",
         label: "Import stores",
@@ -24,7 +27,11 @@ const StoreListScreen = ({ navigation }) => {
 
     const renderStores = stores =>
         stores.length > 0 ? (
-            <SearchableStoreList stores={stores} />
+            <FilteredStoreList
+                stores={stores}
+                searchText={searchText}
+                onClearSearch={() => setSearchText("")}
+            />
         ) : (
             <ScreenScroll onRefresh={requestSync}>
                 <RefusedEditList entities={["store"]} />
@@ -42,6 +49,15 @@ const StoreListScreen = ({ navigation }) => {
             title="Stores"
             subtitle={activeCount > 0 && `${formatNumber(activeCount)} active`}
             actions={<IconButton {...importAction} />}
+            headerContent={
+                storesQuery.data?.length > 0 && (
+                    <SearchField
+                        label="Search stores"
+                        value={searchText}
+                        onChange={setSearchText}
+                    />
+                )
+            }
         >
             <FirstSyncGate>
                 <QueryView query={storesQuery}>{renderStores}</QueryView>

@@ -1,17 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { useUnsavedChangesPrompt } from "../../../Components/forms/useUnsavedChangesPrompt";
 import { useConfirm } from "../../../Components/overlays/ConfirmProvider";
-import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import { selectChangedFields } from "../../../Domain/stores/storeForm";
 import { formatCount } from "../../../Domain/text";
 import { useOpenVisitCount } from "../../../Queries/plans";
+import { useCloseSavedForm } from "../../common/useCloseSavedForm";
 
 /** Returns `saveStore(payload)`, which queues what differs from `edit.record` and closes the form. */
 export const useSaveStore = (edit, hasUnsavedChanges) => {
     const navigation = useNavigation();
     const requestConfirmation = useConfirm();
-    const showSnackbar = useSnackbar();
-    const markSaved = useUnsavedChangesPrompt(hasUnsavedChanges);
+    const closeSavedForm = useCloseSavedForm(hasUnsavedChanges);
     const { data: openVisitCount } = useOpenVisitCount({ storeId: edit.id });
 
     const saveAndClose = async (changes, message) => {
@@ -19,9 +17,7 @@ export const useSaveStore = (edit, hasUnsavedChanges) => {
         await (Object.keys(changes).length > 0
             ? edit.saveEdit(changes)
             : edit.discardRefusedEdit());
-        markSaved();
-        showSnackbar(message);
-        navigation.goBack();
+        closeSavedForm(message);
     };
 
     const offerOpenVisits = async () => {

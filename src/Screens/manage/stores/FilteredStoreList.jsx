@@ -1,12 +1,9 @@
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import FilterBar from "../../../Components/FilterBar";
 import FilterChip from "../../../Components/FilterChip";
-import SearchField from "../../../Components/forms/SearchField";
 import RecordList from "../../../Components/RecordList";
 import NoResultsState from "../../../Components/states/NoResultsState";
 import { useSearchResults } from "../../../Components/useSearchResults";
-import { space } from "../../../Config/theme";
 import { listRegions } from "../../../Domain/stores/regions";
 import { joinDetails } from "../../../Domain/text";
 import { useRequestSync } from "../../../Queries/sync";
@@ -22,10 +19,9 @@ const getStoreText = store =>
     joinDetails(store.name, store.code, store.region, store.addressText);
 const renderStore = store => <StoreCard store={store} />;
 
-const SearchableStoreList = ({ stores }) => {
+const FilteredStoreList = ({ stores, searchText, onClearSearch }) => {
     const requestSync = useRequestSync();
     const listRef = useRef(null);
-    const [searchText, setSearchText] = useState("");
     const [region, setRegion] = useState(null);
     const [active, setActive] = useState(true);
 
@@ -55,24 +51,17 @@ const SearchableStoreList = ({ stores }) => {
     }, [deferredSearchText, active, region]);
 
     const clearFilters = () => {
-        setSearchText("");
+        onClearSearch();
         setRegion(null);
         setActive(null);
     };
 
     return (
         <>
-            <View style={styles.search}>
-                <SearchField
-                    label="Search stores"
-                    value={searchText}
-                    onChange={setSearchText}
-                />
-            </View>
             <FilterBar>
                 <FilterChip
                     label="Status"
-                    allLabel="Active and inactive"
+                    allLabel="Any status"
                     options={STATUS_OPTIONS}
                     value={active}
                     onChange={setActive}
@@ -99,8 +88,4 @@ const SearchableStoreList = ({ stores }) => {
     );
 };
 
-const styles = StyleSheet.create({
-    search: { paddingHorizontal: space.lg, paddingTop: space.md },
-});
-
-export default SearchableStoreList;
+export default FilteredStoreList;
