@@ -76,7 +76,7 @@ const REJECTION_DESCRIBERS = {
     repeated_row: ({ value, otherRowNumber }) =>
         `Store ${value} is already in row ${otherRowNumber}.`,
     conflicting_rows: ({ value, otherRowNumber }) =>
-        `Store ${value} is also in row ${otherRowNumber}, and its rows have different details. Keep only one.`,
+        `Store ${value} is listed more than once with different details. See row ${otherRowNumber}, and keep only one.`,
 };
 
 /** @param {import("../../Api/schema").components["schemas"]["ImportRejection"]} rejection */

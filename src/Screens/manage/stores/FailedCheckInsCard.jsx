@@ -23,6 +23,9 @@ import { useFailedCheckIns } from "../../../Queries/stores";
 
 const COLLAPSED_ROW_COUNT = 2;
 
+const isSamePoint = (point, otherPoint) =>
+    formatCoordinates(point) === formatCoordinates(otherPoint);
+
 const getResultBadge = (checkIn, geofence, isAtPin) => {
     if (!isAccurateEnough(checkIn)) {
         return { tone: "warning", label: "Signal too weak" };
@@ -37,7 +40,7 @@ const getResultBadge = (checkIn, geofence, isAtPin) => {
 };
 
 const FailedCheckInRow = ({ checkIn, geofence, onMovePin }) => {
-    const isAtPin = formatCoordinates(checkIn) === formatCoordinates(geofence);
+    const isAtPin = isSamePoint(checkIn, geofence);
     const timeText = formatDateTime(checkIn.at);
     return (
         <View>
@@ -90,8 +93,10 @@ const FailedCheckInsCard = ({ store, control, onMovePin }) => {
             title="Failed check-ins"
             action={checkIns.length > COLLAPSED_ROW_COUNT && toggleAction}
         >
-            <Text style={textStyles.secondary}>
-                If the auditor was at the store, its pin is in the wrong place.
+            <Text aria-live="polite" style={textStyles.secondary}>
+                {isSamePoint(geofence, store)
+                    ? "If the auditor was at the store, its pin may be in the wrong place."
+                    : "The pin has moved. Save the store, then ask the auditor to retry."}
             </Text>
             <RowGroup>
                 {checkIns

@@ -20,7 +20,7 @@ const StoreListScreen = ({ navigation }) => {
     const requestSync = useRequestSync();
     const [searchText, setSearchText] = useState("");
     const importAction = {
-        icon: "file-import-outline",
+        icon: "file-upload-outline",
         label: "Import stores",
         onPress: () => navigation.navigate("StoreImport"),
     };

@@ -5,6 +5,14 @@ import { formatCount } from "../../../Domain/text";
 import { useOpenVisitCount } from "../../../Queries/plans";
 import { useCloseSavedForm } from "../../common/useCloseSavedForm";
 
+const describeDeactivation = openVisitCount => {
+    const effects =
+        "It can't be added to new plans. Its audits and tickets are kept, and you can restore it later.";
+    return openVisitCount > 0
+        ? `${effects} It still has ${formatCount(openVisitCount, "planned visit")}, which you can cancel next.`
+        : effects;
+};
+
 /** Returns `saveStore(payload)`, which queues what differs from `edit.record` and closes the form. */
 export const useSaveStore = (edit, hasUnsavedChanges) => {
     const navigation = useNavigation();
@@ -20,23 +28,10 @@ export const useSaveStore = (edit, hasUnsavedChanges) => {
         closeSavedForm(message);
     };
 
-    const offerOpenVisits = async () => {
-        const isAccepted = await requestConfirmation({
-            title: `${formatCount(openVisitCount, "visit")} still planned`,
-            message: `${edit.record.name} stays on auditors' plans until you cancel its visits.`,
-            confirmLabel: "Review visits",
-            cancelLabel: "Not now",
-        });
-        if (isAccepted) {
-            navigation.navigate("VisitSelection", { storeId: edit.id });
-        }
-    };
-
     const deactivateStore = async changes => {
         const isConfirmed = await requestConfirmation({
             title: `Deactivate ${edit.record.name}?`,
-            message:
-                "It can't be added to new plans. Its audits and tickets are kept, and you can restore it later.",
+            message: describeDeactivation(openVisitCount),
             confirmLabel: "Deactivate",
             isDestructive: true,
         });
@@ -45,7 +40,7 @@ export const useSaveStore = (edit, hasUnsavedChanges) => {
         }
         await saveAndClose(changes, "Store deactivated");
         if (openVisitCount > 0) {
-            await offerOpenVisits();
+            navigation.navigate("VisitSelection", { storeId: edit.id });
         }
     };
 

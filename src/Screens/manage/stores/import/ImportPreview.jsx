@@ -65,8 +65,8 @@ const ImportPreview = ({ preview, settings, onChange }) => {
             )}
             <Card title="Columns">
                 <Text style={textStyles.secondary}>
-                    Stores you already have keep whatever has no column or an
-                    empty cell.
+                    A missing column or an empty cell never clears what a store
+                    already has.
                 </Text>
                 {Object.entries(IMPORT_FIELDS).map(([name, field]) => (
                     <ColumnField
