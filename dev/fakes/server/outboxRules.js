@@ -1,5 +1,6 @@
 import { AUDIT_RULES } from "./auditRules";
 import { CHECK_IN_RULES } from "./checkInRules";
+import { STORE_RULES } from "./storeRules";
 import { TICKET_RULES } from "./ticketRules";
 import { USER_OUTBOX_RULES } from "./userRules";
 import { PLAN_RULES } from "./planRules";
@@ -14,4 +15,4 @@ import { PLAN_RULES } from "./planRules";
  */
 export const OUTBOX_RULES = {...AUDIT_RULES,...CHECK_IN_RULES,
 ...USER_OUTBOX_RULES,
-...PLAN_RULES, ...TICKET_RULES};
+...PLAN_RULES, ...TICKET_RULES, ...STORE_RULES};

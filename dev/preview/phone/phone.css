@@ -20,6 +20,12 @@
     }
 }
 
+/* A covered screen keeps its layout, as on a phone. Otherwise a list measures its rows as 0 px high and renders all of them. */
+#root [aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    visibility: hidden;
+}
+
 /* A page cannot set env(safe-area-inset-*), so this overrides the padding that uses it. */
 body:has(.system-bars) > [style*="safe-area-inset"] {
     padding-top: var(--status-bar-height) !important;
