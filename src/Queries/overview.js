@@ -1,4 +1,3 @@
-import { keepPreviousData } from "@tanstack/react-query";
 import { fetchOverview } from "../Api/overview";
 import { sortBy } from "../Domain/arrays";
 import { useLocalQuery } from "./useLocalQuery";
@@ -39,7 +38,6 @@ export const useOverview = () => {
         structuralSharing: (earlierIds = [], ids) => [
             ...new Set([...earlierIds, ...ids]),
         ],
-        placeholderData: keepPreviousData,
     });
     return {
         ...query,
