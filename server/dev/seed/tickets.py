@@ -2,11 +2,10 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from datetime import datetime, time, timedelta
+from datetime import datetime, timedelta
 from itertools import cycle
 from random import Random
 from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import case, update
 
@@ -21,6 +20,7 @@ from aislemark.stores.models import Store
 from aislemark.sync.revisions import Write, begin_write
 from aislemark.tickets import service
 from aislemark.tickets.models import Ticket, TicketPriority
+from aislemark.time_zones import calculate_day_bounds
 from aislemark.users.models import User
 from dev.seed.context import SeedContext, derive_id, read_seed_file
 from dev.seed.photos import add_photo
@@ -88,8 +88,15 @@ class TicketReplay:
             payload["assignee_id"] = self.get_user(step["to"]).id
         STEP_SERVICES.get(step["action"], service.change_ticket_status)(item_context, payload)
 
+    def get_raise_time(self, description: JsonObject) -> datetime:
+        if "hoursAgo" in description:
+            return self.write.time - timedelta(hours=description["hoursAgo"])
+        day = self.context.today + timedelta(days=description["dayOffset"])
+        starts_at, _ = calculate_day_bounds(day, self.context.time_zone)
+        return starts_at + timedelta(hours=description["hour"])
+
     def add_ticket(self, description: JsonObject) -> None:
-        raised_at = self.write.time - timedelta(hours=description["hoursAgo"])
+        raised_at = self.get_raise_time(description)
         item_context, payload = self.build_item(description, raised_at)
         payload |= {
             "store_id": derive_id(self.context.id_namespace, Store, description["store"]),
@@ -120,20 +127,19 @@ def list_logins(role: Role) -> list[str]:
     return [user["email"].partition("@")[0] for user in users if user["role"] == role]
 
 
-def describe_history(context: SeedContext, current_time: datetime) -> Iterator[JsonObject]:
+def describe_history() -> Iterator[JsonObject]:
     """Yield one closed ticket for each of `HISTORY_DAY_OFFSETS`, raised in working hours."""
     random = Random(0)
     stores = read_seed_file("stores")
     auditors, resolvers = list_logins(Role.AUDITOR), list_logins(Role.RESOLVER)
     faults = cycle(read_seed_file("tickets")["pastFaults"])
-    opening_time = datetime.combine(context.today, time(9), ZoneInfo(context.time_zone))
     for day_offset, fault in zip(HISTORY_DAY_OFFSETS, faults, strict=False):
-        raised_at = opening_time + timedelta(days=day_offset, hours=random.uniform(0, 7))
         raiser, resolver = random.choice(auditors), random.choice(resolvers)
         hour_count = random.uniform(*RESOLUTION_HOUR_RANGES[fault["priority"]])
         resolution = {"action": "resolve", "text": fault["resolution"]}
         yield fault | {
-            "hoursAgo": (current_time - raised_at) / timedelta(hours=1),
+            "dayOffset": day_offset,
+            "hour": random.uniform(9, 16),
             "by": raiser,
             "store": random.choice(stores)["code"],
             "steps": [
@@ -149,7 +155,7 @@ def seed_tickets(context: SeedContext) -> None:
     if db.session.get(Ticket, derive_id(context.id_namespace, Ticket, "0")):
         return
     write = begin_write(context.organisation_id)
-    descriptions = [*describe_history(context, write.time), *read_seed_file("tickets")["current"]]
+    descriptions = [*describe_history(), *read_seed_file("tickets")["current"]]
     ticket_ids = []
     for index, description in enumerate(descriptions):
         ticket_ids.append(derive_id(context.id_namespace, Ticket, str(index)))

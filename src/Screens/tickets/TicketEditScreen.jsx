@@ -1,24 +1,22 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import Card from "../../Components/Card";
-import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChangesPrompt";
 import Screen from "../../Components/Screen";
 import ScreenFooter from "../../Components/ScreenFooter";
 import ScreenScroll from "../../Components/ScreenScroll";
 import { formatTicketName } from "../../Domain/tickets/display";
 import { useEditTicket } from "../../Queries/tickets";
+import { useCloseSavedForm } from "../common/useCloseSavedForm";
 import TicketFields from "./TicketFields";
 import TicketLoader from "./TicketLoader";
 
 const EditForm = ({ ticket, initialValues, replacedItemId }) => {
-    const navigation = useNavigation();
     const [baseTicket] = useState(ticket);
     const { category, priority, description } = baseTicket;
     const form = useForm({
         defaultValues: { category, priority, description, ...initialValues },
     });
-    const markSaved = useUnsavedChangesPrompt(form.formState.isDirty);
+    const closeSavedForm = useCloseSavedForm(form.formState.isDirty);
     const editTicket = useEditTicket();
 
     const saveChanges = form.handleSubmit(async values => {
@@ -36,8 +34,7 @@ const EditForm = ({ ticket, initialValues, replacedItemId }) => {
                 replacedItemId,
             );
         }
-        markSaved();
-        navigation.goBack();
+        closeSavedForm("Ticket saved");
     });
 
     return (

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { v4 as createUuid } from "uuid";
@@ -6,7 +5,6 @@ import Card from "../../Components/Card";
 import Divider from "../../Components/Divider";
 import ControlledField from "../../Components/forms/ControlledField";
 import TextField from "../../Components/forms/TextField";
-import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChangesPrompt";
 import ListRow from "../../Components/ListRow";
 import Screen from "../../Components/Screen";
 import ScreenFooter from "../../Components/ScreenFooter";
@@ -22,12 +20,14 @@ import {
     useArchiveTicket,
     useChangeTicketStatus,
 } from "../../Queries/tickets";
+import { useCloseSavedForm } from "../common/useCloseSavedForm";
 import TicketLoader from "./TicketLoader";
 import { useTicketPhotosField } from "./useTicketPhotosField";
 
 const NOTE_FORMS = {
     comment: {
         title: "Add comment",
+        savedMessage: "Comment added",
         submitButton: { label: "Post comment" },
         field: {
             label: "Comment",
@@ -37,6 +37,7 @@ const NOTE_FORMS = {
     },
     resolve: {
         title: "Resolve ticket",
+        savedMessage: "Ticket resolved",
         submitButton: { label: "Mark as resolved", icon: "check" },
         field: {
             label: "Resolution note",
@@ -46,6 +47,7 @@ const NOTE_FORMS = {
     },
     reopen: {
         title: "Reopen ticket",
+        savedMessage: "Ticket reopened",
         submitButton: { label: "Reopen ticket" },
         field: {
             label: "Note (optional)",
@@ -54,6 +56,7 @@ const NOTE_FORMS = {
     },
     archive: {
         title: "Archive ticket",
+        savedMessage: "Ticket archived",
         submitButton: { label: "Archive ticket", variant: "danger" },
         field: {
             label: "Reason",
@@ -90,19 +93,18 @@ const useSaveNote = (ticket, action, replacedItemId) => {
 };
 
 const NoteForm = ({ ticket, action, text, photoIds, replacedItemId }) => {
-    const { title, submitButton, field, requiredMessage } = NOTE_FORMS[action];
-    const navigation = useNavigation();
+    const { title, savedMessage, submitButton, field, requiredMessage } =
+        NOTE_FORMS[action];
     const form = useForm({
         defaultValues: { text: text ?? "", photoIds: photoIds ?? [] },
     });
     const photos = useTicketPhotosField(form, ticket.id);
-    const markSaved = useUnsavedChangesPrompt(form.formState.isDirty);
+    const closeSavedForm = useCloseSavedForm(form.formState.isDirty);
     const saveNote = useSaveNote(ticket, action, replacedItemId);
 
     const submitNote = form.handleSubmit(async values => {
         await saveNote(values.text.trim() || null, values.photoIds);
-        markSaved();
-        navigation.goBack();
+        closeSavedForm(savedMessage);
     });
 
     const isBusy = photos.isAdding || form.formState.isSubmitSuccessful;

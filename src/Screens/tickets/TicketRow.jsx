@@ -1,3 +1,4 @@
+import { isUnresolved } from "../../Domain/tickets/rules";
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import Card from "../../Components/Card";
@@ -29,6 +30,7 @@ const TicketRow = ({ ticket, isCard = false, showsStore = true }) => {
                     ticket.number && `#${ticket.number}`,
                     showsStore && store?.name,
                     ticket.category,
+                    isUnresolved(ticket) && !ticket.assigneeId && "Unassigned",
                 )}
             />
             <TicketBadges ticket={ticket} />

@@ -1,3 +1,4 @@
+import Notice from "../../Components/Notice";
 import { useNavigation } from "@react-navigation/native";
 import { Text } from "react-native";
 import Card from "../../Components/Card";
@@ -41,7 +42,7 @@ const TicketSummaryCard = ({
     getUserName,
     onChooseAssignee,
 }) => {
-    const unassignedLabel = onChooseAssignee ? "Choose someone" : "No one yet";
+    const unassignedLabel = onChooseAssignee ? "Choose someone" : "No one";
     return (
         <Card>
             <TicketBadges ticket={ticket} />
@@ -50,6 +51,13 @@ const TicketSummaryCard = ({
             </Text>
             {ticket.photoIds.length > 0 && (
                 <PhotoStrip photoIds={ticket.photoIds} />
+            )}
+            {Boolean(ticket.resolutionNote) && (
+                <Notice
+                    tone="success"
+                    title="Resolution"
+                    message={ticket.resolutionNote}
+                />
             )}
             <Divider />
             <DetailRow

@@ -30,12 +30,11 @@ export const getFormRoute = ({ id, op, entityId, payload }) => {
 
 /** A conflict opens the ticket, which explains it and offers what its new state allows. */
 export const getTicketCorrectionRoute = item => {
-    const detailRoute = {
-        name: "TicketDetail",
-        params: { ticketId: getItemTicketId(item) },
-    };
     if (isConflicted(item)) {
-        return detailRoute;
+        return {
+            name: "TicketDetail",
+            params: { ticketId: getItemTicketId(item) },
+        };
     }
     if (item.entity === "ticket") {
         return getFormRoute(item);

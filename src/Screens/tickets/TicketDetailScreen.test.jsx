@@ -1,0 +1,214 @@
+import { screen } from "@testing-library/react-native";
+import {
+    enterText,
+    pressButton,
+    pressElement,
+    resumeApp,
+    setConnected,
+} from "../../../dev/testing/renderApp";
+import {
+    chooseOption,
+    listServerTickets,
+    manager,
+    otherResolver,
+    raiser,
+    renderTicketDetail,
+    resolver,
+    takePhoto,
+} from "../../../dev/testing/ticketScenario";
+
+const NOTE = "Replaced both tubes.";
+const IN_PROGRESS = { status: "in_progress", assigneeId: resolver.id };
+const RESOLVED = {
+    ...IN_PROGRESS,
+    status: "resolved",
+    resolvedAt: new Date().toISOString(),
+};
+
+const pressMenuAction = async name => {
+    await pressButton("More actions");
+    await pressButton(name);
+};
+
+const enterResolution = async () => {
+    await pressButton("Resolve");
+    await enterText("Resolution note", NOTE);
+    await takePhoto();
+};
+
+const postComment = async text => {
+    await pressButton("Comment");
+    await enterText("Comment", text);
+    await pressButton("Post comment");
+};
+
+const reassignOnServer = phone => {
+    const [ticket] = listServerTickets(phone);
+    const at = new Date().toISOString();
+    const assigneeId = otherResolver.id;
+    const event = {
+        id: "reassignment",
+        type: "assignment",
+        userId: manager.id,
+        assigneeId,
+        at,
+        receivedAt: at,
+    };
+    phone.server.putRecords({
+        tickets: [{ ...ticket, assigneeId, events: [event] }],
+    });
+};
+
+it("sends a take, a start and a resolve that were made offline", async () => {
+    const phone = await renderTicketDetail(resolver);
+    await setConnected(phone, false);
+    await pressButton("Take ticket");
+    await pressButton("Start work");
+    await enterResolution();
+    await pressButton("Mark as resolved");
+
+    await setConnected(phone, true);
+
+    expect(listServerTickets(phone)).toMatchObject([
+        { status: "resolved", assigneeId: resolver.id, resolutionNote: NOTE },
+    ]);
+});
+
+it("sends both of two comments that were made offline", async () => {
+    const phone = await renderTicketDetail(raiser);
+    await setConnected(phone, false);
+    await postComment("First.");
+    await postComment("Second.");
+
+    await setConnected(phone, true);
+
+    expect(listServerTickets(phone)[0].events).toMatchObject([
+        { text: "First." },
+        { text: "Second." },
+    ]);
+});
+
+it("lets a manager assign the ticket", async () => {
+    const phone = await renderTicketDetail(manager);
+
+    await chooseOption("Choose someone", resolver.name);
+
+    expect(listServerTickets(phone)).toMatchObject([
+        { assigneeId: resolver.id },
+    ]);
+    expect(screen.getByText("Assigned to Arun Kumar")).toBeOnTheScreen();
+});
+
+it("lets the assignee unassign themselves", async () => {
+    const phone = await renderTicketDetail(resolver, IN_PROGRESS);
+
+    await pressMenuAction("Unassign");
+
+    expect(listServerTickets(phone)).toMatchObject([{ assigneeId: null }]);
+});
+
+it("does not offer Resolve to the raiser", async () => {
+    await renderTicketDetail(raiser, IN_PROGRESS);
+
+    expect(screen.getByRole("button", { name: "Comment" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Resolve" })).toBeNull();
+});
+
+it("sends only the edited fields", async () => {
+    const phone = await renderTicketDetail(raiser);
+    await pressMenuAction("Edit");
+
+    await pressElement(screen.getByRole("radio", { name: "High" }));
+    await pressButton("Save changes");
+
+    expect(listServerTickets(phone)[0].events[0].changes).toEqual({
+        priority: "high",
+    });
+});
+
+it("lets the raiser close a resolved ticket", async () => {
+    const phone = await renderTicketDetail(raiser, RESOLVED);
+
+    await pressButton("Close ticket");
+    await pressButton("Yes, close it");
+
+    expect(listServerTickets(phone)).toMatchObject([{ status: "closed" }]);
+});
+
+it("lets the raiser reopen a resolved ticket", async () => {
+    const phone = await renderTicketDetail(raiser, RESOLVED);
+
+    await pressButton("Reopen");
+    await pressButton("Reopen ticket");
+
+    expect(listServerTickets(phone)).toMatchObject([{ status: "in_progress" }]);
+    expect(
+        screen.getByText("Priya Raman reopened this ticket"),
+    ).toBeOnTheScreen();
+});
+
+it("lets the raiser archive an open ticket with a reason", async () => {
+    const phone = await renderTicketDetail(raiser);
+    await pressMenuAction("Archive");
+
+    await enterText("Reason", "Raised twice.");
+    await pressButton("Archive ticket");
+
+    expect(listServerTickets(phone)).toMatchObject([
+        { status: "open", archiveReason: "Raised twice." },
+    ]);
+});
+
+it("keeps a note that is being typed when the ticket is reassigned", async () => {
+    const phone = await renderTicketDetail(resolver, IN_PROGRESS);
+    await enterResolution();
+
+    reassignOnServer(phone);
+    await resumeApp(phone);
+
+    expect(screen.getByLabelText("Resolution note")).toHaveDisplayValue(NOTE);
+});
+
+describe("when the ticket is reassigned while a resolve is queued", () => {
+    let phone;
+
+    beforeEach(async () => {
+        phone = await renderTicketDetail(resolver, IN_PROGRESS);
+        await setConnected(phone, false);
+        await enterResolution();
+        await pressButton("Mark as resolved");
+        reassignOnServer(phone);
+    });
+
+    it("explains the conflict", async () => {
+        await setConnected(phone, true);
+
+        expect(
+            screen.getByText(
+                "Meera Krishnan changed this ticket first. It is now in progress and assigned to Imran Sheikh.",
+            ),
+        ).toBeOnTheScreen();
+    });
+
+    it("posts the kept note and photo as a comment", async () => {
+        await setConnected(phone, true);
+
+        await pressButton("Post as comment");
+        await pressButton("Post comment");
+
+        expect(listServerTickets(phone)[0].events.at(-1)).toMatchObject({
+            type: "comment",
+            text: NOTE,
+            photoIds: [expect.any(String)],
+        });
+        expect(screen.queryByText(/wasn't applied/)).toBeNull();
+    });
+
+    it("still sends a comment that is queued behind the resolve", async () => {
+        await postComment("The invoice is with the store manager.");
+
+        await setConnected(phone, true);
+
+        expect(listServerTickets(phone)[0].events.at(-1).type).toBe("comment");
+    });
+});

@@ -1,0 +1,97 @@
+import { screen } from "@testing-library/react-native";
+import {
+    enterText,
+    pressButton,
+    pressElement,
+    setConnected,
+} from "../../../dev/testing/renderApp";
+import {
+    buildStoreTicket,
+    chooseOption,
+    manager,
+    raiser,
+    renderTicketApp,
+    renderTicketsTab,
+    resolver,
+} from "../../../dev/testing/ticketScenario";
+
+const now = new Date().toISOString();
+const tickets = [
+    { description: "The chiller is warm.", priority: "high" },
+    { description: "The sink is leaking." },
+    { status: "closed", closedAt: now },
+    { archivedAt: now },
+    { raisedBy: manager.id },
+].map((values, index) =>
+    buildStoreTicket({ number: index + 1, createdAt: now, ...values }),
+);
+
+const listShownNumbers = () =>
+    screen
+        .queryAllByText(/^#\d/)
+        .map(element => Number(element.props.children[1]));
+
+const showAllTickets = () =>
+    pressElement(screen.getByRole("radio", { name: "All" }));
+
+it('shows "No tickets" when there are none', async () => {
+    await renderTicketsTab(raiser);
+
+    expect(
+        screen.getByRole("heading", { name: "No tickets" }),
+    ).toBeOnTheScreen();
+});
+
+it("lists the user's tickets that are neither closed nor archived", async () => {
+    await renderTicketsTab(raiser, tickets);
+
+    expect(listShownNumbers()).toEqual([1, 2]);
+});
+
+it.each([
+    [/^Status/, "Closed", [3]],
+    [/^Status/, "Archived", [4]],
+    [/^Status/, "Any status", [1, 2, 3, 4]],
+    [/^Priority/, "High", [1]],
+])("filters by %s %s", async (filterName, optionName, expectedNumbers) => {
+    await renderTicketsTab(raiser, tickets);
+
+    await chooseOption(filterName, optionName);
+
+    expect(listShownNumbers()).toEqual(expectedNumbers);
+});
+
+it("searches the description and the store", async () => {
+    await renderTicketsTab(raiser, tickets);
+
+    await pressButton("Search");
+    await enterText("Search tickets", "station SINK");
+
+    expect(listShownNumbers()).toEqual([2]);
+});
+
+it("lists other users' tickets under All", async () => {
+    await renderTicketsTab(raiser, tickets);
+
+    await showAllTickets();
+
+    expect(listShownNumbers()).toEqual([1, 2, 5]);
+});
+
+it("explains that All needs a connection", async () => {
+    await setConnected(await renderTicketsTab(raiser, tickets), false);
+
+    await showAllTickets();
+
+    expect(
+        screen.getByRole("heading", { name: "You're offline" }),
+    ).toBeOnTheScreen();
+});
+
+it("lists the unassigned tickets from a resolver's Home while offline", async () => {
+    await setConnected(await renderTicketApp(resolver, tickets), false);
+
+    await pressButton("See all 3");
+
+    expect(listShownNumbers()).toEqual([1, 2, 5]);
+});
