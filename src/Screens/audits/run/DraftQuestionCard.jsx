@@ -1,3 +1,4 @@
+import FindingTicketButton from "../../tickets/FindingTicketButton";
 import { memo } from "react";
 import { useStore } from "zustand";
 import { validateAnswer } from "../../../Domain/audits/pages";
@@ -26,6 +27,16 @@ const DraftQuestionCard = ({
             previousAudit={previousAudit}
             photoOwner={{ collection: "audits", id: draft.id }}
             onPhotoImport={beginPhotoImport}
+            actions={
+                answer.value === "no" && (
+                    <FindingTicketButton
+                        auditId={draft.id}
+                        storeId={draft.storeId}
+                        question={question}
+                        answer={answer}
+                    />
+                )
+            }
         />
     );
 };

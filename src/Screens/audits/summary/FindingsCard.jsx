@@ -1,3 +1,4 @@
+import FindingTicketButton from "../../tickets/FindingTicketButton";
 import { Fragment } from "react";
 import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
@@ -8,7 +9,7 @@ import RepeatFindingNotice from "../RepeatFindingNotice";
 import AnswerEvidence from "./AnswerEvidence";
 
 /** The "No" answers of one `severity`. */
-const FindingsCard = ({ severity, items, previousAudit }) => {
+const FindingsCard = ({ audit, severity, items, previousAudit }) => {
     const findings = items.filter(
         ({ question, answer }) =>
             answer.value === "no" && question.severity === severity,
@@ -30,6 +31,12 @@ const FindingsCard = ({ severity, items, previousAudit }) => {
                             <RepeatFindingNotice
                                 answer={answer}
                                 previousAudit={previousAudit}
+                            />
+                            <FindingTicketButton
+                                auditId={audit.id}
+                                storeId={audit.storeId}
+                                question={question}
+                                answer={answer}
                             />
                         </Fragment>
                     ))}

@@ -33,6 +33,7 @@ const SummaryBody = ({ audit, store, template }) => {
             {Object.keys(SEVERITY_BADGES).map(severity => (
                 <FindingsCard
                     key={severity}
+                    audit={audit}
                     severity={severity}
                     items={items}
                     previousAudit={previousAudit}
