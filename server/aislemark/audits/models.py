@@ -38,7 +38,7 @@ class Audit(ReplicatedRecord):
         create_revision_index(__tablename__),
         Index(None, "organisation_id", "submitted_at"),
         Index(None, "auditor_id", "submitted_at"),
-        Index(None, "store_id", "submitted_at"),
+        Index(None, "store_id", "submitted_at", postgresql_include=["template_id", "archived_at"]),
     )
 
     visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), unique=True)

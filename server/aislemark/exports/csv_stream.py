@@ -3,7 +3,7 @@
 import csv
 import re
 from codecs import BOM_UTF8
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
 from io import StringIO
 from typing import Any
@@ -15,7 +15,7 @@ from aislemark.extensions import db
 
 Export = Select[*tuple[Any, ...]]
 
-BATCH_ROW_COUNT = 1000
+BATCH_ROW_COUNT = 250
 # East Asian editions of Excel also evaluate the full-width forms of = + - @.
 FORMULA_PATTERN = re.compile(r"\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
 # Text that Excel would convert to a number or a date: 007, 1E5, 3-4, MAR-1, or 12 or more digits.
@@ -40,22 +40,34 @@ def format_cell(value: object, zone: ZoneInfo) -> object:
     return value
 
 
+def format_cells(values: Iterable[object], zone: ZoneInfo) -> list[object]:
+    return [format_cell(value, zone) for value in values]
+
+
 def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
     output = StringIO()
     csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(rows)
     return output.getvalue().encode()
 
 
-def stream_csv(export: Export, time_zone: str) -> Iterator[bytes]:
-    """Yield the CSV of `export` in batches from a server-side cursor, in constant memory."""
-    zone = ZoneInfo(time_zone)
+def encode_headings(export: Export, time_zone: str, *further_headings: str) -> bytes:
     headings = [
         f"{name} ({time_zone})" if isinstance(column.type, DateTime) else name
         for name, column in export.selected_columns.items()
     ]
     # Without the byte order mark, Excel decodes the file with the system's legacy code page.
-    yield BOM_UTF8 + encode_rows([headings])
+    return BOM_UTF8 + encode_rows([[*headings, *further_headings]])
+
+
+def read_batches(export: Export) -> Iterator[Sequence[Sequence[Any]]]:
+    """Read from a server-side cursor, so that memory does not grow with the row count."""
     statement = export.execution_options(yield_per=BATCH_ROW_COUNT)
     with db.session.connection().execute(statement) as result:
-        for rows in result.partitions():
-            yield encode_rows([format_cell(value, zone) for value in row] for row in rows)
+        yield from result.partitions()
+
+
+def stream_csv(export: Export, time_zone: str) -> Iterator[bytes]:
+    zone = ZoneInfo(time_zone)
+    yield encode_headings(export, time_zone)
+    for rows in read_batches(export):
+        yield encode_rows(format_cells(row, zone) for row in rows)

@@ -1,3 +1,4 @@
+from collections.abc import Callable, Iterator
 from typing import Any
 
 from flask import Response, stream_with_context
@@ -8,9 +9,10 @@ from aislemark.access.policy import Policy, require_policy
 from aislemark.access.roles import Module
 from aislemark.audit_history.schemas import AuditFilterSchema
 from aislemark.exports.csv_stream import Export, stream_csv
+from aislemark.exports.findings import stream_findings_csv
 from aislemark.exports.statements import (
     select_audit_export,
-    select_finding_export,
+    select_audit_rows,
     select_ticket_export,
 )
 from aislemark.insights.routes import INSIGHTS_POLICY
@@ -22,8 +24,12 @@ blueprint = Blueprint("exports", __name__, url_prefix="/exports")
 CSV_BODY = {"type": "string", "format": "binary"}
 
 
-def create_csv_response(export: Export, file_name: str) -> Response:
-    chunks = stream_csv(export, read_time_zone(get_actor().organisation_id))
+def create_csv_response(
+    export: Export,
+    file_name: str,
+    stream_rows: Callable[[Export, str], Iterator[bytes]] = stream_csv,
+) -> Response:
+    chunks = stream_rows(export, read_time_zone(get_actor().organisation_id))
     response = Response(stream_with_context(chunks), mimetype="text/csv")
     response.headers.set("Content-Disposition", "attachment", filename=file_name)
     return response
@@ -45,8 +51,8 @@ def export_audits(filters: dict[str, Any]) -> Response:
 @blueprint.response(200, CSV_BODY, content_type="text/csv")
 def export_findings(filters: dict[str, Any]) -> Response:
     """Stream one row for each "no" answer of the matching audits."""
-    export = select_finding_export(get_actor().organisation_id, filters)
-    return create_csv_response(export, "findings.csv")
+    export = select_audit_rows(get_actor().organisation_id, filters)
+    return create_csv_response(export, "findings.csv", stream_findings_csv)
 
 
 @blueprint.get("/tickets")

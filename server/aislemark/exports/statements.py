@@ -8,19 +8,16 @@ from sqlalchemy import (
     ColumnElement,
     SQLColumnExpression,
     Text,
-    Uuid,
     case,
     cast,
-    column,
     func,
     select,
 )
 from sqlalchemy.orm import aliased
 
 from aislemark.audit_history.filters import INCLUSION_CONDITIONS, Inclusion, build_audit_conditions
-from aislemark.audits.models import AnswerValue, Audit
+from aislemark.audits.models import Audit
 from aislemark.exports.csv_stream import Export
-from aislemark.insights.template_parts import expand_json_array, select_questions
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
 from aislemark.tickets.filters import build_ticket_conditions
@@ -54,6 +51,7 @@ def select_audit_rows(organisation_id: UUID, filters: Mapping[str, Any]) -> Expo
             User.name.label("Auditor"),
             format_enum(Audit.status).label("QC status"),
             format_boolean(INCLUSION_CONDITIONS[Inclusion.COUNTED]).label("Counted in Insights"),
+            cast(Audit.id, Text).label("Audit ID"),
         )
         .join_from(Audit, Store, Store.id == Audit.store_id)
         .join(Template, Template.id == Audit.template_id)
@@ -72,28 +70,6 @@ def select_audit_export(organisation_id: UUID, filters: Mapping[str, Any]) -> Ex
         Audit.reviewed_at.label("Reviewed"),
         Audit.archived_at.label("Archived"),
         Audit.archive_reason.label("Archive reason"),
-        Audit.id.label("Audit ID"),
-    )
-
-
-def select_finding_export(organisation_id: UUID, filters: Mapping[str, Any]) -> Export:
-    answer = expand_json_array(
-        Audit.answers, column("questionId", Uuid), column("value", Text), column("comment", Text)
-    )
-    question = select_questions(organisation_id)
-    return (
-        select_audit_rows(organisation_id, filters)
-        .add_columns(
-            question.c.category_name.label("Category"),
-            question.c.text.label("Question"),
-            format_enum(question.c.severity).label("Severity"),
-            answer.c.comment.label("Comment"),
-            Audit.id.label("Audit ID"),
-        )
-        .join(answer, answer.c.value == AnswerValue.NO.value)
-        .join(question, question.c.id == answer.c.questionId)
-        .where(question.c.template_id == Audit.template_id)
-        .order_by(question.c.category_name, question.c.text)
     )
 
 

@@ -57,7 +57,6 @@ def select_questions(organisation_id: UUID) -> CTE:
     return (
         select(
             question,
-            category.c.name.label("category_name"),
             *category.c["template_id", "template_name", "version"],
         )
         .join_from(category, question, true())

@@ -81,6 +81,14 @@ def test_findings_are_the_no_answers_with_the_text_of_their_version(client):
     assert rows == [("Safety", "Exits clear?", "Major", "Boxes,\nagain")]
 
 
+def test_formula_in_a_finding_is_prefixed(client):
+    question = build_question(text="=1+1")
+    template = TemplateFactory(categories=[build_category(question)])
+    AuditFactory(template=template, answers=[build_answer(question, value="no", comment="@A1")])
+
+    assert read_rows(client, "findings", "Question", "Comment") == [("'=1+1", "'@A1")]
+
+
 def test_ticket_rows_include_unassigned_tickets(client):
     TicketFactory(number=1)
     TicketFactory(number=2, status="in_progress", assignee_id=UserFactory(name="Arun").id)
