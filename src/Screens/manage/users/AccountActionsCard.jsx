@@ -49,7 +49,11 @@ const AccountActionsCard = ({ account }) => {
         });
         if (isConfirmed) {
             await setActive(false);
-            showSnackbar(`${account.name} is deactivated`);
+            showSnackbar(
+                isOffline
+                    ? `${account.name} will be deactivated ${timing}`
+                    : `${account.name} is deactivated`,
+            );
         }
     };
 
