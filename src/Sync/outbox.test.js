@@ -1,7 +1,6 @@
 import { buildStore, buildUser } from "../../dev/testing/factories";
 import {
     advanceTime,
-    createErrorResponse,
     createSyncScenario,
     enqueueStoreCreate,
     enqueueStoreUpdate,
@@ -123,12 +122,8 @@ describe("after an update gets 409", () => {
     beforeEach(async () => {
         await enqueueStoreUpdate(session, store.id, { name: "Mine" });
         await enqueueStoreUpdate(session, store.id, { radiusM: 200 });
-        const details = { records: { stores: [{ ...store, name: "Theirs" }] } };
-        server.setInterceptor("/outbox", () =>
-            createErrorResponse(409, "edit_conflict", details),
-        );
+        server.putRecords({ stores: [{ ...store, name: "Theirs" }] });
         await syncInMode("online");
-        server.setInterceptor("/outbox", null);
     });
 
     it("fails it and the updates behind it, keeping their input", async () => {

@@ -83,11 +83,14 @@ describe("when a pull arrives while an edit is queued", () => {
     });
 
     it("still sends the edit", async () => {
-        server.setInterceptor("/outbox", null);
+        const receiveItem = jest.fn(() => createErrorResponse(500));
+        server.setInterceptor("/outbox", receiveItem);
 
         await advanceTime(2000);
 
-        expect(server.database.getRecord("stores", store.id).name).toBe("Mine");
+        expect(await receiveItem.mock.lastCall[0].json()).toMatchObject({
+            payload: { name: "Mine" },
+        });
     });
 });
 
