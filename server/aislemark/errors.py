@@ -52,6 +52,10 @@ CHECK_IN_REQUIRED = ErrorType(422, "check_in_required")
 INVALID_ANSWERS = ErrorType(422, "invalid_answers")
 ANSWER_NOT_REJECTED = ErrorType(422, "answer_not_rejected")
 
+# Reviews
+REVIEW_ALREADY_FINISHED = ErrorType(409, "review_already_finished")
+INVALID_DECISIONS = ErrorType(422, "invalid_decisions")
+
 # Tickets
 TICKET_ASSIGNEE_UNAVAILABLE = ErrorType(409, "ticket_assignee_unavailable")
 

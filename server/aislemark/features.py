@@ -3,6 +3,7 @@
 from aislemark.audit_history.feature import AUDIT_HISTORY_FEATURE
 from aislemark.audits.feature import AUDITS_FEATURE
 from aislemark.auth.feature import AUTH_FEATURE
+from aislemark.evidence.feature import EVIDENCE_FEATURE
 from aislemark.exports.feature import EXPORTS_FEATURE
 from aislemark.health.feature import HEALTH_FEATURE
 from aislemark.insights.feature import INSIGHTS_FEATURE
@@ -12,6 +13,7 @@ from aislemark.outbox.handler import OutboxHandler
 from aislemark.overview.feature import OVERVIEW_FEATURE
 from aislemark.photos.feature import PHOTOS_FEATURE
 from aislemark.planning.feature import PLANNING_FEATURE
+from aislemark.reviews.feature import REVIEWS_FEATURE
 from aislemark.store_history.feature import STORE_HISTORY_FEATURE
 from aislemark.store_import.feature import STORE_IMPORT_FEATURE
 from aislemark.stores.feature import STORES_FEATURE
@@ -33,6 +35,8 @@ FEATURES = (
     PLANNING_FEATURE,
     PHOTOS_FEATURE,
     AUDITS_FEATURE,
+    EVIDENCE_FEATURE,
+    REVIEWS_FEATURE,
     TICKETS_FEATURE,
     STORE_HISTORY_FEATURE,
     AUDIT_HISTORY_FEATURE,

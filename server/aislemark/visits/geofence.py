@@ -24,16 +24,16 @@ class GeofenceResult(NamedTuple):
     passed: bool
 
 
-def calculate_haversine_meters(position: Position, geofence: Geofence) -> float:
-    """Return the distance from `position` to the centre of `geofence`, rounded to a centimetre.
+def calculate_haversine_meters(position: Position, target: Geofence | Position) -> float:
+    """Return the distance from `position` to the centre of `target`, rounded to a centimetre.
 
     Trigonometric functions differ in their last bits between platforms. Without rounding, the
     phone and the server could disagree about a position that is exactly on the boundary.
     """
-    latitude_term = sin(radians(geofence.lat - position.lat) / 2) ** 2
-    longitude_term = sin(radians(geofence.lng - position.lng) / 2) ** 2
+    latitude_term = sin(radians(target.lat - position.lat) / 2) ** 2
+    longitude_term = sin(radians(target.lng - position.lng) / 2) ** 2
     haversine = (
-        latitude_term + cos(radians(position.lat)) * cos(radians(geofence.lat)) * longitude_term
+        latitude_term + cos(radians(position.lat)) * cos(radians(target.lat)) * longitude_term
     )
     distance_m = 2 * EARTH_RADIUS_M * asin(sqrt(min(haversine, 1)))
     return floor(distance_m * 100 + 0.5) / 100

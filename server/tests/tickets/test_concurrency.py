@@ -1,11 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from threading import Barrier
 from uuid import uuid4
 
 import pytest
 
 from aislemark.access.roles import Role
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import StoreFactory, TicketFactory, UserFactory, reload_record
 from tests.support.tickets import (
     add_comment,
@@ -16,17 +15,6 @@ from tests.support.tickets import (
     raise_ticket,
     update_ticket,
 )
-
-
-def send_concurrently(requests):
-    barrier = Barrier(len(requests))
-
-    def send_request(request):
-        barrier.wait()
-        return request()
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(send_request, requests))
 
 
 def send_consecutively(requests):
