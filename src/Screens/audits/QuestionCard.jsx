@@ -29,6 +29,7 @@ const QuestionCard = ({
     previousAudit,
     photoOwner,
     onPhotoImport,
+    onCommentFocus,
     actions,
 }) => {
     const [isCommentRequested, setIsCommentRequested] = useState(false);
@@ -49,6 +50,11 @@ const QuestionCard = ({
         onChange(question.id, ({ photoIds }) => ({
             photoIds: photoIds.filter(id => id !== photoId),
         }));
+    // The field then stays open when its text is cleared.
+    const focusComment = () => {
+        setIsCommentRequested(true);
+        onCommentFocus?.(question);
+    };
     const showsComment = isCommentRequested || Boolean(answer.comment);
     const showsPhotos =
         question.photoRequired || answer.photoIds.length > 0 || picker.isAdding;
@@ -103,7 +109,7 @@ const QuestionCard = ({
                     autoFocus={isCommentRequested}
                     value={answer.comment ?? ""}
                     error={validateComment(answer.comment)}
-                    onFocus={() => setIsCommentRequested(true)}
+                    onFocus={focusComment}
                     onChange={comment =>
                         onChange(question.id, () => ({ comment }))
                     }

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
 import {
     addComment,
     addPhoto,
@@ -65,6 +66,32 @@ it("opens and highlights the first incomplete question when Submit is blocked", 
     ).toBeOnTheScreen();
     expect(getQuestion(1).queryByText("Choose Yes, No or N/A.")).toBeNull();
     expect(listServerAudits(phone)).toEqual([]);
+});
+
+it("offers Submit on an earlier page once its last error is corrected", async () => {
+    const phone = await renderAuditRun({ templates: [twoPageTemplate] });
+    await answerQuestion(1, "Yes");
+    await pressButton("Next: Checkout");
+    await answerQuestion(3, "Yes");
+    await pressButton("Submit");
+
+    await answerQuestion(2, "Yes");
+    await pressButton("Submit");
+
+    expect(listServerAudits(phone)).toHaveLength(1);
+});
+
+it("hides the score bar and offers Done while the keyboard is open", async () => {
+    await renderAuditRun();
+
+    act(() =>
+        DeviceEventEmitter.emit("keyboardDidShow", {
+            endCoordinates: { screenY: 500 },
+        }),
+    );
+
+    expect(screen.queryByLabelText("Score")).toBeNull();
+    expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen();
 });
 
 it("blocks Submit on a comment over the limit", async () => {

@@ -34,6 +34,7 @@ const DraftEditor = ({ editor, records, correction }) => {
         pageIndex,
         scrollTarget,
         showsErrors,
+        areErrorsCorrected,
         openPage,
         showInvalidQuestions,
     } = usePageNavigation({ editor, pages, photoErrors });
@@ -63,7 +64,7 @@ const DraftEditor = ({ editor, records, correction }) => {
             pages={pages}
             pageIndex={pageIndex}
             submitLabel={isFixDraft(initialDraft) ? "Resubmit" : "Submit"}
-            canSubmitEarly={showsErrors}
+            canSubmitEarly={areErrorsCorrected}
             onOpenPage={openPage}
             onSubmit={submitAudit}
         />

@@ -11,6 +11,7 @@ const DraftQuestionCard = ({
     previousAudit,
     photoErrors,
     showsErrors,
+    onCommentFocus,
 }) => {
     const answer = useStore(editor, state =>
         state.draft.answers.find(
@@ -27,6 +28,7 @@ const DraftQuestionCard = ({
             previousAudit={previousAudit}
             photoOwner={{ collection: "audits", id: draft.id }}
             onPhotoImport={beginPhotoImport}
+            onCommentFocus={onCommentFocus}
             actions={
                 answer.value === "no" && (
                     <FindingTicketButton

@@ -1,8 +1,12 @@
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import ScreenFooter from "../../../Components/ScreenFooter";
+import { useIsKeyboardOpen } from "./useIsKeyboardOpen";
 
 // A longer name would wrap the button over several lines on a small phone.
 const MAX_PAGE_NAME_LENGTH = 24;
+
+const formatNextLabel = ({ name }) =>
+    name.length > MAX_PAGE_NAME_LENGTH ? "Next page" : `Next: ${name}`;
 
 /** With `canSubmitEarly`, every page offers Submit, so a corrected answer needs no paging to the end. */
 const RunFooter = ({
@@ -13,39 +17,34 @@ const RunFooter = ({
     onOpenPage,
     onSubmit,
 }) => {
-    const nextPage = pages[pageIndex + 1];
-    const back = pageIndex > 0 && {
-        label: "Back",
-        style: styles.secondary,
-        onPress: () => onOpenPage(pageIndex - 1),
-    };
-    const next = { label: "Next", onPress: () => onOpenPage(pageIndex + 1) };
-    const submit = { label: submitLabel, onPress: onSubmit };
-    if (!nextPage) {
-        return <ScreenFooter secondary={back} primary={submit} />;
-    }
-    if (canSubmitEarly) {
+    // The keyboard of a multiline input has no key that closes it on iOS.
+    const isKeyboardOpen = useIsKeyboardOpen();
+    if (isKeyboardOpen) {
         return (
             <ScreenFooter
-                secondary={{ ...next, style: styles.secondary }}
-                primary={submit}
+                secondary={{ label: "Done", onPress: () => Keyboard.dismiss() }}
             />
         );
     }
-    const label =
-        nextPage.name.length > MAX_PAGE_NAME_LENGTH
-            ? "Next page"
-            : `Next: ${nextPage.name}`;
-    return (
-        <ScreenFooter
-            secondary={back}
-            primary={{ ...next, label, trailingIcon: "arrow-right" }}
-        />
-    );
+    const nextPage = pages[pageIndex + 1];
+    const primary =
+        nextPage && !canSubmitEarly
+            ? {
+                  label: formatNextLabel(nextPage),
+                  trailingIcon: "arrow-right",
+                  onPress: () => onOpenPage(pageIndex + 1),
+              }
+            : { label: submitLabel, onPress: onSubmit };
+    const back = {
+        label: "Back",
+        style: styles.back,
+        onPress: () => onOpenPage(pageIndex - 1),
+    };
+    return <ScreenFooter secondary={pageIndex > 0 && back} primary={primary} />;
 };
 
 const styles = StyleSheet.create({
-    secondary: { flexGrow: 0 },
+    back: { flexGrow: 0 },
 });
 
 export default RunFooter;

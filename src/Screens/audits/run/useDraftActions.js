@@ -41,6 +41,7 @@ export const useDraftActions = ({ editor, showInvalidQuestions }) => {
         if (photoImportCount > 0) {
             showSnackbar(
                 "A photo is still being saved. Try again in a moment.",
+                { isError: true },
             );
             return;
         }
@@ -48,6 +49,7 @@ export const useDraftActions = ({ editor, showInvalidQuestions }) => {
         if (invalidCount > 0) {
             showSnackbar(
                 `Finish ${formatCount(invalidCount, "question")} before you submit.`,
+                { isError: true },
             );
             return;
         }

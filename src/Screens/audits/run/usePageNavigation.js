@@ -11,6 +11,13 @@ export const usePageNavigation = ({ editor, pages, photoErrors }) => {
         questionIndex: 0,
     });
     const [showsErrors, setShowsErrors] = useState(false);
+    const areErrorsCorrected = useStore(
+        editor,
+        ({ draft }) =>
+            showsErrors &&
+            listInvalidIndexesByPage(pages, draft.answers, photoErrors).flat()
+                .length === 0,
+    );
 
     const openPage = (index, questionIndex = 0) => {
         Keyboard.dismiss();
@@ -39,6 +46,7 @@ export const usePageNavigation = ({ editor, pages, photoErrors }) => {
         pageIndex,
         scrollTarget,
         showsErrors,
+        areErrorsCorrected,
         openPage,
         showInvalidQuestions,
     };

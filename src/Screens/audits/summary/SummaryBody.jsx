@@ -60,6 +60,8 @@ const SummaryBody = ({ audit, store, template }) => {
 
     return (
         <RecordList
+            // A resubmission returns the list to its top, where the new status is.
+            key={audit.submissionNumber}
             items={items}
             header={header}
             renderItem={renderAnswer}
