@@ -3,9 +3,8 @@ import { formatShortDate } from "../../../src/Domain/dates";
 import { applySelection, createPlans, updatePlan } from "../../../src/Domain/plans/planOperations";
 import { findBatchRefusal } from "../../../src/Domain/plans/planRefusals";
 import { createApiError } from "./createApiError";
+import { checkEditConflict, markRecordEdited } from "./editConflicts";
 import { createNotifications } from "./notifications";
-
-const modules = ["beat_plans"];
 
 const checkBatch = (database, batch) => {
     const refusal = findBatchRefusal(database, batch);
@@ -14,23 +13,29 @@ const checkBatch = (database, batch) => {
     }
 };
 
-const checkPlanUpdate = ({ item, database }) => {
+const checkCreate = ({ item, database }) => checkBatch(database, createPlans(database, item.payload));
+
+const checkUpdate = ({ item, user, database }) => {
+    checkEditConflict({ item, user, database }, "beatPlans");
     const plan = database.getRecord("beatPlans", item.entityId);
-    if (!plan) {
-        throw createApiError(404, "not_found");
-    }
     checkBatch(database, updatePlan(database, { ...item.payload, plan }, Date.now()));
 };
 
-const alertAssignees = (title, { user, database }) => {
-    const changedPlans = database.listRows(database.getRevision() - 1).filter(row => row.collection === "beatPlans").map(row => row.record);
-    for (const [assigneeId, [plan]] of groupBy(sortBy(changedPlans, ({ date }) => date), ({ assigneeId: id }) => id)) {
-        createNotifications(database, { actorId: user.id, recipientIds: [assigneeId], kind: "assignment", refType: "beat_plan", refId: plan.id, title, body: formatShortDate(plan.date) });
+const checkSelection = ({ item, database }) => checkBatch(database, applySelection(database, item.payload, Date.now()));
+
+const completeBatch = ({ user, database }, alertTitle) => {
+    const changedRows = database.listRows(database.getRevision() - 1);
+    const plans = sortBy(changedRows.filter(row => row.collection === "beatPlans").map(row => row.record), plan => plan.date);
+    plans.forEach(plan => markRecordEdited({ item: { entityId: plan.id }, user, database }, "beatPlans"));
+    for (const [assigneeId, [firstPlan]] of groupBy(plans, plan => plan.assigneeId)) {
+        createNotifications(database, { actorId: user.id, recipientIds: [assigneeId], kind: "assignment", refType: "beat_plan", refId: firstPlan.id, title: alertTitle, body: formatShortDate(firstPlan.date) });
     }
 };
 
+const createRule = (checkItem, alertTitle) => ({ modules: ["beat_plans"], checkItem, completeItem: context => completeBatch(context, alertTitle) });
+
 export const PLAN_RULES = {
-    "beatPlan/create": { modules, checkItem: ({ item, database }) => checkBatch(database, createPlans(database, item.payload)), completeItem: context => alertAssignees("New beat plan", context) },
-    "beatPlan/update": { modules, checkItem: checkPlanUpdate, completeItem: context => alertAssignees("Beat plan changed", context) },
-    "visitSelection/create": { modules, checkItem: ({ item, database }) => checkBatch(database, applySelection(database, item.payload, Date.now())), completeItem: context => alertAssignees("Beat plan changed", context) },
+    "beatPlan/create": createRule(checkCreate, "New beat plan"),
+    "beatPlan/update": createRule(checkUpdate, "Beat plan changed"),
+    "visitSelection/create": createRule(checkSelection, "Beat plan changed"),
 };

@@ -1,4 +1,4 @@
-import { sortBy } from "../arrays";
+import { groupBy, sortBy } from "../arrays";
 import { getVisitStatus } from "../visits/visitStatus";
 
 export const canCancelVisit = (visit, now) =>
@@ -32,7 +32,7 @@ export const findSelectableVisits = (view, filters, now) =>
 /** Orders `visits` by date, then by auditor, then as planned. */
 export const sortVisitsBySchedule = (view, visits) =>
     sortBy(
-        sortBy(visits, visit => visit.order),
-        ({ date, assigneeId }) =>
-            `${date} ${view.getRecord("users", assigneeId)?.name} ${assigneeId}`,
-    );
+        [...groupBy(visits, visit => visit.beatPlanId).values()],
+        ([{ date, assigneeId }]) =>
+            `${date} ${view.getRecord("users", assigneeId)?.name}`,
+    ).flatMap(planVisits => sortBy(planVisits, visit => visit.order));

@@ -132,17 +132,14 @@ describe("editing a plan", () => {
     });
 
     it("keeps the input when another manager edited first", async () => {
-        const { phone, auditor } = await openPlanDay(["planned", "planned"]);
+        const { phone, auditor, records } = await openPlanDay([
+            "planned",
+            "planned",
+        ]);
         await openEditForm();
         await pressButton("Move Lake View up");
-        phone.server.setInterceptor("/outbox", () =>
-            Response.json(
-                { code: "edit_conflict", message: "Conflict." },
-                { status: 409 },
-            ),
-        );
+        phone.server.putRecords({ beatPlans: records.beatPlans });
         await pressButton("Save plan");
-        phone.server.setInterceptor("/outbox", null);
 
         await pressButton("Review");
         expect(
