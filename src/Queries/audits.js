@@ -1,7 +1,7 @@
 import { fetchAudit, fetchRecentAuditCount } from "../Api/audits";
 import { listAuditEntries } from "../Domain/audits/listEntries";
 import { findPreviousAudit } from "../Domain/audits/previousAudit";
-import { needsAttention } from "../Domain/outboxOrder";
+import { findBlockingItem, needsAttention } from "../Domain/outboxOrder";
 import { useCurrentUser, useSession } from "./session";
 import { useStoreHistory } from "./storeHistory";
 import { getItemPhotos } from "./sync";
@@ -9,15 +9,15 @@ import { useLocalQuery } from "./useLocalQuery";
 import { useRecordQuery, useSnapshotQuery } from "./useServerQuery";
 
 const getSyncState = (view, auditId) => {
-    const items = view
-        .getRecords("outbox")
-        .filter(item => item.entityId === auditId);
-    if (items.length === 0) {
+    const items = view.getRecords("outbox");
+    const auditItems = items.filter(item => item.entityId === auditId);
+    if (auditItems.length === 0) {
         return null;
     }
-    return items.some(item => needsAttention(item, getItemPhotos(item, view)))
-        ? "failed"
-        : "pending";
+    const hasFailed = item =>
+        needsAttention(item, getItemPhotos(item, view)) ||
+        findBlockingItem(item, items)?.state === "failed";
+    return auditItems.some(hasFailed) ? "failed" : "pending";
 };
 
 export const useAudit = auditId =>

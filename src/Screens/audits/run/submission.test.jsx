@@ -100,13 +100,27 @@ it("labels a draft that is submitted on a later day as late", async () => {
     expect(screen.getByText("Late")).toBeOnTheScreen();
 });
 
-it("sends an offline check-in before its audit", async () => {
+const submitAuditAfterOfflineCheckIn = async () => {
     const phone = await renderAuditApp();
     await setConnected(phone, false);
     await startAudit();
     await answerQuestion(1, "Yes");
     await answerQuestion(2, "Yes");
     await pressButton("Submit");
+    return phone;
+};
+
+it("shows an audit as not sent when its check-in is refused", async () => {
+    const phone = await submitAuditAfterOfflineCheckIn();
+    phone.server.setMode("refusing");
+
+    await setConnected(phone, true);
+
+    expect(screen.getByText("Couldn't be sent")).toBeOnTheScreen();
+});
+
+it("sends an offline check-in before its audit", async () => {
+    const phone = await submitAuditAfterOfflineCheckIn();
 
     await setConnected(phone, true);
 
