@@ -13,6 +13,8 @@ from aislemark.limits import MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT
 from aislemark.store_import.headers import MAX_HEADER_LENGTH, count_matched_fields
 
 HEADER_SEARCH_ROW_COUNT = 30
+# The data rows, the header and the titles above it.
+MAX_TOTAL_ROW_COUNT = MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT
 # A title such as "Region" can match one field.
 MIN_HEADER_FIELD_COUNT = 2
 SAMPLE_COUNT = 3
@@ -76,15 +78,19 @@ def split_header(rows: list[Row]) -> tuple[list[str], list[Row]]:
     ]
 
 
+def check_row_count(row_count: int, max_row_count: int) -> None:
+    if row_count > max_row_count:
+        raise ApiError(IMPORT_TOO_MANY_ROWS, f"The file has over {MAX_IMPORT_ROW_COUNT} rows.")
+
+
 def build_table(records: Iterable[list[str]]) -> Table:
     """Read `records` no further than is needed to tell that they exceed the row limit."""
-    max_row_count = HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT
-    all_rows = collect_rows(records, max_row_count + 1)
+    all_rows = collect_rows(records, MAX_TOTAL_ROW_COUNT + 1)
+    check_row_count(len(all_rows), MAX_TOTAL_ROW_COUNT)
     headers, rows = split_header(all_rows) if all_rows else ([], [])
     if not rows:
         raise ApiError(IMPORT_EMPTY, "The file has no data rows.")
-    if len(rows) > MAX_IMPORT_ROW_COUNT or len(all_rows) > max_row_count:
-        raise ApiError(IMPORT_TOO_MANY_ROWS, f"The file has over {MAX_IMPORT_ROW_COUNT} rows.")
+    check_row_count(len(rows), MAX_IMPORT_ROW_COUNT)
     if any(headers[MAX_IMPORT_COLUMN_COUNT:]):
         message = f"The file has over {MAX_IMPORT_COLUMN_COUNT} columns."
         raise ApiError(IMPORT_TOO_MANY_COLUMNS, message)

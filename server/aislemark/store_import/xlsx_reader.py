@@ -19,15 +19,18 @@ from aislemark.errors import (
 from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES
 from aislemark.store_import.table import (
     HEADER_SEARCH_ROW_COUNT,
+    MAX_TOTAL_ROW_COUNT,
     Row,
     Table,
     build_table,
+    check_row_count,
     collect_rows,
     score_header,
 )
 
 # openpyxl generates the empty cells between stored ones, so a small file can have billions.
 MAX_CELL_COUNT = 5_000_000
+XML_VALUE = re.compile(rb"<[vt]>[^<]")
 # A number format that pads with zeros, with optional literal text: 00000, "S-"000 or 000\-00.
 ZERO_PADDED_FORMAT = re.compile(r'(?:0|-|"[^"0]*"|\\[^0])+')
 
@@ -87,19 +90,25 @@ def read_sheet(workbook: Workbook, sheet_name: str | None) -> Table:
     return replace(table, rows=rows, sheet_name=sheet_name, sheet_names=sheet_names)
 
 
-def check_expanded_size(content: bytes) -> None:
+def check_archive_limits(archive: ZipFile) -> None:
+    """Refuse an oversized workbook before openpyxl spends seconds on parsing it."""
     # `zipfile` never reads more of a member than its declared size.
-    with ZipFile(BytesIO(content)) as archive:
-        byte_count = sum(member.file_size for member in archive.infolist())
-    if byte_count > MAX_IMPORT_EXPANDED_BYTES:
+    if sum(member.file_size for member in archive.infolist()) > MAX_IMPORT_EXPANDED_BYTES:
         message = f"The workbook expands to over {MAX_IMPORT_EXPANDED_BYTES} bytes."
         raise ApiError(IMPORT_WORKBOOK_TOO_LARGE, message)
+    for member in archive.infolist():
+        if member.filename.startswith("xl/worksheets/"):
+            xml_rows = archive.read(member).split(b"</row>")
+            check_row_count(
+                sum(1 for row in xml_rows if XML_VALUE.search(row)), MAX_TOTAL_ROW_COUNT
+            )
 
 
 def read_xlsx(content: bytes, sheet_name: str | None) -> Table:
     """Read the sheet `sheet_name`, by default the visible one with the best header."""
     try:
-        check_expanded_size(content)
+        with ZipFile(BytesIO(content)) as archive:
+            check_archive_limits(archive)
         with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
             return read_sheet(workbook, sheet_name)
     except ApiError:

@@ -6,6 +6,7 @@ import pytest
 from aislemark.errors import ApiError
 from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES
 from aislemark.store_import.parsing import read_table
+from aislemark.store_import.table import MAX_TOTAL_ROW_COUNT
 from tests.support.store_imports import build_workbook, parse_file, parse_values, save_workbook
 
 HEADER = ["Code", "Latitude", "Longitude"]
@@ -65,12 +66,19 @@ def test_truncated_workbook_is_refused():
         read_table(content[:-100])
 
 
-def test_workbook_that_expands_past_the_limit_is_refused():
+@pytest.mark.parametrize(
+    ("xml", "repeat_count", "expected_message"),
+    [
+        (b" ", MAX_IMPORT_EXPANDED_BYTES, "expands to over"),
+        (b"<row><c><v>1</v></c></row>", MAX_TOTAL_ROW_COUNT + 1, "over 50000 rows"),
+    ],
+)
+def test_workbook_that_expands_past_a_limit_is_refused(xml, repeat_count, expected_message):
     file = BytesIO(save_workbook(build_workbook(Stores=[HEADER, ROW])))
     with ZipFile(file, "a", ZIP_DEFLATED, compresslevel=1) as archive:
-        archive.writestr("xl/worksheets/sheet2.xml", bytes(MAX_IMPORT_EXPANDED_BYTES))
+        archive.writestr("xl/worksheets/sheet2.xml", xml * repeat_count)
 
-    with pytest.raises(ApiError, match="expands to over"):
+    with pytest.raises(ApiError, match=expected_message):
         read_table(file.getvalue())
 
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import FilterBar from "../../../Components/FilterBar";
 import FilterChip from "../../../Components/FilterChip";
 import RecordList from "../../../Components/RecordList";
@@ -19,7 +19,7 @@ const getStoreText = store =>
     joinDetails(store.name, store.code, store.region, store.addressText);
 const renderStore = store => <StoreCard store={store} />;
 
-const FilteredStoreList = ({ stores, searchText, onClearSearch }) => {
+const FilteredStoreList = ({ stores, searchText, onSearchChange }) => {
     const requestSync = useRequestSync();
     const listRef = useRef(null);
     const [region, setRegion] = useState(null);
@@ -38,20 +38,18 @@ const FilteredStoreList = ({ stores, searchText, onClearSearch }) => {
             ),
         [stores, active, region],
     );
-    // The input shows a keystroke before the list is rendered again.
-    const deferredSearchText = useDeferredValue(searchText);
     const matchingStores = useSearchResults(
         filteredStores,
         getStoreText,
-        deferredSearchText,
+        searchText,
     );
 
     useEffect(() => {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [deferredSearchText, active, region]);
+    }, [searchText, active, region]);
 
     const clearFilters = () => {
-        onClearSearch();
+        onSearchChange("");
         setRegion(null);
         setActive(null);
     };
@@ -88,4 +86,4 @@ const FilteredStoreList = ({ stores, searchText, onClearSearch }) => {
     );
 };
 
-export default FilteredStoreList;
+export default memo(FilteredStoreList);

@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Chip from "../../../Components/Chip";
 import TextField from "../../../Components/forms/TextField";
 import Row from "../../../Components/Row";
@@ -15,7 +15,7 @@ const RegionField = ({ regions, ...textFieldProps }) => {
     return (
         <View>
             <TextField {...textFieldProps} />
-            <Row>
+            <Row style={styles.suggestions}>
                 {suggestions.map(region => (
                     <Chip
                         key={region}
@@ -28,5 +28,8 @@ const RegionField = ({ regions, ...textFieldProps }) => {
         </View>
     );
 };
+
+// A chip's touch target already separates the lines.
+const styles = StyleSheet.create({ suggestions: { rowGap: 0 } });
 
 export default RegionField;

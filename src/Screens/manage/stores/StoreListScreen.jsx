@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import FloatingButton from "../../../Components/FloatingButton";
 import SearchField from "../../../Components/forms/SearchField";
 import IconButton from "../../../Components/IconButton";
@@ -19,6 +19,8 @@ const StoreListScreen = ({ navigation }) => {
     const activeCount = useActiveStoreCount();
     const requestSync = useRequestSync();
     const [searchText, setSearchText] = useState("");
+    // The input shows a keystroke before the list is rendered again.
+    const deferredSearchText = useDeferredValue(searchText);
     const importAction = {
         icon: "file-upload-outline",
         label: "Import stores",
@@ -29,8 +31,8 @@ const StoreListScreen = ({ navigation }) => {
         stores.length > 0 ? (
             <FilteredStoreList
                 stores={stores}
-                searchText={searchText}
-                onClearSearch={() => setSearchText("")}
+                searchText={deferredSearchText}
+                onSearchChange={setSearchText}
             />
         ) : (
             <ScreenScroll onRefresh={requestSync}>
@@ -38,7 +40,7 @@ const StoreListScreen = ({ navigation }) => {
                 <EmptyState
                     icon="storefront-outline"
                     title="No stores yet"
-                    message="Import your store list from a spreadsheet, or add stores one by one."
+                    message="Import them from a spreadsheet, or add them one by one."
                     action={{ ...importAction, label: "Import a spreadsheet" }}
                 />
             </ScreenScroll>
