@@ -1,7 +1,7 @@
 import { sortBy } from "../../../src/Domain/arrays";
 import { buildNotification } from "../../testing/buildNotification";
+import { selectPage } from "./selectPage";
 
-const DEFAULT_PAGE_SIZE = 30;
 
 /** Alerts each active user in `recipientIds` once, except `actorId`. `content` has `kind`, `refType`, `refId`, `title` and `body`. */
 export const createNotifications = (database, { actorId, recipientIds, ...content }) => {
@@ -18,12 +18,7 @@ const listNotifications = ({ query, state, user }) => {
         ({ createdAt }) => createdAt,
         { descending: true },
     );
-    const startIndex = Number(query.get("cursor"));
-    const endIndex = startIndex + Number(query.get("limit") ?? DEFAULT_PAGE_SIZE);
-    return {
-        items: notifications.slice(startIndex, endIndex),
-        nextCursor: endIndex < notifications.length ? String(endIndex) : null,
-    };
+    return selectPage(notifications, query);
 };
 
 const storePushToken = async ({ request, state, user }) => {

@@ -2,8 +2,8 @@ import { hasModule } from "../../../src/Domain/access";
 import { canReadAudit } from "../../../src/Domain/audits/access";
 import { findTickets } from "../../../src/Domain/tickets/filters";
 import { createApiError } from "./createApiError";
+import { selectPage } from "./selectPage";
 
-const DEFAULT_PAGE_SIZE = 30;
 const BOOLEAN_FILTER_NAMES = ["unassigned", "overdue", "archived"];
 
 const checkModule = user => {
@@ -25,18 +25,14 @@ const isInDateRange = (instant, firstDate, lastDate, timeZone) => {
 
 const listTickets = ({ query, state: { database }, user }) => {
     checkModule(user);
-    const { cursor = 0, limit = DEFAULT_PAGE_SIZE, raisedFrom, raisedTo, resolvedFrom, resolvedTo, ...filters } = parseQuery(query);
+    const { cursor, limit, raisedFrom, raisedTo, resolvedFrom, resolvedTo, ...filters } = parseQuery(query);
     const [{ timeZone }] = database.getRecords("organisationSettings");
     const tickets = findTickets(database, filters, Date.now()).filter(
         ticket =>
             isInDateRange(ticket.createdAt, raisedFrom, raisedTo, timeZone) &&
             isInDateRange(ticket.resolvedAt, resolvedFrom, resolvedTo, timeZone),
     );
-    const endIndex = Number(cursor) + Number(limit);
-    return {
-        items: tickets.slice(Number(cursor), endIndex),
-        nextCursor: endIndex < tickets.length ? String(endIndex) : null,
-    };
+    return selectPage(tickets, query);
 };
 
 const getTicket = ({ params, state: { database }, user }) => {

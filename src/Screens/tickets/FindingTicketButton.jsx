@@ -35,7 +35,7 @@ const LinkedTicketRow = ({ ticket, auditId }) => {
     );
 };
 
-const FindingTickets = ({ finding }) => {
+const FindingTickets = ({ finding, style }) => {
     const { auditId, storeId, question, answer } = finding;
     const navigation = useNavigation();
     const copyPhoto = useCopyPhoto();
@@ -73,7 +73,7 @@ const FindingTickets = ({ finding }) => {
     };
 
     return (
-        <>
+        <View style={[tickets.length > 0 && styles.withTickets, style]}>
             {tickets.map(ticket => (
                 <LinkedTicketRow
                     key={ticket.id}
@@ -90,20 +90,21 @@ const FindingTickets = ({ finding }) => {
                 onPress={openForm}
                 style={styles.button}
             />
-        </>
+        </View>
     );
 };
 
 /** For a "No" `answer`: the store's existing tickets for `question`, then the button that raises one. */
-const FindingTicketButton = ({ auditId, storeId, question, answer }) =>
+const FindingTicketButton = ({ style, ...finding }) =>
     useHasModule("tickets") &&
-    answer.value === "no" && (
-        <FindingTickets finding={{ auditId, storeId, question, answer }} />
+    finding.answer.value === "no" && (
+        <FindingTickets finding={finding} style={style} />
     );
 
 const styles = StyleSheet.create({
+    withTickets: { width: "100%" },
     ticket: {
-        width: "100%",
+        marginTop: space.md,
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
         borderRadius: radii.button,

@@ -26,29 +26,30 @@ const CONFLICT_CODES = ["edit_conflict", "invalid_transition"];
 
 const hasInput = item => Boolean(getItemText(item)) || item.photoIds.length > 0;
 
-/** Returns the `{ label, route }` of each way to keep the input of `item`. */
-const listRecoveries = (item, ticket, user) => {
-    if (!isConflicted(item)) {
-        const route = getTicketCorrectionRoute(item);
-        return route ? [{ label: "Correct", route }] : [];
-    }
+const getRetryRoute = (item, ticket, user) => {
     const action = getItemAction(item);
-    const retryRoute =
-        action === "edit"
-            ? getFormRoute(item)
-            : hasInput(item) && getNoteRoute(item, action);
-    return [
-        retryRoute &&
-            canPerformAction(user, ticket, action) && {
-                label: "Try again",
-                route: retryRoute,
-            },
-        hasInput(item) && {
-            label: "Post as comment",
-            route: getNoteRoute(item, "comment"),
-        },
-    ].filter(Boolean);
+    if (!canPerformAction(user, ticket, action)) {
+        return undefined;
+    }
+    return action === "edit"
+        ? getFormRoute(item)
+        : hasInput(item) && getNoteRoute(item, action);
 };
+
+/** Returns the `{ label, route }` of each way to keep the input of `item`. */
+const listRecoveries = (item, ticket, user) =>
+    [
+        isConflicted(item)
+            ? { label: "Try again", route: getRetryRoute(item, ticket, user) }
+            : { label: "Correct", route: getTicketCorrectionRoute(item) },
+        {
+            label: "Post as comment",
+            route:
+                item.op === "update" &&
+                hasInput(item) &&
+                getNoteRoute(item, "comment"),
+        },
+    ].filter(recovery => recovery.route);
 
 /** Explains why the server refused the outbox `item`, and shows what the user had entered. */
 const RefusedChangeCard = ({ item, ticket, getUserName }) => {

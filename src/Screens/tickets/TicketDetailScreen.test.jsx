@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { buildUser } from "../../../dev/testing/factories";
 import {
     enterText,
     pressButton,
@@ -167,6 +168,23 @@ it("keeps a note that is being typed when the ticket is reassigned", async () =>
     await resumeApp(phone);
 
     expect(screen.getByLabelText("Resolution note")).toHaveDisplayValue(NOTE);
+});
+
+it("lets a manager repeat a conflicted resolve with the kept note", async () => {
+    const phone = await renderTicketDetail(
+        buildUser({ role: "manager" }),
+        IN_PROGRESS,
+    );
+    await enterResolution();
+    reassignOnServer(phone);
+    await pressButton("Mark as resolved");
+
+    await pressButton("Try again");
+    await pressButton("Mark as resolved");
+
+    expect(listServerTickets(phone)).toMatchObject([
+        { status: "resolved", resolutionNote: NOTE },
+    ]);
 });
 
 describe("when the ticket is reassigned while a resolve is queued", () => {

@@ -1,8 +1,10 @@
 import FindingTicketButton from "../../tickets/FindingTicketButton";
 import { Fragment } from "react";
+import { StyleSheet } from "react-native";
 import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
 import RowGroup from "../../../Components/RowGroup";
+import { space } from "../../../Config/theme";
 import { SEVERITY_BADGES } from "../../../Domain/audits/labels";
 import { joinDetails } from "../../../Domain/text";
 import RepeatFindingNotice from "../RepeatFindingNotice";
@@ -33,6 +35,7 @@ const FindingsCard = ({ audit, severity, items, previousAudit }) => {
                                 previousAudit={previousAudit}
                             />
                             <FindingTicketButton
+                                style={styles.ticketButton}
                                 auditId={audit.id}
                                 storeId={audit.storeId}
                                 question={question}
@@ -45,5 +48,9 @@ const FindingsCard = ({ audit, severity, items, previousAudit }) => {
         )
     );
 };
+
+const styles = StyleSheet.create({
+    ticketButton: { marginVertical: -space.md },
+});
 
 export default FindingsCard;
