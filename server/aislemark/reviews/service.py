@@ -44,14 +44,20 @@ def check_awaiting_review(audit: Audit, submission_number: int) -> None:
         )
 
 
-def alert_auditor(context: OutboxContext, audit: Audit) -> None:
-    store = context.load_record(Store, audit.store_id)
+def describe_review_outcome(audit: Audit, store_name: str, reviewer_name: str) -> tuple[str, str]:
+    """Return the title and the body of the auditor's alert."""
     if rejected_count := count_answers(audit.answers, QcState.REJECTED):
         title = "Audit rejected"
         detail = f"{rejected_count} {'answer' if rejected_count == 1 else 'answers'} to fix"
     else:
         title = "Audit approved"
-        detail = f"Reviewed by {context.actor.name}"
+        detail = f"Reviewed by {reviewer_name}"
+    return title, f"{store_name} · {detail}"
+
+
+def alert_auditor(context: OutboxContext, audit: Audit) -> None:
+    store = context.load_record(Store, audit.store_id)
+    title, body = describe_review_outcome(audit, store.name, context.actor.name)
     create_notifications(
         context.write,
         actor_id=context.actor.id,
@@ -60,7 +66,7 @@ def alert_auditor(context: OutboxContext, audit: Audit) -> None:
         ref_type=ReferenceType.AUDIT,
         ref_id=audit.id,
         title=title,
-        body=f"{store.name} · {detail}",
+        body=body,
     )
 
 

@@ -1,6 +1,7 @@
 """What the seed modules share."""
 
 import json
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import date
 from typing import Any, TypeVar
@@ -43,18 +44,32 @@ class SeedContext:
     def list_users(self, role: Role) -> list[User]:
         return [user for user in self.users if user.role == role and user.active]
 
+    def get_user(self, login: str) -> User:
+        return db.session.get_one(User, derive_id(self.id_namespace, User, f"{login}@example.com"))
+
+    def build_record(self, model: type[RecordT], key: str, /, **values: Any) -> RecordT:
+        """Return an unsaved `model` row whose ID derives from `key`."""
+        record_id = derive_id(self.id_namespace, model, key)
+        return model(id=record_id, organisation_id=self.organisation_id, **values)
+
     def add_record(self, model: type[RecordT], key: str, /, **values: Any) -> RecordT:
         """Return the `model` row that `key` identifies, inserting it with `values` if absent.
 
         The ID derives from `key`, so a second run finds the row even after a user has edited it.
         """
-        record_id = derive_id(self.id_namespace, model, key)
-        record = db.session.get(model, record_id)
+        record = db.session.get(model, derive_id(self.id_namespace, model, key))
         if record is None:
-            record = model(id=record_id, organisation_id=self.organisation_id, **values)
+            record = self.build_record(model, key, **values)
             db.session.add(record)
             db.session.flush()
         return record
+
+
+def insert_records(records: Sequence[OrganisationRecord]) -> None:
+    """Insert `records` in one batch per table, in foreign key order."""
+    for table in db.metadata.sorted_tables:
+        db.session.add_all(record for record in records if record.__table__ is table)
+        db.session.flush()
 
 
 def derive_id(namespace: UUID, model: type[OrganisationRecord], key: str) -> UUID:

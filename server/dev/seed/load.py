@@ -2,6 +2,7 @@
 
 from aislemark.extensions import db
 from dev.seed.context import SeedContext
+from dev.seed.history import seed_history
 from dev.seed.notifications import seed_plan_notifications
 from dev.seed.organisation import seed_organisation
 from dev.seed.plans import seed_plans
@@ -19,6 +20,7 @@ def load_seed() -> SeedContext:
     seed_templates(context)
     seed_plans(context)
     seed_plan_notifications(context)
+    seed_history(context)
     seed_tickets(context)
     db.session.commit()
     return context

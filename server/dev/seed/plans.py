@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from datetime import date, timedelta
 from itertools import cycle
 from random import Random
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -12,13 +13,22 @@ from aislemark.templates.models import Template
 from aislemark.time_zones import calculate_day_bounds
 from aislemark.users.models import User
 from aislemark.visits.models import BeatPlan, Visit
-from dev.seed.context import SeedContext
+from dev.seed.context import SeedContext, derive_id
 
-# From yesterday to 7 days ahead.
-CURRENT_DAY_OFFSETS = range(-1, 8)
+HISTORY_DAY_COUNT = 56
+DAY_OFFSETS = range(-HISTORY_DAY_COUNT, 8)
 # The first auditor is the test login, and gets a full day.
 FIRST_AUDITOR_VISIT_COUNT = 5
 OTHER_AUDITOR_VISIT_COUNT = 2
+
+
+def format_visit_key(assignee_id: UUID, day: date, order: int) -> str:
+    return f"{assignee_id}/{day}/{order}"
+
+
+def is_seeded_visit(context: SeedContext, visit: Visit) -> bool:
+    key = format_visit_key(visit.assignee_id, visit.date, visit.order)
+    return visit.id == derive_id(context.id_namespace, Visit, key)
 
 
 def add_plan(
@@ -33,9 +43,9 @@ def add_plan(
     visits = []
     for order, (store, template) in enumerate(stops):
         starts_at, ends_at = calculate_day_bounds(day, store.time_zone or context.time_zone)
-        visit = context.add_record(
+        visit = context.build_record(
             Visit,
-            f"{plan_key}/{order}",
+            format_visit_key(assignee.id, day, order),
             beat_plan_id=plan.id,
             assignee_id=assignee.id,
             date=day,
@@ -46,6 +56,7 @@ def add_plan(
             ends_at=ends_at,
         )
         visits.append(visit)
+    db.session.add_all(visits)
     return visits
 
 
@@ -58,14 +69,12 @@ def choose_stores(context: SeedContext, auditor_index: int, day: date) -> list[S
     return stores[: FIRST_AUDITOR_VISIT_COUNT if auditor_index == 0 else OTHER_AUDITOR_VISIT_COUNT]
 
 
-def seed_plans(context: SeedContext, day_offsets: range = CURRENT_DAY_OFFSETS) -> list[Visit]:
-    """Plan each auditor's unplanned dates among `day_offsets`, and return the new visits."""
-    days = [context.today + timedelta(days=offset) for offset in day_offsets]
+def seed_plans(context: SeedContext) -> None:
+    """Plan each auditor's unplanned dates among `DAY_OFFSETS`."""
+    days = [context.today + timedelta(days=offset) for offset in DAY_OFFSETS]
     templates = [template for template in context.templates if template.archived_at is None]
-    visits: list[Visit] = []
     for auditor_index, auditor in enumerate(context.list_users(Role.AUDITOR)):
         query = select(BeatPlan.date).where(BeatPlan.assignee_id == auditor.id)
         for day in sorted(set(days) - set(db.session.scalars(query))):
             stops = zip(choose_stores(context, auditor_index, day), cycle(templates))
-            visits += add_plan(context, auditor, day, stops)
-    return visits
+            add_plan(context, auditor, day, stops)

@@ -7,10 +7,11 @@ from itertools import cycle
 from random import Random
 from uuid import UUID, uuid4
 
-from sqlalchemy import case, update
+from sqlalchemy import case, select, update
 
 from aislemark.access.actor import Actor
 from aislemark.access.roles import DEFAULT_MODULES, Role
+from aislemark.audits.models import Audit
 from aislemark.extensions import db
 from aislemark.models import JsonObject
 from aislemark.notifications.models import Notification
@@ -21,9 +22,8 @@ from aislemark.sync.revisions import Write, begin_write
 from aislemark.tickets import service
 from aislemark.tickets.models import Ticket, TicketPriority
 from aislemark.time_zones import calculate_day_bounds
-from aislemark.users.models import User
 from dev.seed.context import SeedContext, derive_id, read_seed_file
-from dev.seed.photos import add_photo
+from dev.seed.photos import create_photo
 
 HISTORY_DAY_OFFSETS = range(-56, -8)
 # Each range ends after the priority's due time, so that some tickets are resolved late.
@@ -42,13 +42,9 @@ class TicketReplay:
     write: Write
     ticket_id: UUID
 
-    def get_user(self, login: str) -> User:
-        user_id = derive_id(self.context.id_namespace, User, f"{login}@example.com")
-        return db.session.get_one(User, user_id)
-
     def build_item(self, step: JsonObject, at: datetime) -> tuple[OutboxContext, Payload]:
         """Return the context and the common payload of an item that `step["by"]` sent at `at`."""
-        user = self.get_user(step["by"])
+        user = self.context.get_user(step["by"])
         actor = Actor(
             id=user.id,
             name=user.name,
@@ -63,15 +59,17 @@ class TicketReplay:
         )
         item_id = uuid4()
         owner = (PhotoOwnerType.TICKET, self.ticket_id)
-        photo_ids = [
-            add_photo(self.context, f"{item_id}/{name}", name, user.id, *owner, at).id
+        photos = [
+            create_photo(self.context, f"{item_id}/{name}", name, user.id, *owner, at)
             for name in step.get("photos", [])
         ]
+        db.session.add_all(photos)
+        db.session.flush()
         return (
             OutboxContext(
                 actor, replace(self.write, time=at), item_id, self.ticket_id, timedelta()
             ),
-            {"device_at": at, "photo_ids": photo_ids},
+            {"device_at": at, "photo_ids": [photo.id for photo in photos]},
         )
 
     def apply_step(self, step: JsonObject, raised_at: datetime) -> None:
@@ -85,7 +83,7 @@ class TicketReplay:
             "text": step.get("text"),
         }
         if "to" in step:
-            payload["assignee_id"] = self.get_user(step["to"]).id
+            payload["assignee_id"] = self.context.get_user(step["to"]).id
         STEP_SERVICES.get(step["action"], service.change_ticket_status)(item_context, payload)
 
     def get_raise_time(self, description: JsonObject) -> datetime:
@@ -98,12 +96,15 @@ class TicketReplay:
     def add_ticket(self, description: JsonObject) -> None:
         raised_at = self.get_raise_time(description)
         item_context, payload = self.build_item(description, raised_at)
+        store_id = derive_id(self.context.id_namespace, Store, description["store"])
+        question_id = find_question_id(self.context, description.get("question"))
         payload |= {
-            "store_id": derive_id(self.context.id_namespace, Store, description["store"]),
+            "store_id": store_id,
             "category": description["category"],
             "priority": TicketPriority(description["priority"]),
             "description": description["description"],
-            "question_id": find_question_id(self.context, description.get("question")),
+            "audit_id": question_id and find_failed_audit_id(store_id, question_id, raised_at),
+            "question_id": question_id,
             "question_text": description.get("question"),
         }
         service.create_ticket(item_context, payload)
@@ -120,6 +121,20 @@ def find_question_id(context: SeedContext, text: str | None) -> UUID | None:
         if question["text"] == text
     )
     return next(question_ids, None)
+
+
+def find_failed_audit_id(store_id: UUID, question_id: UUID, raised_at: datetime) -> UUID | None:
+    """Return the store's last audit that started by `raised_at` and failed `question_id`."""
+    return db.session.scalar(
+        select(Audit.id)
+        .where(
+            Audit.store_id == store_id,
+            Audit.started_at <= raised_at,
+            Audit.failed_question_ids.contains([question_id]),
+        )
+        .order_by(Audit.started_at.desc())
+        .limit(1)
+    )
 
 
 def list_logins(role: Role) -> list[str]:
