@@ -39,6 +39,10 @@ IMPORT_TOO_MANY_ROWS = ErrorType(422, "import_too_many_rows")
 IMPORT_UNREADABLE = ErrorType(422, "import_unreadable")
 IMPORT_WORKBOOK_TOO_LARGE = ErrorType(422, "import_workbook_too_large")
 
+# Templates
+TEMPLATE_DRAFT_DELETED = ErrorType(409, "template_draft_deleted")
+TEMPLATE_PUBLISHED = ErrorType(409, "template_published")
+
 # Beat plans
 PLAN_VISIT_LIMIT = ErrorType(422, "plan_visit_limit")
 ASSIGNEE_CANNOT_VISIT = ErrorType(422, "assignee_cannot_visit")
