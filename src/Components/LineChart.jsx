@@ -8,7 +8,6 @@ import Svg, {
     Polyline,
     Text as SvgText,
 } from "react-native-svg";
-
 import { palette, textStyles, tones } from "../Config/theme";
 import Row from "./Row";
 

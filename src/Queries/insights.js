@@ -1,5 +1,4 @@
 import { hashKey } from "@tanstack/react-query";
-
 import { downloadFile } from "../Api/downloadFile";
 import {
     describeExportDownload,
@@ -21,7 +20,7 @@ const PREVIEW_ROW_COUNTS = {
     "unaudited-stores": 3,
 };
 // Home is always mounted, so a shorter time would repeat the aggregate after most pulls.
-const HOME_STALE_TIME_MS = 10 * MINUTE_MS;
+const HOME_STALE_TIME_MS = 2 * MINUTE_MS;
 
 const fetchInsights = async (client, filters) => {
     const fetchRankingEntry = async ([name, limit]) => [

@@ -1,5 +1,4 @@
 import { useState } from "react";
-
 import ListRow from "../../Components/ListRow";
 import BottomSheet from "../../Components/overlays/BottomSheet";
 import RowGroup from "../../Components/RowGroup";

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { ActivityIndicator, Text } from "react-native";
-
 import IconButton from "../../Components/IconButton";
 import ListRow from "../../Components/ListRow";
 import BottomSheet from "../../Components/overlays/BottomSheet";

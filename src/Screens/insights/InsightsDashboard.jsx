@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-
 import EmptyState from "../../Components/states/EmptyState";
 import { useHasModule } from "../../Queries/session";
 import CountedAuditsCard from "./CountedAuditsCard";

@@ -1,6 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-
 import IconButton from "../../Components/IconButton";
 import Screen from "../../Components/Screen";
 import ScreenScroll from "../../Components/ScreenScroll";

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { buildStore, buildUser } from "../../../dev/testing/factories";
 import {
     openTab,
@@ -122,6 +121,12 @@ it("shows the average score and the lowest-scoring stores", async () => {
     expect(screen.getByRole("button", { name: /मंडी चौक/ })).toHaveTextContent(
         /007 · 3 repeat findings/,
     );
+});
+
+it("states how many audits the scores leave out", async () => {
+    await openInsights();
+
+    expect(screen.getByText("9 audits counted · 2 left out")).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-
 import MetricTile from "../../Components/MetricTile";
 import { formatScore } from "../../Domain/scoreDisplay";
 import { useDefaultScoreTotals } from "../../Queries/insights";

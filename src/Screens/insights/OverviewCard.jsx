@@ -1,10 +1,12 @@
+import { Text } from "react-native";
 import Card from "../../Components/Card";
 import MetricTile from "../../Components/MetricTile";
 import Row from "../../Components/Row";
 import EmptyState from "../../Components/states/EmptyState";
+import { textStyles } from "../../Config/theme";
 import { calculateCompletionPct } from "../../Domain/insights/figures";
 import { getScoreTone } from "../../Domain/scoreDisplay";
-import { formatNumber } from "../../Domain/text";
+import { formatCount, formatNumber, joinDetails } from "../../Domain/text";
 import AverageScore from "./AverageScore";
 import { useDrillDown } from "./useDrillDown";
 
@@ -12,6 +14,8 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
     const { scores, trend, visits, ticketBacklog } = insights;
     const { linkToAudits, linkToTickets, linkToVisits } = useDrillDown(scope);
     const completionPct = calculateCompletionPct(visits);
+    const excludedCount =
+        scores.rejectedCount + scores.archivedCount + scores.notApplicableCount;
 
     return (
         <Card>
@@ -57,6 +61,14 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
                     onPress={linkToTickets("Late tickets", { overdue: true })}
                 />
             </Row>
+            {excludedCount > 0 && (
+                <Text style={textStyles.caption}>
+                    {joinDetails(
+                        `${formatCount(scores.countedCount, "audit")} counted`,
+                        `${formatNumber(excludedCount)} left out`,
+                    )}
+                </Text>
+            )}
         </Card>
     );
 };

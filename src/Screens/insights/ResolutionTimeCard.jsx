@@ -1,5 +1,4 @@
 import { Text } from "react-native";
-
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
 import RowGroup from "../../Components/RowGroup";

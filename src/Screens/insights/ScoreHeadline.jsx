@@ -1,5 +1,4 @@
 import { StyleSheet, Text, View } from "react-native";
-
 import Badge from "../../Components/Badge";
 import Row from "../../Components/Row";
 import { textStyles } from "../../Config/theme";

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-
 import { omitEmptyFilters } from "../../Domain/insights/filters";
 import { useHasModule } from "../../Queries/session";
 

@@ -1,5 +1,4 @@
 import { useForm, useWatch } from "react-hook-form";
-
 import ChipGroup from "../../../Components/ChipGroup";
 import ControlledField from "../../../Components/forms/ControlledField";
 import SelectField from "../../../Components/forms/SelectField";

@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-
 import { listRegions } from "../../../Domain/stores/regions";
 import { useStores } from "../../../Queries/stores";
 import { usePublishedTemplates } from "../../../Queries/templates";

@@ -1,5 +1,4 @@
 import { useState } from "react";
-
 import Chip from "../../../Components/Chip";
 import FilterBar from "../../../Components/FilterBar";
 import FilterChip from "../../../Components/FilterChip";
@@ -17,12 +16,18 @@ const STATUS_OPTIONS = ["submitted", "in_review", "approved", "rejected"].map(
     }),
 );
 
-const AuditFilterBar = ({ filters, scopeSelector, onChange }) => {
+/** An audit filter in `initialFilters` has no chip, because the screen's title states it. */
+const AuditFilterBar = ({
+    filters,
+    initialFilters,
+    scopeSelector,
+    onChange,
+}) => {
     const [isPeriodOpen, setIsPeriodOpen] = useState(false);
     const { data: users = [] } = useUsers();
     const storeOptions = useStoreOptions({ includesInactive: true });
     const scopeFilters = useScopeFilters();
-    const selectFilters = [
+    const auditFilters = [
         {
             name: "status",
             label: "Status",
@@ -41,8 +46,7 @@ const AuditFilterBar = ({ filters, scopeSelector, onChange }) => {
             allLabel: "All auditors",
             options: users.map(user => ({ value: user.id, label: user.name })),
         },
-        ...scopeFilters,
-    ];
+    ].filter(({ name }) => !initialFilters[name]);
     const updateFilters = changes => onChange({ ...filters, ...changes });
 
     return (
@@ -55,23 +59,27 @@ const AuditFilterBar = ({ filters, scopeSelector, onChange }) => {
                 isSelected={Boolean(filters.period ?? filters.dateFrom)}
                 onPress={() => setIsPeriodOpen(true)}
             />
-            {selectFilters.map(({ name, ...chipProps }) => (
-                <FilterChip
-                    key={name}
-                    {...chipProps}
-                    value={filters[name] ?? null}
-                    onChange={value => updateFilters({ [name]: value })}
+            {[...auditFilters, ...scopeFilters].map(
+                ({ name, ...chipProps }) => (
+                    <FilterChip
+                        key={name}
+                        {...chipProps}
+                        value={filters[name] ?? null}
+                        onChange={value => updateFilters({ [name]: value })}
+                    />
+                ),
+            )}
+            {!initialFilters.hasMajorFails && (
+                <Chip
+                    role="checkbox"
+                    label="Major fails"
+                    aria-checked={Boolean(filters.hasMajorFails)}
+                    isSelected={Boolean(filters.hasMajorFails)}
+                    onPress={() =>
+                        updateFilters({ hasMajorFails: !filters.hasMajorFails })
+                    }
                 />
-            ))}
-            <Chip
-                role="checkbox"
-                label="Major fails"
-                aria-checked={Boolean(filters.hasMajorFails)}
-                isSelected={Boolean(filters.hasMajorFails)}
-                onPress={() =>
-                    updateFilters({ hasMajorFails: !filters.hasMajorFails })
-                }
-            />
+            )}
             {isPeriodOpen && (
                 <FilterSheet
                     title="Period"

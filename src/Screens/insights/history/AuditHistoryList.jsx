@@ -24,8 +24,14 @@ const CategoryScoreBadge = ({ audit, categoryId }) => {
 
 /** The server's audits, below their filters. `filterState` comes from `useAuditFilters`. */
 const AuditHistoryList = ({ filterState, scopeSelector }) => {
-    const { filters, setFilters, queryFilters, isChanged, resetFilters } =
-        filterState;
+    const {
+        initialFilters,
+        filters,
+        setFilters,
+        queryFilters,
+        isChanged,
+        resetFilters,
+    } = filterState;
     const query = useAuditHistory(queryFilters);
 
     return (
@@ -33,6 +39,7 @@ const AuditHistoryList = ({ filterState, scopeSelector }) => {
             <AuditFilterBar
                 scopeSelector={scopeSelector}
                 filters={filters}
+                initialFilters={initialFilters}
                 onChange={setFilters}
             />
             <QueryView query={query}>

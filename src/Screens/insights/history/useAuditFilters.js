@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { shallow } from "zustand/shallow";
-
 import { omitEmptyFilters } from "../../../Domain/insights/filters";
 import { useDebouncedValue } from "../../common/useDebouncedValue";
 
@@ -12,6 +11,7 @@ export const useAuditFilters = (initialFilters = {}) => {
     const queryFilters = omitEmptyFilters({ ...filters, search });
 
     return {
+        initialFilters,
         filters,
         setFilters,
         searchText,

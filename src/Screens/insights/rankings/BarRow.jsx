@@ -1,5 +1,4 @@
 import { StyleSheet, Text } from "react-native";
-
 import ListRow from "../../../Components/ListRow";
 import ProgressBar from "../../../Components/ProgressBar";
 import Touchable from "../../../Components/Touchable";

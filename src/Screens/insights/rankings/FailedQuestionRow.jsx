@@ -1,5 +1,4 @@
 import { Text } from "react-native";
-
 import ListRow from "../../../Components/ListRow";
 import { textStyles } from "../../../Config/theme";
 import { SEVERITY_BADGES } from "../../../Domain/audits/labels";

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { Text } from "react-native";
-
 import Card from "../../../Components/Card";
 import RowGroup from "../../../Components/RowGroup";
 import { textStyles } from "../../../Config/theme";

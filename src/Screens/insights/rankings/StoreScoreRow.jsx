@@ -16,7 +16,11 @@ const StoreScoreRow = ({ item: store, scope }) => {
                     : formatCount(store.auditCount, "audit"),
             )}
             trailing={<ScoreBadge scorePct={store.averagePct} />}
-            onPress={linkToAudits("Counted audits", { storeId: store.id })}
+            onPress={linkToAudits(
+                store.name,
+                { storeId: store.id },
+                "Counted audits",
+            )}
         />
     );
 };

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-
 import ListRow from "../../../Components/ListRow";
 import { formatShortDate } from "../../../Domain/dates";
 import { joinDetails } from "../../../Domain/text";

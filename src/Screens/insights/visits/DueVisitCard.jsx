@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-
 import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
 import { formatRelativeDate } from "../../../Domain/dates";

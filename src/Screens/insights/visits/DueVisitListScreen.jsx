@@ -1,5 +1,4 @@
 import { useState } from "react";
-
 import ChipGroup from "../../../Components/ChipGroup";
 import FilterBar from "../../../Components/FilterBar";
 import RecordList from "../../../Components/RecordList";
