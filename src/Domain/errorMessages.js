@@ -72,6 +72,11 @@ const MESSAGES_BY_CODE = {
     visit_already_audited:
         "An audit has already been submitted for this visit.",
 
+    // Reviews
+    review_already_finished:
+        "Another review of this audit finished first. Your reasons are kept.",
+    invalid_decisions: "Approve every answer or reject at least one.",
+
     // Tickets
     ticket_assignee_unavailable:
         "That person can no longer work on tickets. Choose someone else.",

@@ -1,6 +1,7 @@
 import { AUDIT_ENTITIES } from "./audits/auditEntities";
 import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
 import { ORGANISATION_OUTBOX_ENTITIES } from "./organisation/outboxEntities";
+import { REVIEW_ENTITIES } from "./review/reviewEntities";
 import { STORE_ENTITIES } from "./stores/storeEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
@@ -21,6 +22,7 @@ import { PLAN_ENTITIES } from "./plans/planEntities";
  */
 const OUTBOX_ENTITIES = [
     ...AUDIT_ENTITIES,
+    ...REVIEW_ENTITIES,
     CHECK_IN_ENTITY,
     ...TICKET_OUTBOX_ENTITIES,
     ...NOTIFICATION_OUTBOX_ENTITIES,

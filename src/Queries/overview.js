@@ -1,5 +1,6 @@
 import { fetchOverview } from "../Api/overview";
 import { sortBy } from "../Domain/arrays";
+import { isAwaitingReview } from "../Domain/review/rules";
 import { useLocalQuery } from "./useLocalQuery";
 import { useSnapshotQuery } from "./useServerQuery";
 
@@ -52,13 +53,7 @@ export const useReviewBacklog = () =>
         collections: ["audits"],
         read: view =>
             sortBy(
-                view
-                    .getRecords("audits")
-                    .filter(
-                        audit =>
-                            ["submitted", "in_review"].includes(audit.status) &&
-                            !audit.archivedAt,
-                    ),
+                view.getRecords("audits").filter(isAwaitingReview),
                 audit => audit.receivedAt,
             ),
     });

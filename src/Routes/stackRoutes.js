@@ -2,6 +2,7 @@ import { ACCOUNT_ROUTES } from "./accountRoutes";
 import { AUDIT_ROUTES } from "./auditRoutes";
 import { INSIGHTS_ROUTES } from "./insightsRoutes";
 import { NOTIFICATION_ROUTES } from "./notificationRoutes";
+import { REVIEW_ROUTES } from "./reviewRoutes";
 import { STORE_ROUTES } from "./storeRoutes";
 import { TICKET_ROUTES } from "./ticketRoutes";
 import { USER_ROUTES } from "./userRoutes";
@@ -15,6 +16,7 @@ import { PLAN_ROUTES } from "./planRoutes";
 export const STACK_ROUTES = [
     ...ACCOUNT_ROUTES,
     ...AUDIT_ROUTES,
+    ...REVIEW_ROUTES,
     ...VISIT_ROUTES,
     ...INSIGHTS_ROUTES,
     ...NOTIFICATION_ROUTES,

@@ -4,6 +4,7 @@ import InsightsTabScreen from "../Screens/insights/InsightsTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
 import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
+import { REVIEW_TAB_ROUTE } from "./reviewRoutes";
 import { TICKETS_TAB_ROUTE } from "./ticketRoutes";
 
 /** `{ name, label, icon, component, modules? }`, in display order. */
@@ -21,6 +22,7 @@ export const TAB_ROUTES = [
         component: BeatPlanScreen,
         modules: ["visits"],
     },
+    REVIEW_TAB_ROUTE,
     {
         name: "Insights",
         label: "Insights",

@@ -2,13 +2,7 @@ import { isManager } from "../../../src/Domain/access";
 import { isRejectedAnswer } from "../../../src/Domain/audits/draft";
 import { validateAnswer } from "../../../src/Domain/audits/pages";
 import { listAnsweredQuestions } from "../../../src/Domain/audits/questions";
-import { createApiError } from "./createApiError";
-
-const assertAccepted = (condition, status, code) => {
-    if (!condition) {
-        throw createApiError(status, code);
-    }
-};
+import { assertAccepted } from "./createApiError";
 
 const checkAnswers = (items, answers) => {
     const isValid = ({ question, answer }) => answer && !validateAnswer(question, answer, {});

@@ -4,6 +4,7 @@ import { STORE_RULES } from "./storeRules";
 import { TICKET_RULES } from "./ticketRules";
 import { USER_OUTBOX_RULES } from "./userRules";
 import { PLAN_RULES } from "./planRules";
+import { REVIEW_RULES } from "./reviewRules";
 
 /**
  * What the server does beyond `Domain`'s `applyItem`, keyed by "entity/op". Each part is optional:
@@ -13,6 +14,6 @@ import { PLAN_RULES } from "./planRules";
  * - `completeItem({ item, user, database })`: runs afterwards and writes what only the server
  *   derives, such as a ticket's number or a notification.
  */
-export const OUTBOX_RULES = {...AUDIT_RULES,...CHECK_IN_RULES,
+export const OUTBOX_RULES = {...AUDIT_RULES, ...REVIEW_RULES,...CHECK_IN_RULES,
 ...USER_OUTBOX_RULES,
 ...PLAN_RULES, ...TICKET_RULES, ...STORE_RULES};

@@ -1,10 +1,9 @@
 import { hasModule, isManager } from "../../../src/Domain/access";
 import { EXPIRY_TIME_GETTERS } from "../../../src/Domain/retention";
+import { isAwaitingReview } from "../../../src/Domain/review/rules";
 
 const isInPlanScope = (ownerId, user) =>
     hasModule(user, "beat_plans") || (hasModule(user, "visits") && ownerId === user.id);
-
-const isAwaitingReview = audit => ["submitted", "in_review"].includes(audit.status) && !audit.archivedAt;
 
 const isInvolvedInTicket = (ticket, user) =>
     isManager(user) ||
@@ -23,6 +22,8 @@ const SCOPE_PREDICATES = {
     audits: (audit, user) =>
         (hasModule(user, "audits") && audit.auditorId === user.id) ||
         (hasModule(user, "qc") && isAwaitingReview(audit)),
+    // Tests store these records; the fake derives no flags.
+    auditEvidence: (evidence, user) => hasModule(user, "qc"),
     tickets: (ticket, user) => hasModule(user, "tickets") && isInvolvedInTicket(ticket, user),
     alertPreferences: (preferences, user) => preferences.id === user.id,
     notifications: (notification, user) => notification.userId === user.id,

@@ -93,7 +93,7 @@ const applyArchive = ({ entityId, createdAt, payload }, view) => {
         : {};
 };
 
-const createItemDescriber = (icon, title) => (item, view) => ({
+export const createItemDescriber = (icon, title) => (item, view) => ({
     icon,
     title,
     subtitle: view.getRecord(

@@ -1,15 +1,16 @@
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import Badge from "../../Components/Badge";
+import PinnedBar from "../../Components/PinnedBar";
 import ProgressBar from "../../Components/ProgressBar";
 import Row from "../../Components/Row";
-import { elevations, palette, space, textStyles } from "../../Config/theme";
+import { palette, textStyles } from "../../Config/theme";
 import { formatScore, getScoreTone } from "../../Domain/scoreDisplay";
 
 /** Shows `scores`, from `calculateScores`. It is neutral until an answer counts. */
 const ScoreBar = ({ scores, caption, children }) => {
     const { scorePct, hasApplicableAnswers, majorFails, minorFails } = scores;
     return (
-        <View role="group" aria-label="Score" style={styles.bar}>
+        <PinnedBar label="Score">
             <Row justifyContent="space-between">
                 <Text
                     aria-live="polite"
@@ -40,19 +41,11 @@ const ScoreBar = ({ scores, caption, children }) => {
                 {caption}
             </Text>
             {children}
-        </View>
+        </PinnedBar>
     );
 };
 
 const styles = StyleSheet.create({
-    bar: {
-        ...elevations.card,
-        zIndex: 1,
-        gap: 7,
-        paddingHorizontal: space.lg,
-        paddingVertical: 11,
-        backgroundColor: palette.surface,
-    },
     neutral: { color: palette.secondaryText },
 });
 

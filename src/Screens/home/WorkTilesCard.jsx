@@ -7,6 +7,7 @@ import AuditTiles from "../audits/AuditTiles";
 import InsightsTiles from "../insights/InsightsTiles";
 import StoreTiles from "../manage/stores/StoreTiles";
 import UserTiles from "../manage/users/UserTiles";
+import ReviewTiles from "../review/queue/ReviewTiles";
 import OpenTicketsTile from "../tickets/OpenTicketsTile";
 import VisitTiles from "../visits/VisitTiles";
 import PlanTiles from "../manage/plans/PlanTiles";
@@ -16,6 +17,7 @@ const MODULE_TILES = [
     { module: "audits", Tiles: AuditTiles },
     { module: "tickets", Tiles: OpenTicketsTile },
     { module: "visits", Tiles: VisitTiles },
+    { module: "qc", Tiles: ReviewTiles },
     { module: "insights", Tiles: InsightsTiles },
     { module: "stores", Tiles: StoreTiles },
     { module: "beat_plans", Tiles: PlanTiles },

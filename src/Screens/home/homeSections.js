@@ -1,6 +1,7 @@
 import { sortBy } from "../../Domain/arrays";
 import { hasModule } from "../../Domain/access";
 import AttentionCard from "../audits/AttentionCard";
+import ReviewQueueSection from "../review/queue/ReviewQueueSection";
 import MyTicketsSection from "../tickets/MyTicketsSection";
 import TodayVisitsCard from "../visits/TodayVisitsCard";
 import WorkTilesCard from "./WorkTilesCard";
@@ -18,6 +19,12 @@ const HOME_SECTIONS = [
         Section: TodayVisitsCard,
         modules: ["visits"],
         leadingRoles: ["auditor"],
+    },
+    {
+        key: "reviewQueue",
+        Section: ReviewQueueSection,
+        modules: ["qc"],
+        leadingRoles: ["qc"],
     },
     {
         key: "myTickets",

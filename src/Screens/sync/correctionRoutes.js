@@ -17,6 +17,10 @@ const CORRECTION_ROUTE_GETTERS = {
         name: "AuditSummary",
         params: { auditId: item.entityId, refusedItemId: item.id },
     }),
+    reviewFinish: item => ({
+        name: "QcReview",
+        params: { auditId: item.entityId },
+    }),
     ...TICKET_CORRECTION_ROUTE_GETTERS,
     user: item => ({ name: "UserForm", params: { userId: item.entityId } }),
     organisationSettings: () => ({ name: "OrganisationSettings" }),

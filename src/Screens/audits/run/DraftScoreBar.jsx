@@ -1,14 +1,13 @@
 import { useStore } from "zustand";
-import Notice from "../../../Components/Notice";
 import { formatDraftProgress } from "../../../Domain/audits/draft";
 import { calculateScores } from "../../../Domain/audits/scoring";
-import { getErrorMessage } from "../../../Domain/errorMessages";
 import { joinDetails } from "../../../Domain/text";
+import SaveErrorNotice from "../../common/SaveErrorNotice";
 import ScoreBar from "../ScoreBar";
 import { useIsKeyboardOpen } from "./useIsKeyboardOpen";
 
 const DraftScoreBar = ({ editor, template }) => {
-    const { draft, isSaving, saveError, saveDraft } = useStore(editor);
+    const { draft, isSaving, saveError } = useStore(editor);
     // A small phone needs the space for the comment.
     const isKeyboardOpen = useIsKeyboardOpen();
     if (isKeyboardOpen && !saveError) {
@@ -23,13 +22,7 @@ const DraftScoreBar = ({ editor, template }) => {
                 saveError ? "Not saved" : saveLabel,
             )}
         >
-            {saveError && (
-                <Notice
-                    tone="error"
-                    message={getErrorMessage(saveError)}
-                    action={{ label: "Save again", onPress: saveDraft }}
-                />
-            )}
+            <SaveErrorNotice editor={editor} />
         </ScoreBar>
     );
 };

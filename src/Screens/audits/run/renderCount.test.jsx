@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { Profiler } from "react";
 import {
     answerQuestion,
     renderAuditRun,
@@ -9,17 +8,13 @@ import {
     buildQuestion,
     buildTemplate,
 } from "../../../../dev/testing/factories";
-
-const renderedIds = new Set();
+import { renderedIds } from "../../../../dev/testing/renderProfiler";
 
 // A function declaration, because Jest hoists the `jest.mock` calls above the imports.
 function mockWithProfiler(modulePath, getId) {
-    const { default: Component } = jest.requireActual(modulePath);
-    return props => (
-        <Profiler id={getId(props)} onRender={id => renderedIds.add(id)}>
-            <Component {...props} />
-        </Profiler>
-    );
+    return jest
+        .requireActual("../../../../dev/testing/renderProfiler")
+        .wrapInProfiler(jest.requireActual(modulePath).default, getId);
 }
 
 jest.mock("../QuestionCard", () =>

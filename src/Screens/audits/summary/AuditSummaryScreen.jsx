@@ -5,6 +5,7 @@ import QueryView from "../../../Components/states/QueryView";
 import { hasModule, isManager } from "../../../Domain/access";
 import { formatDraftProgress, needsFix } from "../../../Domain/audits/draft";
 import { formatShortDate } from "../../../Domain/dates";
+import { canReviewAudit } from "../../../Domain/review/rules";
 import { joinDetails } from "../../../Domain/text";
 import { useAuditDraft, useCreateFixDraft } from "../../../Queries/auditDrafts";
 import { useAudit } from "../../../Queries/audits";
@@ -53,6 +54,13 @@ const AuditSummaryScreen = ({ navigation, route }) => {
         openDraft();
     };
     const canFix = needsFix(audit) && audit.auditorId === user.id;
+    const openReview = () => navigation.navigate("QcReview", { auditId });
+    const primaryAction = canFix
+        ? { label: "Fix and resubmit", onPress: startFix }
+        : canReviewAudit(user, audit) && {
+              label: "Review audit",
+              onPress: openReview,
+          };
     const canArchive = isManager(user) && hasModule(user, "audits");
     return (
         <Screen
@@ -69,16 +77,7 @@ const AuditSummaryScreen = ({ navigation, route }) => {
                     />
                 )
             }
-            footer={
-                canFix && (
-                    <ScreenFooter
-                        primary={{
-                            label: "Fix and resubmit",
-                            onPress: startFix,
-                        }}
-                    />
-                )
-            }
+            footer={primaryAction && <ScreenFooter primary={primaryAction} />}
         >
             <FirstSyncGate>
                 <QueryView query={templateQuery}>
