@@ -53,6 +53,11 @@ const MESSAGES_BY_CODE = {
         "Your phone found no location signal. Move near a window or step outside, and try again.",
     visit_not_today: "You can only check in on the day of the visit.",
 
+    // Templates
+    template_draft_deleted: "Someone deleted this draft first.",
+    template_published:
+        "This version has been published, so it can't be changed. Edits go into a new version.",
+
     // Beat plans
     plan_visit_limit: `A plan holds at most ${MAX_PLAN_VISIT_COUNT} visits, and a day would have more.`,
     assignee_cannot_visit:

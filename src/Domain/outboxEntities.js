@@ -3,6 +3,7 @@ import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
 import { ORGANISATION_OUTBOX_ENTITIES } from "./organisation/outboxEntities";
 import { REVIEW_ENTITIES } from "./review/reviewEntities";
 import { STORE_ENTITIES } from "./stores/storeEntities";
+import { TEMPLATE_ENTITIES } from "./templates/templateEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
 import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
@@ -29,6 +30,7 @@ const OUTBOX_ENTITIES = [
     ...USER_OUTBOX_ENTITIES,
     ...ORGANISATION_OUTBOX_ENTITIES,
     ...STORE_ENTITIES,
+    ...TEMPLATE_ENTITIES,
     ...PLAN_ENTITIES,
 ];
 

@@ -7,7 +7,7 @@ import {
     isDraftObsolete,
 } from "../Domain/audits/draft";
 import { createSubmissionItem } from "../Domain/audits/submission";
-import { getLatestPublishedTemplates } from "../Domain/templateVersions";
+import { getLatestPublishedTemplates } from "../Domain/templates/versions";
 import { createAuditEditorStore } from "../State/auditEditorStore";
 import { useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";

@@ -1,4 +1,4 @@
-import { getLatestPublishedTemplates } from "../Domain/templateVersions";
+import { getLatestPublishedTemplates } from "../Domain/templates/versions";
 import { useLocalQuery } from "./useLocalQuery";
 
 // Each hook returns its count, or undefined while it loads.

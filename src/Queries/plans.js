@@ -2,7 +2,7 @@ import { sortBy, sortByName } from "../Domain/arrays";
 import { joinVisitRecords } from "../Domain/plans/planProgress";
 import { canTakeVisits } from "../Domain/plans/planRefusals";
 import { findSelectableVisits } from "../Domain/plans/visitSelection";
-import { getLatestPublishedTemplates } from "../Domain/templateVersions";
+import { getLatestPublishedTemplates } from "../Domain/templates/versions";
 import { useHasModule, useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 

@@ -7,9 +7,9 @@ import { useLocalQuery } from "./useLocalQuery";
 const readEditBase = async (
     view,
     database,
-    { entity, collection, id, isNew },
+    { entity, collection, id, isNew, findRecord },
 ) => {
-    const currentRecord = view.getRecord(collection, id) ?? null;
+    const currentRecord = findRecord(view, id) ?? null;
     const refusedItems = sortItems(view.getRecords("outbox")).filter(
         item =>
             item.entity === entity &&
@@ -21,8 +21,8 @@ const readEditBase = async (
     }
     // The view still applies a refused update, so a form that sends only changed fields would drop it.
     const serverRecord =
-        refusedItems[0]?.op === "update"
-            ? await database.getRecord(collection, id)
+        currentRecord && refusedItems[0]?.op === "update"
+            ? await database.getRecord(collection, currentRecord.id)
             : null;
     return {
         record: serverRecord ?? currentRecord,
@@ -68,6 +68,7 @@ const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
 
 /**
  * Opens the record `recordId`, or a new one without it, for a form whose outbox items are `entity`.
+ * `findRecord(view, id)` replaces the lookup where `recordId` names a group of records.
  * `data` has:
  *
  * - `id`, and `isNew`: whether saving creates the record.
@@ -77,7 +78,12 @@ const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
  * - `saveEdit(payload, itemOptions?)`: queues the change, which replaces the failed items.
  * - `discardRefusedEdit()`: removes the failed items.
  */
-export const useRecordEdit = ({ entity, collection, recordId }) => {
+export const useRecordEdit = ({
+    entity,
+    collection,
+    recordId,
+    findRecord = (view, id) => view.getRecord(collection, id),
+}) => {
     const { database, outbox } = useSession();
     const [formId] = useState(createUuid);
     const id = recordId ?? formId;
@@ -90,6 +96,7 @@ export const useRecordEdit = ({ entity, collection, recordId }) => {
                 collection,
                 id,
                 isNew: !recordId,
+                findRecord,
             }),
         select: base => base && createEdit(outbox, { entity, id, ...base }),
         // Not read again: a pull that advanced `baseUpdatedAt` under the open form would hide a conflict.

@@ -4,6 +4,7 @@ import { INSIGHTS_ROUTES } from "./insightsRoutes";
 import { NOTIFICATION_ROUTES } from "./notificationRoutes";
 import { REVIEW_ROUTES } from "./reviewRoutes";
 import { STORE_ROUTES } from "./storeRoutes";
+import { TEMPLATE_ROUTES } from "./templateRoutes";
 import { TICKET_ROUTES } from "./ticketRoutes";
 import { USER_ROUTES } from "./userRoutes";
 import { VISIT_ROUTES } from "./visitRoutes";
@@ -22,6 +23,7 @@ export const STACK_ROUTES = [
     ...NOTIFICATION_ROUTES,
     ...USER_ROUTES,
     ...STORE_ROUTES,
+    ...TEMPLATE_ROUTES,
     ...PLAN_ROUTES,
     ...TICKET_ROUTES,
 ];

@@ -1,6 +1,7 @@
 import { AUDIT_RULES } from "./auditRules";
 import { CHECK_IN_RULES } from "./checkInRules";
 import { STORE_RULES } from "./storeRules";
+import { TEMPLATE_RULES } from "./templateRules";
 import { TICKET_RULES } from "./ticketRules";
 import { USER_OUTBOX_RULES } from "./userRules";
 import { PLAN_RULES } from "./planRules";
@@ -16,4 +17,4 @@ import { REVIEW_RULES } from "./reviewRules";
  */
 export const OUTBOX_RULES = {...AUDIT_RULES, ...REVIEW_RULES,...CHECK_IN_RULES,
 ...USER_OUTBOX_RULES,
-...PLAN_RULES, ...TICKET_RULES, ...STORE_RULES};
+...PLAN_RULES, ...TICKET_RULES, ...STORE_RULES, ...TEMPLATE_RULES};

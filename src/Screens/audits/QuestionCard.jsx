@@ -20,6 +20,7 @@ import RepeatFindingNotice from "./RepeatFindingNotice";
  * Edits the answer to `question`, from `listQuestions`. `onChange(questionId, getValues)` merges
  * `getValues(currentAnswer)` into it. The card keeps state, so in a recycling list it needs a `key`.
  * `onPhotoImport` is called as an import begins, and returns the function to call as it ends.
+ * `onAddPhoto` replaces the photo picker.
  */
 const QuestionCard = ({
     question,
@@ -29,6 +30,7 @@ const QuestionCard = ({
     previousAudit,
     photoOwner,
     onPhotoImport,
+    onAddPhoto,
     onCommentFocus,
     actions,
 }) => {
@@ -46,6 +48,7 @@ const QuestionCard = ({
         [picker.isAdding, onPhotoImport],
     );
 
+    const openPicker = onAddPhoto ?? picker.openPicker;
     const removePhoto = photoId =>
         onChange(question.id, ({ photoIds }) => ({
             photoIds: photoIds.filter(id => id !== photoId),
@@ -96,7 +99,7 @@ const QuestionCard = ({
             {showsPhotos && (
                 <PhotoStrip
                     photoIds={answer.photoIds}
-                    picker={picker}
+                    picker={{ ...picker, openPicker }}
                     maxCount={question.maxPhotos}
                     onRemove={removePhoto}
                 />
@@ -131,7 +134,7 @@ const QuestionCard = ({
                             icon="camera-outline"
                             label="Photo"
                             aria-label="Add photo"
-                            onPress={picker.openPicker}
+                            onPress={openPicker}
                         />
                     )}
                     {actions}

@@ -6,6 +6,7 @@ import { useCurrentUser } from "../../Queries/session";
 import AuditTiles from "../audits/AuditTiles";
 import InsightsTiles from "../insights/InsightsTiles";
 import StoreTiles from "../manage/stores/StoreTiles";
+import TemplateTiles from "../manage/templates/TemplateTiles";
 import UserTiles from "../manage/users/UserTiles";
 import ReviewTiles from "../review/queue/ReviewTiles";
 import OpenTicketsTile from "../tickets/OpenTicketsTile";
@@ -20,6 +21,7 @@ const MODULE_TILES = [
     { module: "qc", Tiles: ReviewTiles },
     { module: "insights", Tiles: InsightsTiles },
     { module: "stores", Tiles: StoreTiles },
+    { module: "templates", Tiles: TemplateTiles },
     { module: "beat_plans", Tiles: PlanTiles },
     { module: "users", Tiles: UserTiles },
 ];

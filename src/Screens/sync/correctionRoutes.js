@@ -25,6 +25,10 @@ const CORRECTION_ROUTE_GETTERS = {
     user: item => ({ name: "UserForm", params: { userId: item.entityId } }),
     organisationSettings: () => ({ name: "OrganisationSettings" }),
     store: item => ({ name: "StoreForm", params: { storeId: item.entityId } }),
+    template: item => ({
+        name: "TemplateEditor",
+        params: { familyId: item.entityId },
+    }),
     beatPlan: item => ({ name: "PlanForm", params: { planId: item.entityId } }),
     visitSelection: item => ({
         name: "VisitSelection",

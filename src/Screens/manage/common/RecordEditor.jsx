@@ -3,8 +3,8 @@ import QueryView from "../../../Components/states/QueryView";
 import { useRecordEdit } from "../../../Queries/recordEdits";
 
 /** Renders the form screen `children(edit)` once its record has loaded; see `useRecordEdit`. */
-const RecordEditor = ({ title, entity, collection, recordId, children }) => {
-    const query = useRecordEdit({ entity, collection, recordId });
+const RecordEditor = ({ title, children, ...editOptions }) => {
+    const query = useRecordEdit(editOptions);
     return query.data ? (
         children(query.data)
     ) : (

@@ -1,0 +1,65 @@
+import Card from "../../../Components/Card";
+import ListRow from "../../../Components/ListRow";
+import RowGroup from "../../../Components/RowGroup";
+import Screen from "../../../Components/Screen";
+import ScreenFooter from "../../../Components/ScreenFooter";
+import ScreenScroll from "../../../Components/ScreenScroll";
+import NotFoundState from "../../../Components/states/NotFoundState";
+import QueryView from "../../../Components/states/QueryView";
+import { useGuardedPress } from "../../../Components/useGuardedPress";
+import { useRequestSync } from "../../../Queries/sync";
+import { useTemplateFamily } from "../../../Queries/templates";
+import RefusedEditList from "../common/RefusedEditList";
+import FamilyCard from "./FamilyCard";
+import { useFamilyActions } from "./useFamilyActions";
+import VersionHistoryCard from "./VersionHistoryCard";
+
+const TITLE = "Questionnaire";
+
+const ActionRow = ({ onPress, ...rowProps }) => {
+    const [handlePress] = useGuardedPress(onPress);
+    return <ListRow {...rowProps} onPress={handlePress} />;
+};
+
+const FamilyDetail = ({ family }) => {
+    const requestSync = useRequestSync();
+    const { primaryAction, otherActions } = useFamilyActions(family);
+    return (
+        <Screen title={TITLE} footer={<ScreenFooter primary={primaryAction} />}>
+            <ScreenScroll onRefresh={requestSync}>
+                <RefusedEditList entityId={family.id} />
+                <FamilyCard family={family} />
+                <Card>
+                    <RowGroup>
+                        {otherActions.map(action => (
+                            <ActionRow key={action.title} {...action} />
+                        ))}
+                    </RowGroup>
+                </Card>
+                <VersionHistoryCard family={family} />
+            </ScreenScroll>
+        </Screen>
+    );
+};
+
+const TemplateDetailScreen = ({ route }) => {
+    const { familyId } = route.params;
+    const familyQuery = useTemplateFamily(familyId);
+    if (familyQuery.data) {
+        return <FamilyDetail family={familyQuery.data} />;
+    }
+    return (
+        <Screen title={TITLE}>
+            {familyQuery.data === null ? (
+                <ScreenScroll>
+                    <RefusedEditList entityId={familyId} />
+                    <NotFoundState />
+                </ScreenScroll>
+            ) : (
+                <QueryView query={familyQuery} />
+            )}
+        </Screen>
+    );
+};
+
+export default TemplateDetailScreen;
