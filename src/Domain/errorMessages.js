@@ -76,6 +76,8 @@ const MESSAGES_BY_CODE = {
     audit_archived: "A manager has archived this audit.",
     visit_already_audited:
         "An audit has already been submitted for this visit.",
+    report_failed:
+        "Couldn't make the report. Check that your phone has free space, and try again.",
 
     // Reviews
     review_already_finished:

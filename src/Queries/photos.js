@@ -9,7 +9,7 @@ import { useSyncStatus } from "./sync";
 import { useLocalRecord } from "./useLocalQuery";
 import { useServerQuery } from "./useServerQuery";
 
-const findStoredPhoto = async (database, files, photoId) => {
+export const findStoredPhoto = async (database, files, photoId) => {
     const photo = await database.getRecord("photos", photoId);
     return photo && (await files.hasFile(photo.path)) ? photo : null;
 };

@@ -11,6 +11,7 @@ import {
 } from "@dr.pogodin/react-native-fs";
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
+const REPORT_DIRECTORY = `${CachesDirectoryPath}/reports`;
 
 // The library strips "file://" but does not percent-decode.
 const convertUriToPath = uri =>
@@ -22,8 +23,8 @@ const convertPathToUri = absolutePath =>
 const getStoredPath = path => `${DocumentDirectoryPath}/${path}`;
 
 // Android can share a private file only from the cache directory.
-const getTemporaryPath = fileName =>
-    `${CachesDirectoryPath}/${fileName.replaceAll("/", "-")}`;
+const getTemporaryPath = (fileName, directory = CachesDirectoryPath) =>
+    `${directory}/${fileName.replaceAll("/", "-")}`;
 
 // AsyncStorage excludes the records that reference these files from iOS backups too.
 const createParentDirectory = absolutePath =>
@@ -42,11 +43,14 @@ const removeIfPresent = async absolutePath => {
     }
 };
 
-/** Moves `absolutePath` to the temporary file `fileName` and resolves its URI. */
-export const moveToTemporaryFile = async (absolutePath, fileName) => {
-    const targetPath = getTemporaryPath(fileName);
-    // iOS does not overwrite.
-    await removeIfPresent(targetPath);
+/**
+ * Moves `absolutePath` to the temporary file `fileName`, deletes the previous report, and resolves
+ * the URI. A report must outlive the share sheet: on Android, the receiving app reads it later.
+ */
+export const replaceReportFile = async (absolutePath, fileName) => {
+    const targetPath = getTemporaryPath(fileName, REPORT_DIRECTORY);
+    await removeIfPresent(REPORT_DIRECTORY);
+    await createParentDirectory(targetPath);
     await moveFile(absolutePath, targetPath);
     return convertPathToUri(targetPath);
 };

@@ -6,7 +6,7 @@ import {
     moveFile,
     unlink,
 } from "@dr.pogodin/react-native-fs";
-import { files, moveToTemporaryFile } from "./files";
+import { files, replaceReportFile } from "./files";
 
 jest.mock("@dr.pogodin/react-native-fs", () => ({
     CachesDirectoryPath: "/cache",
@@ -109,19 +109,22 @@ describe("remote files", () => {
     });
 });
 
-describe("moveToTemporaryFile", () => {
+describe("replaceReportFile", () => {
     it.each([
-        ["Store #4 100%.pdf", "file:///cache/Store%20%234%20100%25.pdf"],
-        ["24/7.pdf", "file:///cache/24-7.pdf"],
+        [
+            "Store #4 100%.pdf",
+            "file:///cache/reports/Store%20%234%20100%25.pdf",
+        ],
+        ["24/7.pdf", "file:///cache/reports/24-7.pdf"],
     ])("resolves the file name %j to %s", async (fileName, expectedUri) => {
-        expect(await moveToTemporaryFile("/tmp/1.pdf", fileName)).toBe(
+        expect(await replaceReportFile("/tmp/1.pdf", fileName)).toBe(
             expectedUri,
         );
     });
 
-    it("removes an earlier file of the same name", async () => {
-        await moveToTemporaryFile("/tmp/1.pdf", "audit.pdf");
+    it("removes the previous report", async () => {
+        await replaceReportFile("/tmp/1.pdf", "audit.pdf");
 
-        expect(unlink).toHaveBeenCalledWith("/cache/audit.pdf");
+        expect(unlink).toHaveBeenCalledWith("/cache/reports");
     });
 });

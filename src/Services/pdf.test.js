@@ -1,11 +1,11 @@
 import { generatePDF } from "react-native-html-to-pdf";
-import { moveToTemporaryFile } from "./files";
+import { replaceReportFile } from "./files";
 import { pdf } from "./pdf";
 
 jest.mock("react-native-html-to-pdf", () => ({
     generatePDF: jest.fn(async () => ({ filePath: "/cache/PDF_4711.pdf" })),
 }));
-jest.mock("./files", () => ({ moveToTemporaryFile: jest.fn() }));
+jest.mock("./files", () => ({ replaceReportFile: jest.fn() }));
 
 const report = { html: "<p>Audit</p>", fileName: "audit" };
 
@@ -22,12 +22,12 @@ describe("pdf", () => {
     });
 
     it("renames the generated file to `fileName`", async () => {
-        moveToTemporaryFile.mockResolvedValue("file:///cache/audit.pdf");
+        replaceReportFile.mockResolvedValue("file:///cache/audit.pdf");
 
         expect(await pdf.createPdf(report)).toEqual({
             uri: "file:///cache/audit.pdf",
         });
-        expect(moveToTemporaryFile).toHaveBeenCalledWith(
+        expect(replaceReportFile).toHaveBeenCalledWith(
             "/cache/PDF_4711.pdf",
             "audit.pdf",
         );

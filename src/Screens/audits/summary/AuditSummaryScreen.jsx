@@ -14,6 +14,7 @@ import { useStoreRecord } from "../../../Queries/stores";
 import { useTemplateRecord } from "../../../Queries/templates";
 import FirstSyncGate from "../../common/FirstSyncGate";
 import ArchiveAuditButton from "./ArchiveAuditButton";
+import ShareReportButton from "./ShareReportButton";
 import SummaryBody from "./SummaryBody";
 
 const TITLE = "Audit summary";
@@ -70,12 +71,21 @@ const AuditSummaryScreen = ({ navigation, route }) => {
                 formatShortDate(audit.submittedAt),
             )}
             actions={
-                canArchive && (
-                    <ArchiveAuditButton
-                        audit={audit}
-                        refusedItemId={refusedItemId}
-                    />
-                )
+                <>
+                    {Boolean(store && templateQuery.data) && (
+                        <ShareReportButton
+                            audit={audit}
+                            store={store}
+                            template={templateQuery.data}
+                        />
+                    )}
+                    {canArchive && (
+                        <ArchiveAuditButton
+                            audit={audit}
+                            refusedItemId={refusedItemId}
+                        />
+                    )}
+                </>
             }
             footer={primaryAction && <ScreenFooter primary={primaryAction} />}
         >
