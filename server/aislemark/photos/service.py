@@ -22,13 +22,22 @@ from aislemark.photos.images import measure_jpeg
 from aislemark.photos.models import Photo, PhotoOwnerType, PhotoSource
 from aislemark.records import load_record
 
-INSERT_PHOTO = insert(Photo).on_conflict_do_nothing().returning(Photo.id)
+# The update locks the row against the clean-up of unattached photos, and restarts its retention.
+UPSERT_PHOTO = (
+    insert(Photo)
+    .on_conflict_do_update(
+        index_elements=[Photo.id],
+        set_={"received_at": insert(Photo).excluded.received_at},
+        where=Photo.uploaded_by == insert(Photo).excluded.uploaded_by,
+    )
+    .returning(Photo.content_hash)
+)
 
 
 def store_photo(
     actor: Actor, photo_id: UUID, content: bytes, source: PhotoSource, taken_at: datetime
 ) -> None:
-    """Store `content` as `photo_id`. A repeated upload by the same user keeps the first file."""
+    """Store `content` as `photo_id`. A repeated upload can restore the file but not change it."""
     if len(content) > MAX_PHOTO_UPLOAD_BYTES:
         raise ApiError(errors.PAYLOAD_TOO_LARGE, f"file exceeds {MAX_PHOTO_UPLOAD_BYTES} bytes.")
     width, height = measure_jpeg(content)
@@ -44,11 +53,15 @@ def store_photo(
         "taken_at": taken_at,
         "received_at": get_current_time(),
     }
-    if db.session.connection().execute(INSERT_PHOTO, values).first():
-        # The file is written before the commit, so a committed row always has its file.
-        write_file_atomically(get_photo_path(actor.organisation_id, photo_id), content)
-    elif db.session.get_one(Photo, photo_id).uploaded_by != actor.id:
+    stored_hash = db.session.connection().execute(UPSERT_PHOTO, values).scalar()
+    if stored_hash is None:
         raise ApiError(errors.ALREADY_EXISTS, f"Photo {photo_id} belongs to another user.")
+    path = get_photo_path(actor.organisation_id, photo_id)
+    if stored_hash == values["content_hash"]:
+        # The file is written before the commit, so a committed row always has its file.
+        write_file_atomically(path, content)
+    elif not path.exists():
+        raise ApiError(errors.ALREADY_EXISTS, f"Photo {photo_id} was stored with other content.")
 
 
 def attach_photos(
@@ -59,7 +72,12 @@ def attach_photos(
         return
     is_actor_photo = Photo.id.in_(photo_ids) & (Photo.uploaded_by == actor.id)
     statement = select(Photo.id, Photo.owner_id).where(is_actor_photo).with_for_update()
-    owner_ids = {row.id: row.owner_id for row in db.session.execute(statement)}
+    # An unattached photo whose file was lost counts as unknown, so the phone uploads its copy.
+    owner_ids = {
+        row.id: row.owner_id
+        for row in db.session.execute(statement)
+        if row.owner_id or get_photo_path(actor.organisation_id, row.id).exists()
+    }
     unknown_ids = [photo_id for photo_id in photo_ids if photo_id not in owner_ids]
     if unknown_ids:
         raise ApiError(

@@ -1,3 +1,4 @@
+import os
 from io import BytesIO
 from uuid import uuid4
 
@@ -8,9 +9,17 @@ from sqlalchemy import update
 from aislemark.access.roles import Role
 from aislemark.extensions import db
 from aislemark.limits import MAX_PHOTO_UPLOAD_BYTES
+from aislemark.photos.files import get_photo_path
 from aislemark.photos.models import Photo
 from tests.support.api_client import create_jpeg
-from tests.support.factories import AuditFactory, TicketFactory, UserFactory, commit_organisation
+from tests.support.factories import (
+    AuditFactory,
+    StoreFactory,
+    TicketFactory,
+    UserFactory,
+    commit_organisation,
+)
+from tests.support.tickets import raise_ticket
 
 
 @pytest.fixture
@@ -96,3 +105,36 @@ def test_download_is_authorised_by_owner(
     response = sign_in(UserFactory(role=role)).get(f"/photos/{photo_id}")
 
     assert response.status_code == expected_status
+
+
+def test_repeated_upload_restores_lost_file(client, organisation_id, photo_id):
+    get_photo_path(organisation_id, photo_id).unlink()
+
+    client.upload_photo(photo_id, create_jpeg((1600, 1200)))
+
+    assert client.get(f"/photos/{photo_id}").data == create_jpeg((1600, 1200))
+
+
+def test_upload_of_other_content_for_lost_file_returns_409(client, organisation_id, photo_id):
+    get_photo_path(organisation_id, photo_id).unlink()
+
+    assert client.upload_photo(photo_id, create_jpeg(color="red")).status_code == 409
+
+
+def test_upload_flushes_file_and_each_new_directory_entry(client, organisation_id, monkeypatch):
+    photo_id = uuid4()
+    flushed_inodes = set()
+    monkeypatch.setattr(os, "fsync", lambda fd: flushed_inodes.add(os.fstat(fd).st_ino))
+
+    client.upload_photo(photo_id)
+
+    path = get_photo_path(organisation_id, photo_id)
+    assert flushed_inodes == {entry.stat().st_ino for entry in (path, *path.parents[:3])}
+
+
+def test_attaching_photo_with_lost_file_returns_unknown_photo(client, organisation_id, photo_id):
+    get_photo_path(organisation_id, photo_id).unlink()
+
+    error = raise_ticket(client, StoreFactory(), photoIds=[photo_id]).json
+
+    assert (error["code"], error["details"]["photoIds"]) == ("unknown_photo", [str(photo_id)])
