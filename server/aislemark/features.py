@@ -7,6 +7,7 @@ from aislemark.evidence.feature import EVIDENCE_FEATURE
 from aislemark.exports.feature import EXPORTS_FEATURE
 from aislemark.health.feature import HEALTH_FEATURE
 from aislemark.insights.feature import INSIGHTS_FEATURE
+from aislemark.maintenance.feature import MAINTENANCE_FEATURE
 from aislemark.notifications.feature import NOTIFICATIONS_FEATURE
 from aislemark.organisations.feature import ORGANISATIONS_FEATURE
 from aislemark.outbox.handler import OutboxHandler
@@ -44,6 +45,7 @@ FEATURES = (
     EXPORTS_FEATURE,
     NOTIFICATIONS_FEATURE,
     OVERVIEW_FEATURE,
+    MAINTENANCE_FEATURE,
 )
 
 COLLECTIONS = [collection for feature in FEATURES for collection in feature.collections]
