@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 
-from flask import current_app
+from flask import current_app, g
 from flask.ctx import AppContext
 from sqlalchemy import event
 from sqlalchemy.orm import Session, SessionTransaction
@@ -47,7 +47,9 @@ def dispatch_callbacks(session: Session, transaction: SessionTransaction) -> Non
         return
     session.info.pop("pending_callbacks", None)
     for callback in session.info.pop("committed_callbacks", []):
+        app_context = current_app.app_context()
+        app_context.g.request_id = g.get("request_id")
         if current_app.config["REDIS_URL"]:
-            executor.submit(run_callback, current_app.app_context(), callback)
+            executor.submit(run_callback, app_context, callback)
         else:
-            run_callback(current_app.app_context(), callback)
+            run_callback(app_context, callback)

@@ -18,6 +18,7 @@ from aislemark.json_provider import OrjsonProvider
 from aislemark.live.sockets import AsyncMode, register_socket_server
 from aislemark.openapi import create_api
 from aislemark.outbox.routes import blueprint as outbox_blueprint
+from aislemark.request_logging import register_request_logging
 from aislemark.sync.routes import blueprint as sync_blueprint
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -33,6 +34,7 @@ def create_app(
     app.config.update(DEFAULT_CONFIG | derive_redis_config(settings.get("REDIS_URL")))
     app.config.update(settings, JWT_SECRET_KEY=Key.load(settings["SECRET_KEY"], "HS256"))
 
+    register_request_logging(app)
     for extension in (db, jwt, limiter, mail, compress):
         extension.init_app(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))

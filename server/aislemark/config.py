@@ -1,24 +1,14 @@
 """Default settings, and the production settings read from the environment."""
 
-import os
 from typing import Any
 
 import orjson
 from sqlalchemy import make_url
 
+from aislemark.environment import read_environment
 from aislemark.json_provider import serialise_json
 from aislemark.limits import MAX_JSON_BYTES
 
-MIN_SECRET_KEY_LENGTH = 32
-REQUIRED_VARIABLES = (
-    "DATABASE_URL",
-    "REDIS_URL",
-    "SECRET_KEY",
-    "PUBLIC_URL",
-    "PHOTO_DIRECTORY",
-    "SMTP_HOST",
-    "MAIL_SENDER",
-)
 # Short timeouts keep a Redis outage from delaying requests.
 REDIS_TIMEOUTS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
@@ -28,22 +18,28 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "COMPRESS_MIMETYPES": ["application/json"],
     # The session row holds the expiry, so that `GET /me` can extend it.
     "JWT_ACCESS_TOKEN_EXPIRES": False,
+    "LOG_LEVEL": "WARNING",
     "MAIL_TIMEOUT_SECONDS": 15,
     "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
     "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
     "SQLALCHEMY_ENGINE_OPTIONS": {
-        # JIT compilation takes longer than the aggregates whose estimated cost triggers it.
-        "connect_args": {"options": "-c timezone=UTC -c jit=off"},
+        "connect_args": {
+            # JIT compilation takes longer than the aggregates whose estimated cost triggers it.
+            "options": "-c timezone=UTC -c jit=off",
+            # Without these, a database host that stops responding blocks a worker for minutes.
+            "connect_timeout": 5,
+            "keepalives_idle": 10,
+            "keepalives_interval": 5,
+            "tcp_user_timeout": 20_000,
+        },
         "hide_parameters": True,
         "json_deserializer": orjson.loads,
         "json_serializer": serialise_json,
+        # Replaces the pooled connections that a database restart closed.
+        "pool_pre_ping": True,
     },
     "TRUSTED_PROXY_COUNT": 0,
 }
-
-
-class ConfigurationError(RuntimeError):
-    """An environment variable is missing or invalid."""
 
 
 def normalise_database_url(database_url: str) -> str:
@@ -62,27 +58,21 @@ def derive_redis_config(redis_url: str | None) -> dict[str, Any]:
 
 
 def load_environment_config() -> dict[str, Any]:
-    missing_names = [name for name in REQUIRED_VARIABLES if not os.environ.get(name)]
-    if missing_names:
-        raise ConfigurationError(f"Missing environment variables: {', '.join(missing_names)}.")
-    if len(os.environ["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
-        raise ConfigurationError(f"SECRET_KEY needs at least {MIN_SECRET_KEY_LENGTH} characters.")
-    smtp_security = os.environ.get("SMTP_SECURITY", "starttls")
-    if smtp_security not in ("starttls", "tls", "none"):
-        raise ConfigurationError(f"SMTP_SECURITY is {smtp_security!r}, not starttls, tls or none.")
+    environment = read_environment()
     return {
-        "SQLALCHEMY_DATABASE_URI": normalise_database_url(os.environ["DATABASE_URL"]),
-        "REDIS_URL": os.environ["REDIS_URL"],
-        "SECRET_KEY": os.environ["SECRET_KEY"],
+        "SQLALCHEMY_DATABASE_URI": normalise_database_url(environment["DATABASE_URL"]),
+        "REDIS_URL": environment["REDIS_URL"],
+        "SECRET_KEY": environment["SECRET_KEY"],
         # E-mails name this address, because a client can forge the request's Host header.
-        "PUBLIC_URL": os.environ["PUBLIC_URL"],
-        "TRUSTED_PROXY_COUNT": int(os.environ.get("TRUSTED_PROXY_COUNT", "1")),
-        "PHOTO_DIRECTORY": os.environ["PHOTO_DIRECTORY"],
-        "MAIL_SERVER": os.environ["SMTP_HOST"],
-        "MAIL_PORT": int(os.environ.get("SMTP_PORT", "587")),
-        "MAIL_USE_TLS": smtp_security == "starttls",
-        "MAIL_USE_SSL": smtp_security == "tls",
-        "MAIL_USERNAME": os.environ.get("SMTP_USERNAME"),
-        "MAIL_PASSWORD": os.environ.get("SMTP_PASSWORD"),
-        "MAIL_DEFAULT_SENDER": os.environ["MAIL_SENDER"],
+        "PUBLIC_URL": environment["PUBLIC_URL"],
+        "TRUSTED_PROXY_COUNT": int(environment["TRUSTED_PROXY_COUNT"]),
+        "PHOTO_DIRECTORY": environment["PHOTO_DIRECTORY"],
+        "LOG_LEVEL": "INFO",
+        "MAIL_SERVER": environment["SMTP_HOST"],
+        "MAIL_PORT": int(environment["SMTP_PORT"]),
+        "MAIL_USE_TLS": environment["SMTP_SECURITY"] == "starttls",
+        "MAIL_USE_SSL": environment["SMTP_SECURITY"] == "tls",
+        "MAIL_USERNAME": environment.get("SMTP_USERNAME"),
+        "MAIL_PASSWORD": environment.get("SMTP_PASSWORD"),
+        "MAIL_DEFAULT_SENDER": environment["MAIL_SENDER"],
     }

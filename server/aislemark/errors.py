@@ -20,6 +20,9 @@ PAYLOAD_TOO_LARGE = ErrorType(413, "payload_too_large")
 VALIDATION_FAILED = ErrorType(422, "validation_failed")
 DATABASE_UNAVAILABLE = ErrorType(503, "database_unavailable")
 
+# Readiness
+NOT_READY = ErrorType(503, "not_ready")
+
 # Accounts
 INVALID_CREDENTIALS = ErrorType(401, "invalid_credentials")
 INVALID_CODE = ErrorType(401, "invalid_code")

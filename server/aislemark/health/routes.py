@@ -2,6 +2,8 @@ from flask_smorest import Blueprint
 from marshmallow import fields
 
 from aislemark.access.policy import ANONYMOUS, require_policy
+from aislemark.extensions import limiter
+from aislemark.health.service import check_readiness
 from aislemark.schemas import BaseSchema
 
 blueprint = Blueprint("health", __name__)
@@ -11,6 +13,10 @@ class HealthSchema(BaseSchema):
     service = fields.String(required=True)
 
 
+class ReadinessSchema(BaseSchema):
+    is_redis_available = fields.Boolean(required=True)
+
+
 @blueprint.get("/health")
 @require_policy(ANONYMOUS)
 @blueprint.doc(security=[])
@@ -18,3 +24,13 @@ class HealthSchema(BaseSchema):
 def get_health() -> dict[str, str]:
     """Report that the process is serving requests."""
     return {"service": "aislemark"}
+
+
+@blueprint.get("/ready")
+@require_policy(ANONYMOUS)
+@blueprint.doc(security=[])
+@blueprint.response(200, ReadinessSchema)
+def get_readiness() -> dict[str, bool]:
+    """Return 503 unless the process can store writes, which does not require Redis."""
+    check_readiness()
+    return {"is_redis_available": limiter.storage.check()}
