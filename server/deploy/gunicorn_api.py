@@ -1,0 +1,16 @@
+"""gunicorn settings of an API instance. `aislemark-api@.service` passes `--bind`."""
+
+import os
+
+wsgi_app = "aislemark.app:create_app()"
+worker_class = "sync"
+workers = int(os.environ.get("WEB_CONCURRENCY", "4"))
+# The master validates the environment and exits, instead of restarting workers that cannot boot.
+# `create_app` opens no connection, so the workers share none.
+preload_app = True
+# A sync worker is killed when one request exceeds `timeout`, so both values must cover the longest
+# CSV export or store import. nginx's `proxy_read_timeout` and the unit's `TimeoutStopSec` match.
+timeout = 600
+graceful_timeout = 600
+# The instances on a host would share one default path.
+control_socket_disable = True
