@@ -82,10 +82,10 @@ const listPhotoFlags = ({ questionId, photoIds }, serverFlags, getStore) =>
  */
 export const listEvidenceFlags = (audit, serverFlags, getStore) =>
     [
-        ...listGeofenceFlags(audit.checkIn, getStore(audit.storeId)),
         ...serverFlags
             .filter(flag => !flag.photoId)
             .map(flag => ({ ...flag, questionCount: audit.answers.length })),
+        ...listGeofenceFlags(audit.checkIn, getStore(audit.storeId)),
         ...audit.answers.flatMap(answer =>
             listPhotoFlags(answer, serverFlags, getStore),
         ),

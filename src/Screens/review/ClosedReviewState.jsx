@@ -7,6 +7,7 @@ import { useAudit } from "../../Queries/audits";
 import { useCurrentUser } from "../../Queries/session";
 import { useRequestSync } from "../../Queries/sync";
 import { useUserRecord } from "../../Queries/users";
+import AuditNotices from "../audits/summary/AuditNotices";
 
 const describeClosedReview = ({ audit, user, reviewer, requestSync }) => {
     if (audit.archivedAt) {
@@ -59,6 +60,7 @@ const ClosedReviewState = ({ auditId }) => {
         <QueryView query={query}>
             {audit => (
                 <ScreenScroll>
+                    <AuditNotices audit={audit} />
                     <EmptyState
                         action={summaryAction}
                         {...describeClosedReview({

@@ -44,7 +44,7 @@ const QcReviewScreen = ({ route }) => {
             />
             {reasonRequest && (
                 <PromptSheet
-                    title={`Reject answer ${reasonRequest.question.number}`}
+                    title={`Question ${reasonRequest.question.number}`}
                     message={reasonRequest.question.text}
                     label="Reason"
                     submitLabel="Reject answer"

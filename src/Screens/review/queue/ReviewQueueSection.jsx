@@ -9,7 +9,7 @@ import {
     sortQueueEntries,
 } from "../../../Domain/review/queue";
 import { formatNumber } from "../../../Domain/text";
-import { useReviewQueue } from "../../../Queries/reviews";
+import { useReviewQueue, useSupersededReviews } from "../../../Queries/reviews";
 import { useCurrentUser } from "../../../Queries/session";
 import ScoreRing from "../../audits/ScoreRing";
 import { useCurrentTime } from "../../common/useCurrentTime";
@@ -78,10 +78,11 @@ const NextReviewsCard = () => {
 
 /** Home's QC queue. A manager's overview already has the QC backlog. */
 const ReviewQueueSection = () => {
+    const { data: supersededReviews = [] } = useSupersededReviews();
     const user = useCurrentUser();
     return (
         <>
-            <SupersededReviewNotices />
+            <SupersededReviewNotices reviews={supersededReviews} />
             {!isManager(user) && <NextReviewsCard />}
         </>
     );

@@ -6,7 +6,7 @@ import Screen from "../../../Components/Screen";
 import QueryView from "../../../Components/states/QueryView";
 import { sortQueueEntries } from "../../../Domain/review/queue";
 import { formatCount } from "../../../Domain/text";
-import { useReviewQueue } from "../../../Queries/reviews";
+import { useReviewQueue, useSupersededReviews } from "../../../Queries/reviews";
 import { useRequestSync } from "../../../Queries/sync";
 import FirstSyncGate from "../../common/FirstSyncGate";
 import { useCurrentTime } from "../../common/useCurrentTime";
@@ -21,6 +21,7 @@ const ORDER_OPTIONS = [
 
 const ReviewTabScreen = () => {
     const query = useReviewQueue();
+    const { data: supersededReviews = [] } = useSupersededReviews();
     const requestSync = useRequestSync();
     const now = useCurrentTime();
     const [order, setOrder] = useState("oldest");
@@ -48,7 +49,13 @@ const ReviewTabScreen = () => {
                         <RecordList
                             key={order}
                             items={sortQueueEntries(entries, order)}
-                            header={<SupersededReviewNotices />}
+                            header={
+                                supersededReviews.length > 0 && (
+                                    <SupersededReviewNotices
+                                        reviews={supersededReviews}
+                                    />
+                                )
+                            }
                             renderItem={entry => (
                                 <QueueCard entry={entry} now={now} />
                             )}

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import Notice from "../../../Components/Notice";
-import { useSupersededReviews } from "../../../Queries/reviews";
 
-const SupersededReviewNotices = () => {
+const SupersededReviewNotices = ({ reviews }) => {
     const navigation = useNavigation();
-    const { data: reviews = [] } = useSupersededReviews();
     return reviews.map(({ auditId, store }) => (
         <Notice
             key={auditId}
