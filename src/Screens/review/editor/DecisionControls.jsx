@@ -1,42 +1,12 @@
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import Icon from "../../../Components/Icon";
+import ChoiceButton from "../../../Components/ChoiceButton";
 import Notice from "../../../Components/Notice";
-import Touchable from "../../../Components/Touchable";
-import {
-    MIN_TOUCH_SIZE,
-    palette,
-    radii,
-    space,
-    textStyles,
-    tones,
-} from "../../../Config/theme";
+import { space } from "../../../Config/theme";
 
 const REJECT = { label: "Reject", icon: "close", tone: "error" };
 const APPROVE = { label: "Approve", icon: "check", tone: "success" };
 const UNDO = { label: "Undo", icon: "undo", tone: "neutral" };
-
-const DecisionButton = ({ label, icon, tone, isSelected = false, onPress }) => {
-    const { color } = tones[tone];
-    return (
-        <Touchable
-            aria-label={label}
-            onPress={onPress}
-            style={[
-                styles.button,
-                isSelected && { backgroundColor: color, borderColor: color },
-            ]}
-        >
-            <Icon
-                name={icon}
-                color={isSelected ? palette.inverseText : color}
-            />
-            <Text style={isSelected ? styles.selectedLabel : styles.label}>
-                {label}
-            </Text>
-        </Touchable>
-    );
-};
 
 /** Subscribes to the decision on `question`, so that a decision renders no other card. */
 const DecisionControls = ({ editor, question, onRequestReason }) => {
@@ -74,8 +44,8 @@ const DecisionControls = ({ editor, question, onRequestReason }) => {
     return (
         <>
             <View style={styles.buttons}>
-                <DecisionButton {...leftButton} />
-                <DecisionButton {...rightButton} />
+                <ChoiceButton {...leftButton} />
+                <ChoiceButton {...rightButton} />
             </View>
             {qcState === "rejected" && (
                 <Notice
@@ -91,21 +61,6 @@ const DecisionControls = ({ editor, question, onRequestReason }) => {
 
 const styles = StyleSheet.create({
     buttons: { flexDirection: "row", gap: space.sm },
-    button: {
-        flex: 1,
-        minHeight: MIN_TOUCH_SIZE,
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignContent: "center",
-        alignItems: "center",
-        justifyContent: "center",
-        columnGap: space.sm,
-        borderWidth: 1,
-        borderColor: palette.outline,
-        borderRadius: radii.button,
-    },
-    label: { ...textStyles.label, color: tones.neutral.color },
-    selectedLabel: { ...textStyles.button, color: palette.inverseText },
 });
 
 export default DecisionControls;
