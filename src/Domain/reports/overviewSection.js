@@ -75,7 +75,7 @@ const renderNotices = ({ audit, isUnsynced, photoUrisById }) => {
             renderNotice(
                 "warning",
                 `${formatCount(missingPhotoCount, "photo")} couldn't be included`,
-                "Share the report again with a connection to include every photo.",
+                "The phone couldn't read or download every photo. Try again with a connection.",
             ),
     ];
 };
