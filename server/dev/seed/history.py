@@ -61,7 +61,8 @@ def seed_history(context: SeedContext) -> None:
     records = []
     for visit in visits:
         outcome = generator.generate_outcome(visit)
-        if scenario := scenarios_by_visit_id.get(visit.id):
+        scenario = scenarios_by_visit_id.get(visit.id)
+        if scenario and outcome["checkedInAt"] >= visit.starts_at:
             answers = outcome["answers"] | scenario.get("answers", {})
             outcome |= {"hasAudit": True, **scenario, "answers": answers}
         records += VisitRecordBuilder(context, visit, outcome, now).build_records()

@@ -22,7 +22,8 @@ JPEG_END_MARKER = b"\xff\xd9"
 def crop_sample(name: str, crop_fraction: float) -> bytes:
     output = BytesIO()
     with Image.open(SEED_DIRECTORY / "photos" / f"{name}.jpg") as image:
-        ImageOps.fit(image, (WIDTH_PX, HEIGHT_PX), bleed=crop_fraction).save(output, "JPEG")
+        cropped_image = ImageOps.fit(image, (WIDTH_PX, HEIGHT_PX), bleed=crop_fraction)
+    cropped_image.save(output, "JPEG", quality=60, optimize=True)
     return output.getvalue()
 
 
@@ -63,7 +64,7 @@ def create_photo(
         taken_at=taken_at,
         received_at=taken_at,
     )
-    # `write_file_atomically` would call fsync for each of about 800 files.
+    # `write_file_atomically` would call fsync for each of about 1,000 files.
     path = get_photo_path(context.organisation_id, photo.id)
     path.parent.mkdir(parents=True, exist_ok=True)
     path.write_bytes(content)
