@@ -3,13 +3,9 @@ import { AppPage } from "./pages/AppPage";
 import { SetPasswordPage } from "./pages/SetPasswordPage";
 import { UsersPage } from "./pages/UsersPage";
 import { expect, test } from "./support/fixtures";
+import { waitForEmail } from "./support/waitForEmail";
 
 const NEW_PASSWORD = "a new long password";
-
-const waitForEmail = async (listEmails, address) => {
-    await expect.poll(() => listEmails(address)).toHaveLength(1);
-    return (await listEmails(address))[0];
-};
 
 const pullUserName = async (client, userId) =>
     (await client.pullRecords("users")).find(({ id }) => id === userId).name;

@@ -9,6 +9,18 @@ export class PlanFormPage extends AppPage {
             .nth(1)
             .click();
         await this.pressButton("New plan");
+        await this.assignPlan(auditorName, storeNames);
+    }
+
+    /** Repeats the open form's plan on every weekday. */
+    async repeatDaily() {
+        await this.getByRole("switch", "Repeat weekly").click();
+        for (const name of ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"]) {
+            await this.getByRole("checkbox", name).check();
+        }
+    }
+
+    async assignPlan(auditorName, storeNames) {
         await this.pressButton("Auditor: Choose");
         await this.getByRole("radio", auditorName).click();
         await this.pressButton("Add stores");

@@ -11,8 +11,12 @@ export class UsersPage extends AppPage {
         await this.getText(name).click();
     }
 
-    async inviteUser({ name, email }) {
+    async inviteUser(user) {
         await this.pressButton("Invite user");
+        await this.sendInvitation(user);
+    }
+
+    async sendInvitation({ name, email }) {
         await this.getField("Name").fill(name);
         await this.getField("E-mail").fill(email);
         await this.pressButton("Send invitation");
