@@ -4,7 +4,7 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 /** A tinted tile with a figure. Tiles share the width of a `Row`, three to a line. */
-const MetricTile = ({ icon, value, label, tone = "info", onPress }) => {
+const MetricTile = ({ icon, value, label, tone = "info", style, onPress }) => {
     const Container = onPress ? Touchable : View;
     const { color, tint } = tones[tone];
     const hasValue = value !== undefined;
@@ -12,7 +12,7 @@ const MetricTile = ({ icon, value, label, tone = "info", onPress }) => {
         <Container
             aria-label={onPress && (hasValue ? `${label}: ${value}` : label)}
             onPress={onPress}
-            style={[styles.tile, { backgroundColor: tint }]}
+            style={[styles.tile, { backgroundColor: tint }, style]}
         >
             {icon && <Icon name={icon} color={color} />}
             {hasValue && (

@@ -113,7 +113,7 @@ export const useFamilyActions = family => {
             {
                 icon: "content-copy",
                 title: "Duplicate",
-                subtitle: "Start another questionnaire from this one",
+                subtitle: "Start a new one from a copy",
                 onPress: openCopy,
             },
             current &&

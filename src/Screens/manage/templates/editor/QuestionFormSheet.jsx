@@ -6,6 +6,9 @@ import BottomSheet from "../../../../Components/overlays/BottomSheet";
 import ScreenFooter from "../../../../Components/ScreenFooter";
 import QuestionSettingsField from "./QuestionSettingsField";
 
+// A pasted list scrolls inside the input, so the settings below it stay within reach.
+const MAX_VISIBLE_LINE_COUNT = 5;
+
 const SubmitFooter = ({ control, getLabel, onPress }) => {
     const text = useWatch({ control, name: "text" });
     return <ScreenFooter primary={{ label: getLabel(text), onPress }} />;
@@ -33,7 +36,9 @@ const QuestionFormSheet = ({
     });
 
     const submitForm = handleSubmit(values => {
-        onSubmit(values.text.trim(), values.settings);
+        if (isDirty) {
+            onSubmit(values.text.trim(), values.settings);
+        }
         onClose();
     });
     const closeSheet = async () => {
@@ -59,6 +64,7 @@ const QuestionFormSheet = ({
                 control={control}
                 name="text"
                 multiline
+                numberOfLines={MAX_VISIBLE_LINE_COUNT}
                 {...textFieldProps}
             />
             <ControlledField

@@ -34,7 +34,7 @@ const QuestionSettingsField = ({ value, onChange }) => {
             </FieldFrame>
             <StepperField
                 label="Weight"
-                description={`How much it counts, ${MIN_WEIGHT} to ${MAX_WEIGHT}`}
+                description="How much it counts"
                 value={value.weight}
                 min={MIN_WEIGHT}
                 max={MAX_WEIGHT}
