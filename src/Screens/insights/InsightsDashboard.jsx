@@ -1,12 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
 import EmptyState from "../../Components/states/EmptyState";
-import { useHasModule } from "../../Queries/session";
 import CountedAuditsCard from "./CountedAuditsCard";
 import OverviewCard from "./OverviewCard";
 import RankingCard from "./rankings/RankingCard";
 import { RANKINGS } from "./rankings/rankings";
 import ResolutionTimeCard from "./ResolutionTimeCard";
 import TicketBacklogCard from "./TicketBacklogCard";
+import { usePlanVisitsAction } from "./usePlanVisitsAction";
 
 const hasActivity = ({
     organisationHasAudits,
@@ -20,8 +19,7 @@ const hasActivity = ({
     Object.values(ticketBacklog).some(count => count > 0);
 
 const InsightsDashboard = ({ insights, scope, onEditFilters }) => {
-    const navigation = useNavigation();
-    const canPlanVisits = useHasModule("beat_plans");
+    const planVisitsAction = usePlanVisitsAction();
 
     if (!hasActivity(insights)) {
         return (
@@ -29,12 +27,7 @@ const InsightsDashboard = ({ insights, scope, onEditFilters }) => {
                 icon="chart-line"
                 title="No insights yet"
                 message="Scores and trends appear here after your team's first audit."
-                action={
-                    canPlanVisits && {
-                        label: "Plan visits",
-                        onPress: () => navigation.navigate("PlanDay"),
-                    }
-                }
+                action={planVisitsAction}
             />
         );
     }

@@ -6,6 +6,7 @@ import QueryView from "../../../Components/states/QueryView";
 import { formatScore, getScoreTone } from "../../../Domain/scoreDisplay";
 import { useAuditHistory } from "../../../Queries/auditHistory";
 import AuditCard from "../../audits/AuditCard";
+import { usePlanVisitsAction } from "../usePlanVisitsAction";
 import AuditFilterBar from "./AuditFilterBar";
 
 const CategoryScoreBadge = ({ audit, categoryId }) => {
@@ -33,6 +34,7 @@ const AuditHistoryList = ({ filterState, scopeSelector }) => {
         resetFilters,
     } = filterState;
     const query = useAuditHistory(queryFilters);
+    const planVisitsAction = usePlanVisitsAction();
 
     return (
         <>
@@ -64,6 +66,7 @@ const AuditHistoryList = ({ filterState, scopeSelector }) => {
                                     icon="clipboard-check-outline"
                                     title="No audits"
                                     message="Audits appear here once they are submitted and synced."
+                                    action={planVisitsAction}
                                 />
                             )
                         }
