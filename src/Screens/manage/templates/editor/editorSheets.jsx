@@ -110,6 +110,11 @@ const MoveQuestionSheet = ({ editor, row, onClose }) => (
 const RowActionSheet = ({ editor, row, onOpenSheet, onClose }) => {
     const lastIndex = row.siblingCount - 1;
     const actions = [
+        !row.question && {
+            icon: "plus",
+            label: "Add or paste questions",
+            onPress: () => onOpenSheet("addQuestions", row),
+        },
         row.question
             ? {
                   icon: "pencil-outline",

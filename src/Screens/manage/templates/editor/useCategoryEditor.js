@@ -13,6 +13,7 @@ import {
 } from "../../../../Domain/templates/categoryEdits";
 import { formatCopyName } from "../../../../Domain/templates/display";
 import { validateTemplateSize } from "../../../../Domain/templates/rules";
+import { formatCount } from "../../../../Domain/text";
 
 const copyRowElement = ({ category, question }) =>
     question
@@ -62,6 +63,7 @@ export const useCategoryEditor = initialCategories => {
                     ...category.questions,
                     ...questionValues.map(createQuestion),
                 ]),
+                `${formatCount(questionValues.length, "question")} added`,
             ),
         updateRow: (row, values) =>
             changeSiblings(row, elements =>
