@@ -18,6 +18,7 @@ from aislemark.users.models import User
 from dev.config import REPOSITORY_DIRECTORY
 
 SEED_DIRECTORY = REPOSITORY_DIRECTORY / "dev" / "seed"
+HISTORY_DAY_COUNT = 56
 
 RecordT = TypeVar("RecordT", bound=OrganisationRecord)
 
@@ -33,6 +34,7 @@ class SeedContext:
     organisation_id: UUID
     time_zone: str
     id_namespace: UUID
+    history_day_count: int = HISTORY_DAY_COUNT
     users: list[User] = field(default_factory=list)
     stores: list[Store] = field(default_factory=list)
     templates: list[Template] = field(default_factory=list)

@@ -1,7 +1,7 @@
 """Loads the demo organisation from the repository's dev/seed directory."""
 
 from aislemark.extensions import db
-from dev.seed.context import SeedContext
+from dev.seed.context import HISTORY_DAY_COUNT, SeedContext
 from dev.seed.history import seed_history
 from dev.seed.notifications import seed_plan_notifications
 from dev.seed.organisation import seed_organisation
@@ -12,9 +12,10 @@ from dev.seed.tickets import seed_tickets
 from dev.seed.users import seed_users
 
 
-def load_seed() -> SeedContext:
+def load_seed(history_day_count: int = HISTORY_DAY_COUNT) -> SeedContext:
     """Add the missing demo records in one transaction, and keep the existing ones unchanged."""
     context = seed_organisation()
+    context.history_day_count = history_day_count
     seed_users(context)
     seed_stores(context)
     seed_templates(context)

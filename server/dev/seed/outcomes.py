@@ -10,8 +10,7 @@ from aislemark.models import JsonObject
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
 from aislemark.visits.models import Visit
-from dev.seed.context import SeedContext, derive_id
-from dev.seed.plans import HISTORY_DAY_COUNT
+from dev.seed.context import HISTORY_DAY_COUNT, SeedContext, derive_id
 
 # `failRates` is the probability of a "No" at the start of the history and today.
 DEFAULT_STORE_PROFILE = {"failRates": [0.15, 0.08], "recurringFindings": [], "unauditedDayCount": 0}

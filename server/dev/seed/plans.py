@@ -15,8 +15,7 @@ from aislemark.users.models import User
 from aislemark.visits.models import BeatPlan, Visit
 from dev.seed.context import SeedContext, derive_id
 
-HISTORY_DAY_COUNT = 56
-DAY_OFFSETS = range(-HISTORY_DAY_COUNT, 8)
+FUTURE_DAY_COUNT = 7
 # The first auditor is the test login, and gets a full day.
 FIRST_AUDITOR_VISIT_COUNT = 5
 OTHER_AUDITOR_VISIT_COUNT = 2
@@ -70,8 +69,9 @@ def choose_stores(context: SeedContext, auditor_index: int, day: date) -> list[S
 
 
 def seed_plans(context: SeedContext) -> None:
-    """Plan each auditor's unplanned dates among `DAY_OFFSETS`."""
-    days = [context.today + timedelta(days=offset) for offset in DAY_OFFSETS]
+    """Plan each auditor's unplanned dates from the start of the history to next week."""
+    day_offsets = range(-context.history_day_count, FUTURE_DAY_COUNT + 1)
+    days = [context.today + timedelta(days=offset) for offset in day_offsets]
     templates = [template for template in context.templates if template.archived_at is None]
     for auditor_index, auditor in enumerate(context.list_users(Role.AUDITOR)):
         query = select(BeatPlan.date).where(BeatPlan.assignee_id == auditor.id)

@@ -25,7 +25,8 @@ from aislemark.time_zones import calculate_day_bounds
 from dev.seed.context import SeedContext, derive_id, read_seed_file
 from dev.seed.photos import create_photo
 
-HISTORY_DAY_OFFSETS = range(-56, -8)
+# A more recent ticket could have steps in the future.
+MIN_CLOSED_TICKET_AGE_DAYS = 9
 # Each range ends after the priority's due time, so that some tickets are resolved late.
 RESOLUTION_HOUR_RANGES = {"high": (3, 28), "medium": (20, 80), "low": (45, 175)}
 STEP_SERVICES = {
@@ -142,13 +143,14 @@ def list_logins(role: Role) -> list[str]:
     return [user["email"].partition("@")[0] for user in users if user["role"] == role]
 
 
-def describe_history() -> Iterator[JsonObject]:
-    """Yield one closed ticket for each of `HISTORY_DAY_OFFSETS`, raised in working hours."""
+def describe_history(history_day_count: int) -> Iterator[JsonObject]:
+    """Yield one closed ticket for each earlier day of the history, raised in working hours."""
     random = Random(0)
     stores = read_seed_file("stores")
     auditors, resolvers = list_logins(Role.AUDITOR), list_logins(Role.RESOLVER)
     faults = cycle(read_seed_file("tickets")["pastFaults"])
-    for day_offset, fault in zip(HISTORY_DAY_OFFSETS, faults, strict=False):
+    day_offsets = range(-history_day_count, 1 - MIN_CLOSED_TICKET_AGE_DAYS)
+    for day_offset, fault in zip(day_offsets, faults, strict=False):
         raiser, resolver = random.choice(auditors), random.choice(resolvers)
         hour_count = random.uniform(*RESOLUTION_HOUR_RANGES[fault["priority"]])
         resolution = {"action": "resolve", "text": fault["resolution"]}
@@ -170,7 +172,10 @@ def seed_tickets(context: SeedContext) -> None:
     if db.session.get(Ticket, derive_id(context.id_namespace, Ticket, "0")):
         return
     write = begin_write(context.organisation_id)
-    descriptions = [*describe_history(), *read_seed_file("tickets")["current"]]
+    descriptions = [
+        *describe_history(context.history_day_count),
+        *read_seed_file("tickets")["current"],
+    ]
     ticket_ids = []
     for index, description in enumerate(descriptions):
         ticket_ids.append(derive_id(context.id_namespace, Ticket, str(index)))

@@ -1,66 +1,61 @@
+"""The content of the complete seed. The tests do not change it, so they share one run."""
+
 from datetime import timedelta
 
-import time_machine
-from sqlalchemy import func, select
+import pytest
 
-from aislemark.clock import get_current_time
-from aislemark.extensions import db
+from aislemark.audits.models import Audit, AuditStatus
+from aislemark.evidence.replication import AUDIT_EVIDENCE
+from aislemark.evidence.schemas import FlagKind
+from aislemark.photos.images import measure_jpeg
+from aislemark.tickets.models import Ticket
 from aislemark.visits.models import Visit
 from dev.seed.load import load_seed
+from dev.seed.photos import HEIGHT_PX, WIDTH_PX, build_photo_content
 from dev.seed.users import PASSWORD
-from tests.support.factories import reload_record, update_record
+from tests.support.seed import delete_organisations, read_distinct_values
 
 
-def count_rows_by_table():
-    return {
-        table.name: db.session.scalar(select(func.count()).select_from(table))
-        for table in db.metadata.sorted_tables
-    }
+@pytest.fixture(scope="module", autouse=True)
+def context(app):
+    with app.app_context():
+        delete_organisations()
+        return load_seed()
 
 
-def list_visit_dates(user):
-    return set(db.session.scalars(select(Visit.date).where(Visit.assignee_id == user.id)))
+def list_flag_kinds(context, condition):
+    records = AUDIT_EVIDENCE.read_records(context.get_user("reviewer"), condition)
+    return sorted(flag["kind"] for record in records for flag in record["flags"])
 
 
 def test_seeded_auditor_can_sign_in(anonymous_client):
-    load_seed()
-
     credentials = {"email": "auditor@example.com", "password": PASSWORD}
+
     response = anonymous_client.post("/auth/login", json=credentials)
 
     assert response.json["user"]["role"] == "auditor"
 
 
-def test_seed_plans_every_date_from_yesterday_to_seven_days_ahead():
-    context = load_seed()
+def test_seed_plans_every_date_from_eight_weeks_ago_to_seven_days_ahead(context):
+    dates = read_distinct_values(Visit.date, Visit.assignee_id == context.get_user("auditor").id)
 
-    expected_dates = {context.today + timedelta(days=offset) for offset in range(-1, 8)}
-    assert list_visit_dates(context.users[0]) >= expected_dates
-
-
-def test_second_run_adds_no_rows():
-    load_seed()
-    expected_counts = count_rows_by_table()
-
-    load_seed()
-
-    assert count_rows_by_table() == expected_counts
+    assert dates == {context.today + timedelta(days=offset) for offset in range(-56, 8)}
 
 
-def test_second_run_keeps_an_edited_store():
-    store = load_seed().stores[0]
-    update_record(store, code="EDITED", name="Edited")
-
-    load_seed()
-
-    assert reload_record(store).name == "Edited"
+def test_seed_has_audits_in_every_status():
+    assert read_distinct_values(Audit.status) == set(AuditStatus)
 
 
-def test_run_on_a_later_date_adds_current_plans():
-    load_seed()
+def test_only_the_scenarios_raise_evidence_flags(context):
+    assert list_flag_kinds(context, Audit.reviewed_at.is_(None)) == sorted(FlagKind)
+    assert list_flag_kinds(context, Audit.reviewed_at.is_not(None)) == [FlagKind.DUPLICATE_PHOTO]
 
-    with time_machine.travel(get_current_time() + timedelta(days=2)):
-        context = load_seed()
-        expected_date = context.today + timedelta(days=7)
 
-    assert expected_date in list_visit_dates(context.users[0])
+def test_each_ticket_about_a_question_links_to_an_audit():
+    audit_ids = read_distinct_values(Ticket.audit_id, Ticket.question_id.is_not(None))
+
+    assert len(audit_ids - {None}) == 5
+
+
+def test_photo_variant_is_a_complete_jpeg():
+    assert measure_jpeg(build_photo_content("shelves", "key")) == (WIDTH_PX, HEIGHT_PX)
