@@ -14,6 +14,7 @@ from aislemark.error_handlers import register_error_handlers
 from aislemark.extensions import compress, db, jwt, limiter, mail, migrate
 from aislemark.features import FEATURES
 from aislemark.jobs import create_celery
+from aislemark.json_limits import validate_json_body
 from aislemark.json_provider import OrjsonProvider
 from aislemark.live.sockets import AsyncMode, register_socket_server
 from aislemark.openapi import create_api
@@ -51,6 +52,7 @@ def create_app(
             app.cli.add_command(command)
 
     app.before_request(enforce_access_policy)
+    app.before_request(validate_json_body)
     app.after_request(set_default_headers)
     register_error_handlers(app)
     # Rate limits per network address need the client's address, not the proxy's.

@@ -69,6 +69,12 @@ def render_http_error(error: HTTPException) -> Response:
 
 def render_size_error(_error: RequestEntityTooLarge) -> Response:
     message = f"The request body exceeds {request.max_content_length} bytes."
+    # Werkzeug raises the same exception for each of its limits.
+    if request.mimetype == "multipart/form-data":
+        message = (
+            f"The request body exceeds {request.max_content_length} bytes, "
+            f"{request.max_form_parts} parts or {request.max_form_memory_size} bytes per text part."
+        )
     return render_api_error(ApiError(errors.PAYLOAD_TOO_LARGE, message))
 
 

@@ -11,6 +11,15 @@ MAX_EMAIL_LENGTH = 254
 # Wide enough for any wrong device clock, and narrow enough that date arithmetic cannot overflow.
 MIN_YEAR = 1900
 MAX_YEAR = 9000
+# What JavaScript's `trim` removes. `str.strip` keeps U+FEFF and removes U+001C-U+001F and U+0085.
+WHITESPACE = (
+    "\t\n\v\f\r \u00a0\u1680\u2000\u2001\u2002\u2003\u2004\u2005\u2006\u2007\u2008\u2009\u200a"
+    "\u2028\u2029\u202f\u205f\u3000\ufeff"
+)
+
+
+def normalise_email(email: str) -> str:
+    return email.strip(WHITESPACE).lower()
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -36,7 +45,7 @@ class Text(fields.String):
         self.validators.append(validate.Regexp(r"^[^\x00]*$", error="Must not contain NUL."))
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> str:
-        return super()._deserialize(*args, **kwargs).strip()
+        return super()._deserialize(*args, **kwargs).strip(WHITESPACE)
 
 
 class EmailAddress(Text):
@@ -46,13 +55,21 @@ class EmailAddress(Text):
         super().__init__(max_length=MAX_EMAIL_LENGTH, validate=validate.Email(), **kwargs)
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> str:
-        return super()._deserialize(*args, **kwargs).lower()
+        return normalise_email(super()._deserialize(*args, **kwargs))
 
 
 class Instant(fields.AwareDateTime):
+    """Loaded in UTC, because Python accepts offsets that JavaScript cannot parse."""
+
     def __init__(self, **kwargs: Any) -> None:
         bounds = [datetime(year, 1, 1, tzinfo=UTC) for year in (MIN_YEAR, MAX_YEAR)]
         super().__init__(validate=validate.Range(*bounds), **kwargs)
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> datetime:
+        try:
+            return super()._deserialize(*args, **kwargs).astimezone(UTC)
+        except OverflowError as error:
+            raise self.make_error("invalid", obj_type=self.OBJ_TYPE) from error
 
 
 class CalendarDate(fields.Date):

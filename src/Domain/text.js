@@ -10,6 +10,14 @@ export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 /** Counts code points after trimming, as the server does. */
 export const countCharacters = text => [...text.trim()].length;
 
+// The group matches a surrogate pair, which is kept.
+const UNSUPPORTED_CHARACTER_PATTERN =
+    /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
+
+/** Removes NUL and unpaired surrogates, which pasted text can have and the server refuses. */
+export const removeUnsupportedCharacters = text =>
+    text.replace(UNSUPPORTED_CHARACTER_PATTERN, "$1");
+
 /** Returns a function that finds the `items` whose text has every word of its argument. */
 export const createTextSearch = (items, getText) => {
     const texts = items.map(item => getText(item).toLowerCase());

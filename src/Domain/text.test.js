@@ -1,8 +1,12 @@
+import vectors from "../../contract/vectors/text.json";
 import { countCharacters, createTextSearch } from "./text";
 
-it("counts an emoji as one character, as the server does", () => {
-    expect(countCharacters(" 👍 ")).toBe(1);
-});
+it.each(vectors.lengths)(
+    "counts $name as the server does",
+    ({ text, length }) => {
+        expect(countCharacters(text)).toBe(length);
+    },
+);
 
 it("finds items that have every word, in any order and letter case", () => {
     const searchNames = createTextSearch(

@@ -1,6 +1,10 @@
 import { MAX_NAME_LENGTH } from "../Config/limits";
 import { countCharacters, formatNumber } from "./text";
 
+const MAX_EMAIL_LENGTH = 254;
+const EMAIL_PATTERN =
+    /^[\p{L}\p{N}_!#$%&'*+/=?^`{|}~-]+(\.[\p{L}\p{N}_!#$%&'*+/=?^`{|}~-]+)*@([\p{L}\d]([\p{L}\p{M}\d-]{0,61}[\p{L}\p{M}\d])?\.)+[\p{L}\p{M}\d-]{2,}$/u;
+
 // Each validator returns the user's error message, or undefined for a valid value.
 
 /** Without `requiredMessage`, empty text is valid. */
@@ -20,6 +24,7 @@ export const createTextValidator =
     };
 
 export const validateEmail = email =>
-    /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(email.trim())
+    countCharacters(email) <= MAX_EMAIL_LENGTH &&
+    EMAIL_PATTERN.test(email.trim().toLowerCase())
         ? undefined
         : "Enter an e-mail address, such as name@company.com.";

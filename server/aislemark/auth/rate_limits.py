@@ -4,13 +4,13 @@ from flask import Response, request
 
 from aislemark.access.actor import get_actor
 from aislemark.extensions import limiter
-from aislemark.schemas import MAX_EMAIL_LENGTH
+from aislemark.schemas import MAX_EMAIL_LENGTH, normalise_email
 
 
 def get_account_key() -> str:
     body = request.get_json(silent=True)
     email = body.get("email") if isinstance(body, dict) else None
-    return f"account:{str(email).strip().lower()[:MAX_EMAIL_LENGTH]}"
+    return f"account:{normalise_email(str(email))[:MAX_EMAIL_LENGTH]}"
 
 
 def get_actor_key() -> str:

@@ -31,7 +31,7 @@ class Notification(ReplicatedRecord):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[NotificationKind]
-    ref_type: Mapped[ReferenceType]
+    ref_type: Mapped[ReferenceType] = mapped_column()
     ref_id: Mapped[UUID] = mapped_column()
     title: Mapped[str]
     body: Mapped[str]
@@ -41,5 +41,8 @@ class Notification(ReplicatedRecord):
     email_due_at: Mapped[datetime | None]
     # Lets the app open the day of a plan that is no longer on the phone.
     plan_date: Mapped[date | None] = column_property(
-        select(BeatPlan.date).where(BeatPlan.id == ref_id).scalar_subquery(), deferred=True
+        select(BeatPlan.date)
+        .where(BeatPlan.id == ref_id, ref_type == ReferenceType.BEAT_PLAN)
+        .scalar_subquery(),
+        deferred=True,
     )

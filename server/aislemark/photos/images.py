@@ -7,13 +7,18 @@ from PIL import Image
 from PIL.JpegImagePlugin import JpegImageFile
 
 from aislemark.errors import INVALID_PHOTO, ApiError
-from aislemark.limits import MAX_PHOTO_UPLOAD_EDGE_PX
+from aislemark.limits import MAX_PHOTO_SCAN_COUNT, MAX_PHOTO_UPLOAD_EDGE_PX
 
 THUMBNAIL_EDGE_PX = 480
+# The SOS marker and the high byte of its segment length.
+SCAN_PREFIX = b"\xff\xda\x00"
 
 
 def measure_jpeg(content: bytes) -> tuple[int, int]:
     """Return the width and height; raise `invalid_photo` unless all of `content` decodes."""
+    # A progressive scan of a few bytes costs a pass over the image. Encoders write about ten.
+    if content.count(SCAN_PREFIX) > MAX_PHOTO_SCAN_COUNT:
+        raise ApiError(INVALID_PHOTO, f"file has over {MAX_PHOTO_SCAN_COUNT} scans.")
     try:
         with JpegImageFile(BytesIO(content)) as image:
             size = image.size
@@ -24,6 +29,9 @@ def measure_jpeg(content: bytes) -> tuple[int, int]:
             # `verify` accepts a truncated file. Decoding at the smallest scale does not.
             image.draft("L", (1, 1))
             image.load()
+    except Image.DecompressionBombError as error:
+        message = f"file has an edge of over {MAX_PHOTO_UPLOAD_EDGE_PX} px."
+        raise ApiError(INVALID_PHOTO, message) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(INVALID_PHOTO, f"file is not a complete JPEG: {error}") from error
     return size

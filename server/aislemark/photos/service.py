@@ -71,21 +71,21 @@ def attach_photos(
     if not photo_ids:
         return
     is_actor_photo = Photo.id.in_(photo_ids) & (Photo.uploaded_by == actor.id)
-    statement = select(Photo.id, Photo.owner_id).where(is_actor_photo).with_for_update()
+    statement = select(Photo.id, Photo.owner_type, Photo.owner_id).where(is_actor_photo)
     # An unattached photo whose file was lost counts as unknown, so the phone uploads its copy.
-    owner_ids = {
-        row.id: row.owner_id
-        for row in db.session.execute(statement)
+    owners = {
+        row.id: (row.owner_type, row.owner_id)
+        for row in db.session.execute(statement.with_for_update())
         if row.owner_id or get_photo_path(actor.organisation_id, row.id).exists()
     }
-    unknown_ids = [photo_id for photo_id in photo_ids if photo_id not in owner_ids]
+    unknown_ids = [photo_id for photo_id in photo_ids if photo_id not in owners]
     if unknown_ids:
         raise ApiError(
             errors.UNKNOWN_PHOTO,
             "The user has not uploaded the photos in details.photoIds.",
             details={"photoIds": unknown_ids},
         )
-    if set(owner_ids.values()) - {None, owner_id}:
+    if set(owners.values()) - {(None, None), (owner_type, owner_id)}:
         raise ApiError(errors.PHOTO_ALREADY_ATTACHED, "photoIds has a photo of another record.")
     db.session.execute(
         update(Photo).where(is_actor_photo).values(owner_type=owner_type, owner_id=owner_id)

@@ -3,18 +3,17 @@ from uuid import UUID
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import select
 
+from aislemark.auth.credentials import find_account
 from aislemark.errors import ApiError
-from aislemark.extensions import db
 from aislemark.limits import MAX_IMPORT_BYTES
+from aislemark.schemas import normalise_email
 from aislemark.store_import.cells import STORE_FIELDS
 from aislemark.store_import.headers import ColumnMapping
 from aislemark.store_import.parsing import parse_rows, read_table, resolve_mapping
 from aislemark.store_import.rejections import RejectionCause
 from aislemark.store_import.service import ImportPlan, import_stores, plan_import
 from aislemark.store_import.table import SAMPLE_COUNT, Table
-from aislemark.users.models import User
 
 REJECTION_MESSAGES = {
     RejectionCause.MISSING_VALUE: "{field} is missing",
@@ -32,11 +31,11 @@ REJECTION_MESSAGES = {
 
 
 def find_organisation_id(email: str) -> UUID:
-    statement = select(User.organisation_id).where(User.email == email.strip().lower())
-    organisation_id = db.session.scalar(statement)
-    if organisation_id is None:
+    # An open invitation does not identify an organisation: any of them can invite the address.
+    account = find_account(normalise_email(email))
+    if account is None:
         raise click.BadParameter(f"No user has the address {email!r}.", param_hint="--member")
-    return organisation_id
+    return account.organisation_id
 
 
 def parse_column_options(table: Table, column_options: tuple[str, ...]) -> ColumnMapping:
@@ -80,7 +79,12 @@ def print_preview(plan: ImportPlan) -> None:
 
 @click.command("import-stores")
 @click.argument("file", type=click.File("rb"))
-@click.option("--member", metavar="EMAIL", required=True, help="Any user of the organisation.")
+@click.option(
+    "--member",
+    metavar="EMAIL",
+    required=True,
+    help="Any user of the organisation who has set a password.",
+)
 @click.option("--sheet", "sheet_name", help="The XLSX sheet. Default: the best match.")
 @click.option(
     "--column",

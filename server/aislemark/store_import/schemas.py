@@ -3,6 +3,7 @@ from typing import Any
 import orjson
 from marshmallow import ValidationError, fields, validate
 
+from aislemark.json_limits import check_json_limits
 from aislemark.multipart import UploadedFile
 from aislemark.schemas import BaseSchema, convert_to_camel_case
 from aislemark.store_import.cells import STORE_FIELDS
@@ -30,9 +31,11 @@ class JsonPart(fields.Nested):
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> Any:
         try:
-            return super()._deserialize(orjson.loads(value), *args, **kwargs)
+            document = orjson.loads(value)
         except orjson.JSONDecodeError as error:
             raise ValidationError("Must be JSON text.") from error
+        check_json_limits(document)
+        return super()._deserialize(document, *args, **kwargs)
 
 
 class FieldKey(fields.String):

@@ -16,7 +16,7 @@ from aislemark.errors import (
     VALIDATION_FAILED,
     ApiError,
 )
-from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES
+from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES, MAX_IMPORT_XML_ELEMENT_COUNT
 from aislemark.store_import.table import (
     HEADER_SEARCH_ROW_COUNT,
     MAX_TOTAL_ROW_COUNT,
@@ -96,9 +96,15 @@ def check_archive_limits(archive: ZipFile) -> None:
     if sum(member.file_size for member in archive.infolist()) > MAX_IMPORT_EXPANDED_BYTES:
         message = f"The workbook expands to over {MAX_IMPORT_EXPANDED_BYTES} bytes."
         raise ApiError(IMPORT_WORKBOOK_TOO_LARGE, message)
+    element_count = 0
     for member in archive.infolist():
+        xml = archive.read(member)
+        element_count += xml.count(b"<") - xml.count(b"</")
+        if element_count > MAX_IMPORT_XML_ELEMENT_COUNT:
+            message = f"The workbook has over {MAX_IMPORT_XML_ELEMENT_COUNT} XML elements."
+            raise ApiError(IMPORT_WORKBOOK_TOO_LARGE, message)
         if member.filename.startswith("xl/worksheets/"):
-            xml_rows = archive.read(member).split(b"</row>")
+            xml_rows = xml.split(b"</row>")
             check_row_count(
                 sum(1 for row in xml_rows if XML_VALUE.search(row)), MAX_TOTAL_ROW_COUNT
             )

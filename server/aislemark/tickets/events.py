@@ -21,9 +21,9 @@ def estimate_action_time(context: OutboxContext, payload: Payload) -> datetime:
     The skew is measured on sending, so it misses a clock that was changed after the action.
     """
     received_at = context.write.time
-    action_time: datetime = payload["device_at"] - context.clock_skew
-    is_plausible = received_at - MAX_OFFLINE_DURATION <= action_time <= received_at
-    return action_time if is_plausible else received_at
+    # A duration, because an implausible time can be outside the range of `datetime`.
+    age: timedelta = received_at - payload["device_at"] + context.clock_skew
+    return received_at - age if timedelta() <= age <= MAX_OFFLINE_DURATION else received_at
 
 
 def record_event(

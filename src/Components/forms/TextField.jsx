@@ -7,6 +7,7 @@ import {
     space,
     textStyles,
 } from "../../Config/theme";
+import { removeUnsupportedCharacters } from "../../Domain/text";
 import Icon from "../Icon";
 import FieldFrame, { inputBoxStyles } from "./FieldFrame";
 
@@ -48,7 +49,9 @@ const TextField = ({
                     placeholder={isPill ? label : undefined}
                     placeholderTextColor={palette.placeholderText}
                     {...inputProps}
-                    onChangeText={onChange}
+                    onChangeText={text =>
+                        onChange(removeUnsupportedCharacters(text))
+                    }
                     onFocus={() => {
                         setIsFocused(true);
                         onFocus?.();
