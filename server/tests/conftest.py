@@ -5,7 +5,7 @@ from aislemark.app import create_app
 from aislemark.auth.sessions import create_session_token
 from aislemark.extensions import db, limiter, mail
 from dev.database import create_temporary_database
-from tests.support.api_client import ApiClient
+from tests.support.api_client import ApiClient, create_signed_in_client
 from tests.support.factories import commit_organisation
 
 
@@ -45,16 +45,9 @@ def anonymous_client(app):
 
 
 @pytest.fixture
-def sign_in(app):
+def sign_in():
     """Return a function that creates an `ApiClient` with a new session of the given user."""
-
-    def create_client(user):
-        client = app.test_client()
-        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session_token(user.id)}"
-        db.session.commit()
-        return client
-
-    return create_client
+    return create_signed_in_client
 
 
 @pytest.fixture

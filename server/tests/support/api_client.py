@@ -3,16 +3,39 @@
 from io import BytesIO
 from uuid import uuid4
 
+from flask import current_app
 from flask.testing import FlaskClient
 from PIL import Image
 
+from aislemark.auth.sessions import create_session_token
 from aislemark.clock import get_current_time
+from aislemark.extensions import db
 
 
 def create_jpeg(size=(64, 48), color="teal"):
     output = BytesIO()
     Image.new("RGB", size, color).save(output, "JPEG")
     return output.getvalue()
+
+
+def build_outbox_item(entity, op, payload, *, entity_id=None, item_id=None, sent_at=None):
+    return {
+        "id": item_id or uuid4(),
+        "entity": entity,
+        "entityId": entity_id or uuid4(),
+        "op": op,
+        "payload": payload,
+        "sentAt": sent_at or get_current_time(),
+    }
+
+
+def build_photo_form(photo_id, content=None, source="camera"):
+    return {
+        "id": str(photo_id),
+        "source": source,
+        "takenAt": get_current_time().isoformat(),
+        "file": (BytesIO(create_jpeg() if content is None else content), "photo.jpg"),
+    }
 
 
 class ApiClient(FlaskClient):
@@ -24,16 +47,8 @@ class ApiClient(FlaskClient):
         response.request.input_stream.close()
         return response
 
-    def send_item(self, entity, op, payload, *, entity_id=None, item_id=None, sent_at=None):
-        item = {
-            "id": item_id or uuid4(),
-            "entity": entity,
-            "entityId": entity_id or uuid4(),
-            "op": op,
-            "payload": payload,
-            "sentAt": sent_at or get_current_time(),
-        }
-        return self.post("/outbox", json=item)
+    def send_item(self, entity, op, payload, **options):
+        return self.post("/outbox", json=build_outbox_item(entity, op, payload, **options))
 
     def pull_page(self, since=""):
         return self.get("/sync", query_string={"since": since}).json
@@ -44,10 +59,11 @@ class ApiClient(FlaskClient):
         ]
 
     def upload_photo(self, photo_id, content=None, source="camera"):
-        form = {
-            "id": str(photo_id),
-            "source": source,
-            "takenAt": get_current_time().isoformat(),
-            "file": (BytesIO(create_jpeg() if content is None else content), "photo.jpg"),
-        }
-        return self.post("/photos", data=form)
+        return self.post("/photos", data=build_photo_form(photo_id, content, source))
+
+
+def create_signed_in_client(user):
+    client = current_app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {create_session_token(user.id)}"
+    db.session.commit()
+    return client
