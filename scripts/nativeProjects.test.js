@@ -28,9 +28,16 @@ describe("native projects", () => {
         ]);
     });
 
+    it("compile the scene delegate that Info.plist names", () => {
+        expect(readProjectFile("ios/Aislemark/Info.plist")).toContain(
+            "$(PRODUCT_MODULE_NAME).SceneDelegate",
+        );
+        expect(xcodeProject).toContain("/* SceneDelegate.swift in Sources */,");
+    });
+
     it.each([
         "android/app/src/main/java/com/aislemark/app/MainActivity.kt",
-        "ios/Aislemark/AppDelegate.swift",
+        "ios/Aislemark/SceneDelegate.swift",
     ])("start the component named by app.json in %s", relativePath => {
         expect(readProjectFile(relativePath)).toContain(`"${appName}"`);
     });
