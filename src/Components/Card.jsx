@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     },
     header: { flexDirection: "row", alignItems: "center", gap: space.md },
     title: { ...textStyles.heading, flex: 1 },
-    action: { marginVertical: -space.md },
+    action: { justifyContent: "flex-end", marginVertical: -space.md },
 });
 
 export default Card;

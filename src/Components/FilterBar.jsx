@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from "react-native";
-import { space } from "../Config/theme";
+import { palette, space } from "../Config/theme";
 
 /** A horizontally scrolling row of chips, above a list. */
 const FilterBar = ({ children }) => (
@@ -15,7 +15,14 @@ const FilterBar = ({ children }) => (
 );
 
 const styles = StyleSheet.create({
-    bar: { flexGrow: 0, flexShrink: 0 },
+    // Overlaps the list's top padding, since the chips' touch targets already separate the two.
+    bar: {
+        flexGrow: 0,
+        flexShrink: 0,
+        zIndex: 1,
+        marginBottom: -space.sm,
+        backgroundColor: palette.background,
+    },
     content: {
         gap: space.sm,
         paddingHorizontal: space.lg,

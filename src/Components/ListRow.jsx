@@ -3,8 +3,12 @@ import { MIN_TOUCH_SIZE, palette, space, textStyles } from "../Config/theme";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
-/** A row in a card: `icon` or `leading`, the texts, then `trailing` (a chevron if it is pressable). */
+/**
+ * A row in a card: `icon` or `leading`, the texts, `trailing` (a badge or a figure), then `accessory`
+ * (an icon) or a chevron. Large text takes the space of `icon`, and moves `trailing` below the texts.
+ */
 const ListRow = ({
     icon,
     tone,
@@ -12,18 +16,25 @@ const ListRow = ({
     title,
     subtitle,
     trailing,
+    accessory,
     titleLineCount,
     onPress,
+    hasChevron = Boolean(onPress) && trailing === undefined && !accessory,
     ...containerProps
 }) => {
     const Container = onPress ? Touchable : View;
+    const isLargeText = useIsLargeText();
     return (
         <Container
             {...containerProps}
             onPress={onPress}
             style={[styles.row, onPress && styles.pressable]}
         >
-            {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+            {icon && !isLargeText ? (
+                <IconTile icon={icon} tone={tone} />
+            ) : (
+                leading
+            )}
             <View style={styles.texts}>
                 <Text
                     numberOfLines={titleLineCount}
@@ -34,11 +45,15 @@ const ListRow = ({
                 {Boolean(subtitle) && (
                     <Text style={textStyles.caption}>{subtitle}</Text>
                 )}
+                {Boolean(trailing) && isLargeText && (
+                    <View style={styles.stackedTrailing}>{trailing}</View>
+                )}
             </View>
-            {Boolean(trailing) && (
+            {Boolean(trailing) && !isLargeText && (
                 <View style={styles.trailing}>{trailing}</View>
             )}
-            {onPress && trailing === undefined && (
+            {accessory}
+            {hasChevron && (
                 <Icon name="chevron-right" color={palette.outlineStrong} />
             )}
         </Container>
@@ -54,6 +69,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
     },
     texts: { flex: 1 },
+    stackedTrailing: { alignItems: "flex-start", paddingTop: space.xs },
     trailing: { maxWidth: "45%", alignItems: "flex-end", gap: space.xs },
 });
 

@@ -2,40 +2,70 @@ import { StyleSheet, Text, View } from "react-native";
 import { radii, space, textStyles, tones } from "../Config/theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
 
-/** A tinted tile with a figure. Tiles share the width of a `Row`, three to a line. */
-const MetricTile = ({ icon, value, label, tone = "info", style, onPress }) => {
+/** A tinted tile with a figure. A `Row` holds three to a line, or two that have an `icon`. */
+const MetricTile = ({ icon, value, label, tone = "info", onPress }) => {
     const Container = onPress ? Touchable : View;
+    const isLargeText = useIsLargeText();
     const { color, tint } = tones[tone];
     const hasValue = value !== undefined;
+
     return (
         <Container
             aria-label={onPress && (hasValue ? `${label}: ${value}` : label)}
             onPress={onPress}
-            style={[styles.tile, { backgroundColor: tint }, style]}
+            style={[
+                styles.tile,
+                icon ? styles.halfWidth : styles.thirdWidth,
+                isLargeText && styles.fullWidth,
+                { backgroundColor: tint },
+            ]}
         >
-            {icon && <Icon name={icon} color={color} />}
-            {hasValue && (
-                <Text style={[textStyles.title, { color }]}>{value}</Text>
-            )}
-            <Text style={[styles.label, { color }]}>{label}</Text>
+            <View style={styles.figure}>
+                <Text style={[textStyles.title, { color }]}>
+                    {hasValue ? value : "–"}
+                </Text>
+                {icon && <Icon name={icon} color={color} />}
+            </View>
+            <Text
+                style={[
+                    textStyles.badge,
+                    !icon && styles.centeredLabel,
+                    { color },
+                ]}
+            >
+                {label}
+            </Text>
         </Container>
     );
 };
 
 const styles = StyleSheet.create({
     tile: {
-        flexBasis: "30%",
         flexGrow: 1,
         alignSelf: "stretch",
-        alignItems: "center",
-        justifyContent: "center",
         gap: 2,
-        paddingHorizontal: space.xs,
         paddingVertical: space.md,
         borderRadius: radii.button,
     },
-    label: { ...textStyles.badge, maxWidth: "100%", textAlign: "center" },
+    thirdWidth: {
+        flexBasis: "30%",
+        alignItems: "center",
+        paddingHorizontal: 2,
+    },
+    halfWidth: {
+        flexBasis: "45%",
+        maxWidth: "49%",
+        paddingHorizontal: space.md,
+    },
+    fullWidth: { flexBasis: "100%", maxWidth: "100%" },
+    figure: {
+        flexDirection: "row",
+        alignItems: "center",
+        justifyContent: "space-between",
+    },
+    centeredLabel: { textAlign: "center" },
 });
 
 export default MetricTile;

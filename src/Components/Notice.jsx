@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     texts: { flex: 1 },
     action: {
         alignSelf: "flex-start",
+        justifyContent: "flex-start",
         marginTop: -space.xs,
         marginBottom: -10,
     },

@@ -6,7 +6,17 @@ import Notice from "./Notice";
 import ScreenScroll from "./ScreenScroll";
 import { usePullToRefresh } from "./usePullToRefresh";
 
+const ITEM_PADDING = space.md / 2;
+
 const getItemId = item => item.id;
+
+// Spaced by a gap instead of padding, so that children that render nothing take no height.
+const ListHeader = ({ children }) => (
+    <View style={styles.header}>
+        {children}
+        <View />
+    </View>
+);
 
 const PagingFooter = ({ query }) => {
     if (query.isFetchNextPageError) {
@@ -63,7 +73,7 @@ const RecordList = ({
                 <View style={styles.item}>{renderItem(item, index)}</View>
             )}
             ListHeaderComponent={
-                header ? <View style={styles.item}>{header}</View> : null
+                header ? <ListHeader>{header}</ListHeader> : null
             }
             ListFooterComponent={
                 pagedQuery ? (
@@ -84,11 +94,17 @@ const RecordList = ({
 };
 
 const styles = StyleSheet.create({
-    content: { paddingTop: space.sm, paddingBottom: 88 },
+    content: { paddingTop: space.lg - ITEM_PADDING, paddingBottom: 88 },
+    header: {
+        gap: space.md,
+        paddingHorizontal: space.lg,
+        paddingTop: ITEM_PADDING,
+        marginBottom: -ITEM_PADDING,
+    },
     item: {
         gap: space.md,
         paddingHorizontal: space.lg,
-        paddingVertical: space.md / 2,
+        paddingVertical: ITEM_PADDING,
     },
 });
 

@@ -1,11 +1,11 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { space } from "../Config/theme";
+import FormScrollView from "./forms/FormScrollView";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 /** The scrolling body of a screen, with the gutter and the gap between cards. */
 const ScreenScroll = ({ onRefresh, ...scrollViewProps }) => (
-    <ScrollView
-        keyboardShouldPersistTaps="handled"
+    <FormScrollView
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={styles.content}
         {...scrollViewProps}

@@ -41,7 +41,7 @@ export const TAB_ROUTES = [
     {
         name: "Manage",
         label: "Manage",
-        icon: "view-grid-outline",
+        icon: "tune-variant",
         component: ManageTabScreen,
         modules: MANAGE_MODULES,
     },

@@ -41,7 +41,7 @@ const OptionRow = ({
                 icon={icon}
                 title={label}
                 subtitle={description}
-                trailing={
+                accessory={
                     <Icon
                         name={isChecked ? checkedIcon : uncheckedIcon}
                         size={size}

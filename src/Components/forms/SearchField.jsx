@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from "../../Config/limits";
 import { palette } from "../../Config/theme";
 import IconButton from "../IconButton";
 import TextField from "./TextField";
@@ -10,6 +11,7 @@ const SearchField = ({ value, onChange, ...textFieldProps }) => (
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxLength={MAX_NAME_LENGTH}
         value={value}
         onChange={onChange}
         trailing={

@@ -3,13 +3,13 @@ import {
     Animated,
     KeyboardAvoidingView,
     Pressable,
-    ScrollView,
     StyleSheet,
     Text,
     View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, radii, space, textStyles } from "../../Config/theme";
+import FormScrollView from "../forms/FormScrollView";
 import IconButton from "../IconButton";
 import Overlay from "./Overlay";
 
@@ -75,12 +75,9 @@ const SheetFrame = ({ title, onClose, isFullHeight, footer, children }) => {
                 {isFullHeight ? (
                     <View style={styles.fill}>{children}</View>
                 ) : (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.content}
-                    >
+                    <FormScrollView contentContainerStyle={styles.content}>
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 )}
                 {footer}
             </Animated.View>

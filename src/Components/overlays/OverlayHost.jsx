@@ -1,5 +1,12 @@
-import { createContext, useCallback, useState } from "react";
+import {
+    createContext,
+    useCallback,
+    useContext,
+    useEffect,
+    useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
+import { SnackbarOverlayContext } from "./SnackbarProvider";
 
 export const OverlayContext = createContext(null);
 
@@ -20,10 +27,14 @@ const OverlayHost = ({ children }) => {
     }, []);
 
     const entries = Object.entries(elementsById);
+    const hasOverlay = entries.length > 0;
+
+    const setHasOverlay = useContext(SnackbarOverlayContext);
+    useEffect(() => setHasOverlay(hasOverlay), [hasOverlay, setHasOverlay]);
     return (
         <OverlayContext value={setOverlay}>
             <View
-                aria-hidden={entries.length > 0}
+                aria-hidden={hasOverlay}
                 collapsable={false}
                 style={styles.content}
             >

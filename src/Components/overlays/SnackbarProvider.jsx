@@ -32,6 +32,9 @@ const BOTTOM_OFFSET = 88;
 
 const SnackbarContext = createContext(null);
 
+/** Provides `setHasOverlay(hasOverlay)`, by which `OverlayHost` keeps the snackbar off its sheets. */
+export const SnackbarOverlayContext = createContext(null);
+
 /** Returns `showSnackbar(message, { isError? })`. */
 export const useSnackbar = () => useContext(SnackbarContext);
 
@@ -47,6 +50,7 @@ export const useShowError = () => {
 const SnackbarProvider = ({ children }) => {
     const insets = useSafeAreaInsets();
     const [snackbar, setSnackbar] = useState(null);
+    const [hasOverlay, setHasOverlay] = useState(false);
     const showSnackbar = useCallback((message, { isError = false } = {}) => {
         AccessibilityInfo.announceForAccessibility(message);
         setSnackbar({ message, isError });
@@ -65,15 +69,23 @@ const SnackbarProvider = ({ children }) => {
 
     return (
         <SnackbarContext value={showSnackbar}>
-            {children}
-            <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+            <SnackbarOverlayContext value={setHasOverlay}>
+                {children}
+            </SnackbarOverlayContext>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.layer, hasOverlay && styles.layerAboveOverlay]}
+            >
                 {snackbar && (
                     <View
                         role="status"
                         style={[
                             styles.snackbar,
                             snackbar.isError && styles.error,
-                            { marginBottom: insets.bottom + BOTTOM_OFFSET },
+                            {
+                                marginTop: insets.top + space.xs,
+                                marginBottom: insets.bottom + BOTTOM_OFFSET,
+                            },
                         ]}
                     >
                         <Icon
@@ -99,6 +111,7 @@ const styles = StyleSheet.create({
         justifyContent: "flex-end",
         pointerEvents: "none",
     },
+    layerAboveOverlay: { justifyContent: "flex-start" },
     snackbar: {
         ...elevations.floating,
         flexDirection: "row",

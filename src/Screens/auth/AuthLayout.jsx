@@ -1,12 +1,7 @@
-import {
-    KeyboardAvoidingView,
-    ScrollView,
-    StyleSheet,
-    Text,
-    View,
-} from "react-native";
+import { KeyboardAvoidingView, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Card from "../../Components/Card";
+import FormScrollView from "../../Components/forms/FormScrollView";
 import GradientBackground from "../../Components/GradientBackground";
 import Logo from "../../Components/Logo";
 import {
@@ -27,8 +22,7 @@ const AuthLayout = ({ title, subtitle, children }) => {
                 behavior="padding"
                 style={[styles.screen, { paddingTop: insets.top }]}
             >
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
+                <FormScrollView
                     contentContainerStyle={[
                         styles.content,
                         { paddingBottom: insets.bottom + space.xl },
@@ -44,7 +38,7 @@ const AuthLayout = ({ title, subtitle, children }) => {
                         </View>
                         {children}
                     </Card>
-                </ScrollView>
+                </FormScrollView>
             </KeyboardAvoidingView>
         </View>
     );

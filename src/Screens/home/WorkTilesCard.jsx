@@ -9,14 +9,14 @@ import StoreTiles from "../manage/stores/StoreTiles";
 import TemplateTiles from "../manage/templates/TemplateTiles";
 import UserTiles from "../manage/users/UserTiles";
 import ReviewTiles from "../review/queue/ReviewTiles";
-import OpenTicketsTile from "../tickets/OpenTicketsTile";
+import TicketTiles from "../tickets/TicketTiles";
 import VisitTiles from "../visits/VisitTiles";
 import PlanTiles from "../manage/plans/PlanTiles";
 
 /** `{ module, Tiles }`, in display order. `Tiles` renders the module's `MetricTile`s. */
 const MODULE_TILES = [
     { module: "audits", Tiles: AuditTiles },
-    { module: "tickets", Tiles: OpenTicketsTile },
+    { module: "tickets", Tiles: TicketTiles },
     { module: "visits", Tiles: VisitTiles },
     { module: "qc", Tiles: ReviewTiles },
     { module: "insights", Tiles: InsightsTiles },

@@ -1,14 +1,12 @@
 import { Fragment } from "react";
 import { Text } from "react-native";
 import Card from "../../Components/Card";
-import Icon from "../../Components/Icon";
 import ListRow from "../../Components/ListRow";
-import Row from "../../Components/Row";
 import RowGroup from "../../Components/RowGroup";
 import Screen from "../../Components/Screen";
 import ScreenScroll from "../../Components/ScreenScroll";
 import SectionTitle from "../../Components/SectionTitle";
-import { palette, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { formatNumber } from "../../Domain/text";
 import { useOrganisationSettings } from "../../Queries/organisation";
 import { useCurrentUser } from "../../Queries/session";
@@ -45,12 +43,8 @@ const ManageTabScreen = ({ navigation }) => {
             tone={tone}
             title={title}
             subtitle={description}
-            trailing={
-                <Row>
-                    {useCount && <RecordCount useCount={useCount} />}
-                    <Icon name="chevron-right" color={palette.outlineStrong} />
-                </Row>
-            }
+            trailing={useCount && <RecordCount useCount={useCount} />}
+            hasChevron
             onPress={() => navigation.navigate(routeName)}
         />
     );

@@ -3,6 +3,7 @@ import ChipGroup from "../../Components/ChipGroup";
 import FilterBar from "../../Components/FilterBar";
 import FilterChip from "../../Components/FilterChip";
 import FloatingButton from "../../Components/FloatingButton";
+import SearchField from "../../Components/forms/SearchField";
 import Screen from "../../Components/Screen";
 import EmptyState from "../../Components/states/EmptyState";
 import NoResultsState from "../../Components/states/NoResultsState";
@@ -12,7 +13,6 @@ import { useLocalTickets } from "../../Queries/tickets";
 import FirstSyncGate from "../common/FirstSyncGate";
 import { useStoreOptions } from "../common/useStoreOptions";
 import TicketResults from "./TicketResults";
-import { useTicketSearch } from "./useTicketSearch";
 
 const SCOPE_OPTIONS = [
     { value: "mine", label: "Mine" },
@@ -37,13 +37,13 @@ const getStatusFilters = status => {
 const TicketsTabScreen = ({ navigation }) => {
     const [scope, setScope] = useState("mine");
     const [selection, setSelection] = useState(DEFAULT_SELECTION);
-    const search = useTicketSearch();
+    const [searchText, setSearchText] = useState("");
     const storeOptions = useStoreOptions({ includesInactive: true });
     const { data: openTickets } = useLocalTickets({ status: "unresolved" });
 
     const { status, storeId, priority } = selection;
     const isNarrowed = Boolean(
-        search.text ||
+        searchText ||
         storeId ||
         priority ||
         (status && status !== DEFAULT_SELECTION.status),
@@ -53,7 +53,7 @@ const TicketsTabScreen = ({ navigation }) => {
         onChange: value => setSelection({ ...selection, [name]: value }),
     });
     const clearFilters = () => {
-        search.clearText();
+        setSearchText("");
         setSelection(EMPTY_SELECTION);
     };
 
@@ -65,8 +65,13 @@ const TicketsTabScreen = ({ navigation }) => {
                     ? "Whole organisation"
                     : openTickets && `${formatNumber(openTickets.length)} open`
             }
-            actions={search.button}
-            headerContent={search.field}
+            headerContent={
+                <SearchField
+                    label="Search tickets"
+                    value={searchText}
+                    onChange={setSearchText}
+                />
+            }
         >
             <FirstSyncGate>
                 <FilterBar>
@@ -101,7 +106,7 @@ const TicketsTabScreen = ({ navigation }) => {
                         ...getStatusFilters(status),
                         storeId,
                         priority,
-                        search: search.text,
+                        search: searchText,
                     }}
                     emptyState={
                         isNarrowed ? (

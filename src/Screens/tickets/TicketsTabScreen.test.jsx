@@ -64,7 +64,6 @@ it.each([
 it("searches the description and the store", async () => {
     await renderTicketsTab(raiser, tickets);
 
-    await pressButton("Search");
     await enterText("Search tickets", "station SINK");
 
     expect(listShownNumbers()).toEqual([2]);

@@ -1,7 +1,6 @@
-import { StyleSheet, Text, View } from "react-native";
-import Icon from "../../../Components/Icon";
+import { Text } from "react-native";
 import ListRow from "../../../Components/ListRow";
-import { palette, space, textStyles, tones } from "../../../Config/theme";
+import { textStyles, tones } from "../../../Config/theme";
 import { formatNumber } from "../../../Domain/text";
 
 /** A figure that opens its list. It takes `tone` only while `count` is above zero. */
@@ -13,25 +12,19 @@ const OverviewRow = ({ tone, count, ...rowProps }) => {
             {...rowProps}
             aria-label={`${rowProps.title}: ${countText}. ${rowProps.subtitle}`}
             tone={currentTone}
+            hasChevron
             trailing={
-                <View style={styles.trailing}>
-                    <Text
-                        style={[
-                            textStyles.heading,
-                            { color: tones[currentTone].color },
-                        ]}
-                    >
-                        {countText}
-                    </Text>
-                    <Icon name="chevron-right" color={palette.outlineStrong} />
-                </View>
+                <Text
+                    style={[
+                        textStyles.heading,
+                        { color: tones[currentTone].color },
+                    ]}
+                >
+                    {countText}
+                </Text>
             }
         />
     );
 };
-
-const styles = StyleSheet.create({
-    trailing: { flexDirection: "row", alignItems: "center", gap: space.xs },
-});
 
 export default OverviewRow;

@@ -27,7 +27,7 @@ const AssigneeDayCard = ({ assignee: { id, name, visits }, date, now }) => {
                     leading={<Avatar name={name} tone="neutral" />}
                     title={name}
                     subtitle="No visits"
-                    trailing={<Icon name="plus" color={palette.link} />}
+                    accessory={<Icon name="plus" color={palette.link} />}
                 />
             </Card>
         );
@@ -52,9 +52,7 @@ const AssigneeDayCard = ({ assignee: { id, name, visits }, date, now }) => {
                         ? formatCount(visits.length, "visit")
                         : `${progress.auditedCount} of ${progress.visitCount} audited`
                 }
-                trailing={
-                    <Icon name="chevron-right" color={palette.outlineStrong} />
-                }
+                hasChevron
             />
             {isUpcoming ? (
                 <Text numberOfLines={2} style={textStyles.caption}>

@@ -1,8 +1,6 @@
-import { StyleSheet, Text, View } from "react-native";
 import Card from "../../../Components/Card";
-import Icon from "../../../Components/Icon";
+import IconCaption from "../../../Components/IconCaption";
 import ListRow from "../../../Components/ListRow";
-import { space, textStyles, tones } from "../../../Config/theme";
 import { formatTime } from "../../../Domain/dates";
 import { formatCount, joinDetails } from "../../../Domain/text";
 import { formatMeters } from "../../../Domain/visits/distanceDisplay";
@@ -34,17 +32,6 @@ const describeCheckIns = checkIns => {
           };
 };
 
-const CheckInSummary = ({ checkIns }) => {
-    const { icon, tone, text } = describeCheckIns(checkIns);
-    const { color } = tones[tone];
-    return (
-        <View style={styles.checkIn}>
-            <Icon name={icon} size={18} color={color} />
-            <Text style={[styles.checkInText, { color }]}>{text}</Text>
-        </View>
-    );
-};
-
 /** A visit from `joinVisitRecords` as a manager sees it: its status and its check-ins. */
 const TeamVisitCard = ({ visit, now, leading, subtitle, children }) => (
     <Card>
@@ -55,15 +42,10 @@ const TeamVisitCard = ({ visit, now, leading, subtitle, children }) => (
             trailing={<VisitStatusBadge status={getVisitStatus(visit, now)} />}
         />
         {visit.checkIns.length > 0 && (
-            <CheckInSummary checkIns={visit.checkIns} />
+            <IconCaption {...describeCheckIns(visit.checkIns)} />
         )}
         {children}
     </Card>
 );
-
-const styles = StyleSheet.create({
-    checkIn: { flexDirection: "row", gap: space.sm },
-    checkInText: { ...textStyles.caption, flex: 1 },
-});
 
 export default TeamVisitCard;

@@ -1,9 +1,7 @@
 import Badge from "../../../Components/Badge";
 import Card from "../../../Components/Card";
-import Icon from "../../../Components/Icon";
 import ListRow from "../../../Components/ListRow";
 import Row from "../../../Components/Row";
-import { palette } from "../../../Config/theme";
 import { formatTemplateSize } from "../../../Domain/templates/display";
 
 const FamilyCard = ({ family, onPress }) => {
@@ -15,14 +13,7 @@ const FamilyCard = ({ family, onPress }) => {
                 tone={isArchived ? "neutral" : "indigo"}
                 title={name}
                 subtitle={formatTemplateSize((current ?? draft).categories)}
-                trailing={
-                    onPress && (
-                        <Icon
-                            name="chevron-right"
-                            color={palette.outlineStrong}
-                        />
-                    )
-                }
+                hasChevron={Boolean(onPress)}
             />
             <Row>
                 {isArchived && (

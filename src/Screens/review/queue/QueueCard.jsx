@@ -1,15 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { Text } from "react-native";
 import Badge from "../../../Components/Badge";
 import Card from "../../../Components/Card";
+import IconCaption from "../../../Components/IconCaption";
 import ListRow from "../../../Components/ListRow";
 import Row from "../../../Components/Row";
-import { textStyles } from "../../../Config/theme";
+import { groupBy } from "../../../Domain/arrays";
 import { formatFailCounts } from "../../../Domain/audits/labels";
 import { formatWaitingTime } from "../../../Domain/review/queue";
 import { joinDetails } from "../../../Domain/text";
 import ScoreRing from "../../audits/ScoreRing";
 import FlagCountBadge from "./FlagCountBadge";
+
+// An audit can have one flag per photo, so the queue shows the first of each kind.
+const listDistinctFlags = flags =>
+    [...groupBy(flags, flag => flag.icon).values()].map(([flag]) => flag);
 
 const QueueCard = ({ entry, now }) => {
     const { audit, store, auditor, otherReviewer, flags } = entry;
@@ -42,11 +46,14 @@ const QueueCard = ({ entry, now }) => {
                     />
                 )}
             </Row>
-            {flags.length > 0 && (
-                <Text numberOfLines={2} style={textStyles.caption}>
-                    {[...new Set(flags.map(flag => flag.message))].join(" ")}
-                </Text>
-            )}
+            {listDistinctFlags(flags).map(({ icon, message }) => (
+                <IconCaption
+                    key={message}
+                    icon={icon}
+                    tone="warning"
+                    text={message}
+                />
+            ))}
         </Card>
     );
 };
