@@ -1,9 +1,12 @@
 import { test as baseTest, expect } from "@playwright/test";
+import seedUsers from "../../dev/seed/users.json";
 import { SignInPage } from "../pages/SignInPage";
 import { ApiClient } from "./ApiClient";
 import { Phone } from "./Phone";
 
 export { expect };
+
+const SEED_TIMEOUT_MS = 80_000;
 
 export const test = baseTest.extend({
     /** `createOrganisation(description)`; docs/development.md gives the format. */
@@ -11,6 +14,22 @@ export const test = baseTest.extend({
         provide((description = {}) =>
             new ApiClient(request).post("/fixtures/organisations", description),
         ),
+
+    /** Loads the demo organisation, which tests share and must not change, and has a login per role. */
+    demoUsers: async ({ request }, provide) => {
+        await new ApiClient(request).fetchJson("/fixtures/seed", {
+            method: "POST",
+            timeout: SEED_TIMEOUT_MS,
+        });
+        // Reversed, so that the first user of each role is the one that remains.
+        const logins = seedUsers.users
+            .toReversed()
+            .map(({ role, email }) => [
+                role,
+                { email, password: seedUsers.password },
+            ]);
+        await provide(Object.fromEntries(logins));
+    },
 
     /** `createApiClient(user)` returns an `ApiClient` with the user's session. */
     createApiClient: ({ request }, provide) =>

@@ -5,7 +5,7 @@ import { ROOT_DIRECTORY } from "../../scripts/environment";
 import { startTestServer } from "./testServer";
 
 /** Serves a build of the preview in front of a test server, and returns the teardown function. */
-const startServers = async () => {
+export const startServers = async viteOverrides => {
     const vite = await import("vite");
     const apiServer = await startTestServer();
     process.env.API_PORT = new URL(apiServer.url).port;
@@ -18,6 +18,7 @@ const startServers = async () => {
         logLevel: "warn",
         build: { outDir },
         preview: { port: 0 },
+        ...viteOverrides,
     };
     await vite.build(viteConfig);
     const previewServer = await vite.preview(viteConfig);
@@ -30,4 +31,4 @@ const startServers = async () => {
     };
 };
 
-export default startServers;
+export default () => startServers();
