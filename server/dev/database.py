@@ -40,6 +40,12 @@ def create_database_if_missing(name: str) -> None:
             connection.execute(text(f"CREATE DATABASE {quote_name(connection, name)}"))
 
 
+def drop_database(name: str) -> None:
+    with connect_to_server() as connection:
+        quoted_name = quote_name(connection, name)
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+
+
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
     """Yield the URL of an empty database, and drop it on exit."""
@@ -48,5 +54,4 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield make_url(get_database_url()).set(database=name).render_as_string(hide_password=False)
     finally:
-        with connect_to_server() as connection:
-            connection.execute(text(f"DROP DATABASE {quote_name(connection, name)} WITH (FORCE)"))
+        drop_database(name)
