@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aislemark.models import JsonObject, ReplicatedRecord, create_revision_index
@@ -39,6 +39,12 @@ class Audit(ReplicatedRecord):
         Index(None, "organisation_id", "submitted_at"),
         Index(None, "auditor_id", "submitted_at"),
         Index(None, "store_id", "submitted_at", postgresql_include=["template_id", "archived_at"]),
+        Index(
+            "ix_audits_unfinished",
+            "organisation_id",
+            "auditor_id",
+            postgresql_where=text("status != 'approved' AND archived_at IS NULL"),
+        ),
     )
 
     visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), unique=True)

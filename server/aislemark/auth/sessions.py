@@ -55,7 +55,7 @@ def authenticate_token(token: str) -> Actor:
     except (PyJWTError, JWTExtendedException) as error:
         raise ApiError(UNAUTHENTICATED, "The token is invalid.") from error
     parameters = {"session_id": session_id, "current_time": get_current_time()}
-    row = db.session.execute(SELECT_ACTOR, parameters).mappings().first()
+    row = db.session.connection().execute(SELECT_ACTOR, parameters).mappings().first()
     if row is None:
         raise ApiError(UNAUTHENTICATED, "The session has expired or was revoked.")
     return Actor(**row)

@@ -1,11 +1,13 @@
 """Derives evidence flags during a reviewer's pull, so that submitting an audit costs nothing."""
 
+from collections.abc import Mapping
+from functools import cached_property
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, and_, func, select
+from sqlalchemy import Row, Select, and_, func, select
 from sqlalchemy.orm import aliased
 
-from aislemark.access.actor import Actor
+from aislemark.access.actor import Permissions
 from aislemark.access.roles import Module
 from aislemark.audits.models import AWAITING_REVIEW_STATUSES, Audit
 from aislemark.evidence import audit_flags
@@ -13,7 +15,8 @@ from aislemark.evidence.photo_flags import read_photo_flags
 from aislemark.evidence.schemas import AuditEvidenceSchema
 from aislemark.extensions import db
 from aislemark.models import JsonObject
-from aislemark.sync.collection import Collection, Scope
+from aislemark.sync.collection import Collection
+from aislemark.sync.scopes import ACTOR_ID, Scope
 from aislemark.visits.geofence import MAX_ACCURACY_M
 from aislemark.visits.models import CheckIn
 
@@ -62,11 +65,14 @@ def list_audit_flags(row: Row[*tuple[Any, ...]]) -> list[JsonObject]:
 class EvidenceCollection(Collection):
     """Has no table: each record takes the ID and the revision of its audit."""
 
-    def read_records(self, actor: Actor, *conditions: ColumnElement[bool]) -> list[JsonObject]:
-        statement = SELECT_AUDIT_MEASUREMENTS.where(
-            Audit.organisation_id == actor.organisation_id, *conditions
-        )
-        rows = db.session.execute(statement).all()
+    @cached_property
+    def select_statement(self) -> Select[*tuple[Any, ...]]:
+        return SELECT_AUDIT_MEASUREMENTS
+
+    def fetch_records(
+        self, statement: Select[*tuple[Any, ...]], parameters: Mapping[str, object]
+    ) -> list[JsonObject]:
+        rows = db.session.execute(statement, parameters).all()
         photo_flags = read_photo_flags([row.id for row in rows])
         return [
             {
@@ -78,13 +84,13 @@ class EvidenceCollection(Collection):
         ]
 
 
-def build_evidence_scope(actor: Actor) -> Scope:
-    if not actor.has_module(Module.QC):
+def build_evidence_scope(permissions: Permissions) -> Scope:
+    if not permissions.has_module(Module.QC):
         return None
     return and_(
         Audit.status.in_(AWAITING_REVIEW_STATUSES),
         Audit.archived_at.is_(None),
-        Audit.auditor_id != actor.id,
+        Audit.auditor_id != ACTOR_ID,
     )
 
 

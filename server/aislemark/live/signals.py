@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from flask import current_app
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Select, bindparam, select
 
 from aislemark.access.roles import Module
 from aislemark.after_commit import run_after_commit
@@ -15,22 +15,38 @@ from aislemark.users.models import User
 
 PULL_EVENT = "pull"
 
+# A user has one room per session. Selecting the valid sessions for each event excludes the open
+# socket of a revoked session or a deactivated user, whichever process holds it.
+SELECT_SESSIONS = (
+    select(UserSession.id)
+    .join(User)
+    .where(User.active, UserSession.expires_at > bindparam(None, callable_=get_current_time))
+)
+SELECT_USER_SESSIONS = SELECT_SESSIONS.where(User.id.in_(bindparam("user_ids")))
+SELECT_ORGANISATION_SESSIONS = SELECT_SESSIONS.where(
+    User.organisation_id == bindparam("organisation_id")
+)
+SELECT_MODULE_SESSIONS = SELECT_ORGANISATION_SESSIONS.where(
+    User.modules.overlap(bindparam("modules"))
+)
+
 
 def signal_users(user_ids: Iterable[UUID | None]) -> None:
     """After the commit, tell the phones of `user_ids` to pull. None entries are ignored."""
     if unique_ids := set(user_ids) - {None}:
-        run_after_commit(lambda: emit_pull_event(User.id.in_(unique_ids)))
+        signal_selected_sessions(SELECT_USER_SESSIONS, user_ids=list(unique_ids))
 
 
 def signal_module(organisation_id: UUID, *modules: Module) -> None:
     """After the commit, tell the phones of the users with any of `modules` to pull."""
-    conditions = (User.organisation_id == organisation_id, User.modules.overlap(modules))
-    run_after_commit(lambda: emit_pull_event(*conditions))
+    signal_selected_sessions(
+        SELECT_MODULE_SESSIONS, organisation_id=organisation_id, modules=modules
+    )
 
 
 def signal_organisation(organisation_id: UUID) -> None:
     """After the commit, tell all of the organisation's phones to pull."""
-    run_after_commit(lambda: emit_pull_event(User.organisation_id == organisation_id))
+    signal_selected_sessions(SELECT_ORGANISATION_SESSIONS, organisation_id=organisation_id)
 
 
 def signal_sessions(session_ids: Sequence[UUID]) -> None:
@@ -38,15 +54,14 @@ def signal_sessions(session_ids: Sequence[UUID]) -> None:
     run_after_commit(lambda: emit_to_sessions(session_ids))
 
 
-def emit_pull_event(*user_conditions: ColumnElement[bool]) -> None:
-    # A user has one room per session. Selecting the valid sessions for each event excludes the
-    # open socket of a revoked session or a deactivated user, whichever process holds it.
-    statement = (
-        select(UserSession.id)
-        .join(User)
-        .where(User.active, UserSession.expires_at > get_current_time(), *user_conditions)
-    )
-    emit_to_sessions(db.session.scalars(statement))
+def signal_selected_sessions(statement: Select[UUID], **parameters: object) -> None:
+    def emit_pull_event() -> None:
+        session_ids = db.session.connection().scalars(statement, parameters).all()
+        # A rollback would discard the connection's prepared statements.
+        db.session.commit()
+        emit_to_sessions(session_ids)
+
+    run_after_commit(emit_pull_event)
 
 
 def emit_to_sessions(session_ids: Iterable[UUID]) -> None:

@@ -1,25 +1,22 @@
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import and_
 
-from aislemark.access.actor import Actor
-from aislemark.clock import get_current_time
 from aislemark.notifications.models import Notification
 from aislemark.notifications.schemas import AlertPreferencesSchema, NotificationSchema
 from aislemark.sync.collection import Collection
+from aislemark.sync.scopes import ACTOR_ID, bind_retention_start
 from aislemark.users.models import User
 
 NOTIFICATION_RETENTION = timedelta(days=30)
-
-
-def build_notification_scope(actor: Actor) -> ColumnElement[bool]:
-    is_recent = Notification.created_at >= get_current_time() - NOTIFICATION_RETENTION
-    return and_(Notification.user_id == actor.id, is_recent)
-
+NOTIFICATION_SCOPE = and_(
+    Notification.user_id == ACTOR_ID,
+    Notification.created_at >= bind_retention_start(NOTIFICATION_RETENTION),
+)
 
 NOTIFICATIONS = Collection(
-    "notifications", Notification, NotificationSchema, build_notification_scope
+    "notifications", Notification, NotificationSchema, lambda _: NOTIFICATION_SCOPE
 )
 ALERT_PREFERENCES = Collection(
-    "alertPreferences", User, AlertPreferencesSchema, lambda actor: User.id == actor.id
+    "alertPreferences", User, AlertPreferencesSchema, lambda _: User.id == ACTOR_ID
 )

@@ -8,7 +8,7 @@ from aislemark.access.actor import get_actor
 from aislemark.access.policy import AUTHENTICATED, require_policy
 from aislemark.extensions import db
 from aislemark.notifications.models import Notification
-from aislemark.notifications.replication import NOTIFICATIONS, build_notification_scope
+from aislemark.notifications.replication import NOTIFICATION_SCOPE, NOTIFICATIONS
 from aislemark.notifications.schemas import NotificationPageSchema, PushTokenSchema
 from aislemark.pagination import PageQuerySchema, read_page
 from aislemark.users.models import User
@@ -22,7 +22,9 @@ blueprint = Blueprint("notifications", __name__)
 @blueprint.response(200, NotificationPageSchema)
 def list_notifications(query: dict[str, Any]) -> Response:
     """Return the user's alerts of the last 30 days, newest first."""
-    statement = NOTIFICATIONS.select_statement.where(build_notification_scope(get_actor()))
+    statement = NOTIFICATIONS.select_statement.where(NOTIFICATION_SCOPE).params(
+        actor_id=get_actor().id
+    )
     return jsonify(read_page(statement, Notification.created_at, Notification.id, query))
 
 

@@ -3,6 +3,7 @@ from flask_smorest import Blueprint
 
 from aislemark.access.actor import get_actor
 from aislemark.access.policy import AUTHENTICATED, require_policy
+from aislemark.extensions import db
 from aislemark.features import OUTBOX_HANDLERS
 from aislemark.outbox.schemas import OutboxItemSchema, create_item_schema
 from aislemark.outbox.service import apply_item
@@ -23,4 +24,7 @@ ITEM_UNION = {"oneOf": [create_item_schema(handler) for handler in OUTBOX_HANDLE
 def send_item() -> Response:
     """Apply one outbox item and return the saved records. `id` is the idempotency key."""
     item = ITEM_SCHEMA.load(request.get_json())
-    return jsonify(apply_item(get_actor(), item).to_json())
+    changes = apply_item(get_actor(), item)
+    # Ends the read of `changes` without the rollback that would discard the prepared statements.
+    db.session.commit()
+    return jsonify(changes.to_json())

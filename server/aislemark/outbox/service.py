@@ -4,7 +4,6 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import or_
 from sqlalchemy.dialects.postgresql import insert
 
 from aislemark.access.actor import Actor
@@ -16,6 +15,8 @@ from aislemark.outbox.handler import OutboxContext, OutboxHandler
 from aislemark.outbox.models import OutboxReceipt
 from aislemark.sync.changes import ChangeSet
 from aislemark.sync.revisions import begin_write
+from aislemark.sync.scopes import build_parameters
+from aislemark.sync.statements import get_statements
 
 INSERT_RECEIPT = insert(OutboxReceipt).on_conflict_do_nothing().returning(OutboxReceipt.item_id)
 
@@ -32,18 +33,13 @@ def read_item_changes(
 ) -> ChangeSet:
     """Return the current state of the record `entity_id` and of the rows stamped `revision`."""
     changes = ChangeSet()
+    parameters = build_parameters(actor, entity_id=entity_id, revision=revision)
     for collection in handler.collections:
-        scope = collection.build_scope(actor)
-        if scope is None:
+        statements = get_statements(collection, actor.permissions)
+        if statements is None:
             continue
-        model = collection.model
-        statement = collection.select_statement.add_columns(scope.label("in_scope")).where(
-            model.organisation_id == actor.organisation_id,
-            or_(model.id == entity_id, model.revision == revision),
-        )
         records, removed_ids = [], []
-        for row in db.session.execute(statement).mappings():
-            record = dict(row)
+        for record in collection.fetch_records(statements.select_item_records, parameters):
             if record.pop("in_scope"):
                 records.append(record)
             else:

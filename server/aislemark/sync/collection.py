@@ -1,29 +1,23 @@
 """A kind of record that is replicated to phones."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Any
 
 from marshmallow import fields
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import ColumnElement, Select, select
 
-from aislemark.access.actor import Actor
+from aislemark.access.actor import Actor, Permissions
 from aislemark.extensions import db
 from aislemark.models import JsonObject, ReplicatedRecord
 from aislemark.schemas import BaseSchema
-
-# The rows that a user's phone keeps, or None when the user's modules exclude the collection.
-Scope = ColumnElement[bool] | None
+from aislemark.sync.scopes import Scope
 
 
 class RecordSchema(BaseSchema):
     id = fields.UUID(required=True)
     updated_at = fields.DateTime(required=True)
-
-
-def build_unrestricted_scope(_actor: Actor) -> Scope:
-    return true()
 
 
 def select_schema_columns(model: type[ReplicatedRecord], schema: type[BaseSchema]) -> Select[Any]:
@@ -41,17 +35,25 @@ class Collection:
     name: str
     model: type[ReplicatedRecord]
     schema: type[RecordSchema]
-    build_scope: Callable[[Actor], Scope]
+    build_scope: Callable[[Permissions], Scope]
     # The share of a pull's page that one record takes, relative to a small record.
     page_weight: int = 1
 
     @cached_property
-    def select_statement(self) -> Select[Any]:
+    def select_statement(self) -> Select[*tuple[Any, ...]]:
         return select_schema_columns(self.model, self.schema)
+
+    def fetch_records(
+        self, statement: Select[*tuple[Any, ...]], parameters: Mapping[str, object]
+    ) -> list[JsonObject]:
+        """Execute `statement`, which extends `select_statement`, and return its records."""
+        result = db.session.connection().execute(statement, parameters)
+        keys = tuple(result.keys())
+        return [dict(zip(keys, row, strict=True)) for row in result.all()]
 
     def read_records(self, actor: Actor, *conditions: ColumnElement[bool]) -> list[JsonObject]:
         """Return the API form of the rows in the actor's organisation that match `conditions`."""
         statement = self.select_statement.where(
             self.model.organisation_id == actor.organisation_id, *conditions
         )
-        return [dict(row) for row in db.session.execute(statement).mappings()]
+        return self.fetch_records(statement, {})

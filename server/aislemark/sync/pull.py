@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, select, tuple_, update
+from sqlalchemy import Row, func, select, update
 
 from aislemark.access.actor import Actor
 from aislemark.clock import get_current_time
@@ -14,10 +14,22 @@ from aislemark.features import COLLECTIONS
 from aislemark.sync.changes import ChangeSet
 from aislemark.sync.collection import Collection
 from aislemark.sync.cursor import Cursor
+from aislemark.sync.scopes import ORGANISATION_ID, build_parameters
+from aislemark.sync.statements import KeySelect, get_statements
 from aislemark.users.models import User
 
 PAGE_CAPACITY = 5000
 LAST_SYNC_RESOLUTION = timedelta(minutes=1)
+MAX_UUID = UUID("f" * 32)
+
+SELECT_LATEST_REVISIONS = select(
+    *(
+        select(func.max(collection.model.revision))
+        .where(collection.model.organisation_id == ORGANISATION_ID)
+        .label(collection.name)
+        for collection in COLLECTIONS
+    )
+)
 
 
 @dataclass(frozen=True)
@@ -36,40 +48,50 @@ def is_cursor_valid(cursor: Cursor, actor: Actor) -> bool:
     )
 
 
-def read_changed_keys(
-    actor: Actor, collection: Collection, scope: ColumnElement[bool], cursor: Cursor, limit: int
+def list_remaining_collections(actor: Actor, cursor: Cursor) -> list[Collection]:
+    """Return the collections that can have rows after `cursor`."""
+    names = [collection.name for collection in COLLECTIONS]
+    first_index = names.index(cursor.collection_name) if cursor.collection_name in names else 0
+    if cursor.since_revision is None:
+        return COLLECTIONS[first_index:]
+    result = db.session.connection().execute(SELECT_LATEST_REVISIONS, build_parameters(actor))
+    latest_revisions = result.mappings().one()
+    return [
+        collection
+        for collection in COLLECTIONS[first_index:]
+        if (latest_revisions[collection.name] or 0) > cursor.since_revision
+    ]
+
+
+def read_keys(
+    actor: Actor, statement: KeySelect, collection: Collection, cursor: Cursor, limit: int
 ) -> Sequence[Row[int, UUID, bool]]:
     """Return `(revision, id, in_scope)` of the next `limit` rows after `cursor`."""
-    model = collection.model
-    statement = select(model.revision, model.id, scope.label("in_scope")).where(
-        model.organisation_id == actor.organisation_id,
-        model.revision <= cursor.bound_revision,
-        scope if cursor.since_revision is None else model.revision > cursor.since_revision,
+    is_continued = cursor.collection_name == collection.name
+    parameters = build_parameters(
+        actor,
+        last_revision=cursor.last_revision if is_continued else cursor.since_revision or 0,
+        last_id=UUID(cursor.last_id) if is_continued else MAX_UUID,
+        bound_revision=cursor.bound_revision,
+        limit=limit,
     )
-    if cursor.collection_name == collection.name:
-        last_key = (cursor.last_revision, UUID(cursor.last_id))
-        statement = statement.where(tuple_(model.revision, model.id) > last_key)
-    return db.session.execute(statement.order_by(model.revision, model.id).limit(limit)).all()
+    return db.session.connection().execute(statement, parameters).all()
 
 
 def read_changes(actor: Actor, cursor: Cursor) -> tuple[ChangeSet, Cursor]:
     changes = ChangeSet()
     capacity = PAGE_CAPACITY
-    names = [collection.name for collection in COLLECTIONS]
-    first_index = names.index(cursor.collection_name) if cursor.collection_name in names else 0
-    for collection in COLLECTIONS[first_index:]:
-        scope = collection.build_scope(actor)
-        if scope is None:
+    is_delta = cursor.since_revision is not None
+    for collection in list_remaining_collections(actor, cursor):
+        statements = get_statements(collection, actor.permissions)
+        if statements is None:
             continue
         limit = max(capacity // collection.page_weight, 1)
-        keys = read_changed_keys(actor, collection, scope, cursor, limit)
-        record_ids = [key.id for key in keys if key.in_scope]
-        # A row that changed since its key was read is past the bound; the next delta sends it.
-        conditions = (
-            collection.model.id.in_(record_ids),
-            collection.model.revision <= cursor.bound_revision,
-        )
-        records = collection.read_records(actor, *conditions) if record_ids else []
+        select_keys = statements.select_changed_keys if is_delta else statements.select_scope_keys
+        keys = read_keys(actor, select_keys, collection, cursor, limit)
+        ids = [key.id for key in keys if key.in_scope]
+        parameters = build_parameters(actor, record_ids=ids, bound_revision=cursor.bound_revision)
+        records = collection.fetch_records(statements.select_records, parameters) if ids else []
         changes.add_changes(collection.name, records, [key.id for key in keys if not key.in_scope])
         if len(keys) == limit:
             return changes, cursor._replace(
@@ -101,4 +123,3 @@ def record_sync_time(actor: Actor) -> None:
         db.session.execute(
             update(User).where(User.id == actor.id).values(last_sync_at=current_time)
         )
-        db.session.commit()

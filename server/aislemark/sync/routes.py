@@ -4,6 +4,7 @@ from flask_smorest import Blueprint
 from aislemark.access.actor import get_actor
 from aislemark.access.policy import AUTHENTICATED, require_policy
 from aislemark.clock import get_current_time
+from aislemark.extensions import db
 from aislemark.sync.cursor import decode_cursor, encode_cursor
 from aislemark.sync.pull import pull_page, record_sync_time
 from aislemark.sync.schemas import PullPageSchema, PullQuerySchema
@@ -20,6 +21,8 @@ def pull_changes(since: str) -> Response:
     actor = get_actor()
     page = pull_page(actor, decode_cursor(since))
     record_sync_time(actor)
+    # Commit even without a change: psycopg discards its prepared statements at a rollback.
+    db.session.commit()
     return jsonify(
         **page.changes.to_json(),
         cursor=encode_cursor(page.cursor),

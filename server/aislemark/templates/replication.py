@@ -1,12 +1,13 @@
-from aislemark.access.actor import Actor
+from aislemark.access.actor import Permissions
 from aislemark.access.roles import Module
-from aislemark.sync.collection import Collection, Scope
+from aislemark.sync.collection import Collection
+from aislemark.sync.scopes import Scope
 from aislemark.templates.models import Template
 from aislemark.templates.schemas import TemplateSchema
 
 
-def build_template_scope(actor: Actor) -> Scope:
-    if actor.has_module(Module.TEMPLATES):
+def build_template_scope(permissions: Permissions) -> Scope:
+    if permissions.has_module(Module.TEMPLATES):
         return Template.deleted_at.is_(None)
     return Template.published.is_(True)
 

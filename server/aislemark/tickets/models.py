@@ -42,6 +42,7 @@ class Ticket(EditableRecord):
         Index(None, "organisation_id", "created_at"),
         Index(None, "organisation_id", "resolved_at"),
         Index(None, "organisation_id", "status"),
+        Index("ix_tickets_ended_at", "organisation_id", text("coalesce(closed_at, archived_at)")),
         Index(
             "ix_tickets_awaiting_overdue_alert",
             "due_at",

@@ -1,14 +1,15 @@
 from sqlalchemy import true
 
-from aislemark.access.actor import Actor
+from aislemark.access.actor import Permissions
 from aislemark.access.roles import Module
-from aislemark.sync.collection import Collection, Scope, build_unrestricted_scope
+from aislemark.sync.collection import Collection
+from aislemark.sync.scopes import Scope, build_unrestricted_scope
 from aislemark.users.models import User
 from aislemark.users.schemas import UserAccountSchema, UserSchema
 
 
-def build_account_scope(actor: Actor) -> Scope:
-    return true() if actor.is_manager and actor.has_module(Module.USERS) else None
+def build_account_scope(permissions: Permissions) -> Scope:
+    return true() if permissions.is_manager and permissions.has_module(Module.USERS) else None
 
 
 USERS = Collection("users", User, UserSchema, build_unrestricted_scope)

@@ -329,6 +329,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
     )
     op.create_index(
+        "ix_tickets_ended_at",
+        "tickets",
+        ["organisation_id", sa.literal_column("coalesce(closed_at, archived_at)")],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_tickets_organisation_id_created_at"),
         "tickets",
         ["organisation_id", "created_at"],
@@ -521,9 +527,21 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["template_id", "archived_at"],
     )
+    op.create_index(
+        "ix_audits_unfinished",
+        "audits",
+        ["organisation_id", "auditor_id"],
+        unique=False,
+        postgresql_where=sa.text("status != 'approved' AND archived_at IS NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_audits_unfinished",
+        table_name="audits",
+        postgresql_where=sa.text("status != 'approved' AND archived_at IS NULL"),
+    )
     op.drop_index(
         op.f("ix_audits_store_id_submitted_at"),
         table_name="audits",
@@ -551,6 +569,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tickets_organisation_id_status"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_organisation_id_resolved_at"), table_name="tickets")
     op.drop_index(op.f("ix_tickets_organisation_id_created_at"), table_name="tickets")
+    op.drop_index("ix_tickets_ended_at", table_name="tickets")
     op.drop_index(
         "ix_tickets_awaiting_overdue_alert",
         table_name="tickets",
