@@ -9,6 +9,9 @@ import {
 
 // SQLite on Android binds at most 999 variables in one statement.
 const MAX_BATCH_SIZE = 400;
+// AsyncStorage cannot set and remove in one transaction. The keys to remove are stored under this
+// key with the records, so that a removal that is interrupted can be completed.
+const REMOVAL_JOURNAL_KEY = "removalJournal";
 
 const splitIntoBatches = items =>
     Array.from(
@@ -35,6 +38,7 @@ export const openLocalDatabase = async storage => {
     // Native storage calls have no guaranteed order. An update also reads, so it has its own queue.
     const enqueueStorageTask = createSerialQueue();
     const enqueueUpdate = createSerialQueue();
+    let journalledKeys = [];
 
     const getIds = collection => {
         if (!idsByCollection.has(collection)) {
@@ -67,21 +71,46 @@ export const openLocalDatabase = async storage => {
         loadedCollections.get(collection) ??
         enqueueStorageTask(() => readCollection(collection));
 
-    const storeBatch = async entries => {
-        const values = entries.map(entry => [
-            getEntryKey(entry),
-            JSON.stringify(entry.record),
-        ]);
-        await storage.setMany(Object.fromEntries(values));
-        for (const { collection, id, record } of entries) {
-            getIds(collection).add(id);
-            loadedCollections.get(collection)?.set(id, record);
+    const completeRemovals = async () => {
+        if (journalledKeys.length > 0) {
+            const keys = [...journalledKeys, REMOVAL_JOURNAL_KEY];
+            for (const batch of splitIntoBatches(keys)) {
+                await storage.removeMany(batch);
+            }
+            journalledKeys = [];
         }
     };
 
-    const removeBatch = async entries => {
-        await storage.removeMany(entries.map(getEntryKey));
-        for (const { collection, id } of entries) {
+    /** Writes `entries` atomically. An entry without `record` is a removal. */
+    const writeBatch = async entries => {
+        // An old journal must not outlive a write that reuses one of its keys.
+        await completeRemovals();
+        const values = entries
+            .filter(entry => entry.record)
+            .map(entry => [getEntryKey(entry), JSON.stringify(entry.record)]);
+        const removedKeys = entries
+            .filter(entry => !entry.record)
+            .map(getEntryKey);
+        if (values.length === 0) {
+            await storage.removeMany(removedKeys);
+        } else if (removedKeys.length === 0) {
+            await storage.setMany(Object.fromEntries(values));
+        } else {
+            await storage.setMany({
+                ...Object.fromEntries(values),
+                [REMOVAL_JOURNAL_KEY]: JSON.stringify(removedKeys),
+            });
+            journalledKeys = removedKeys;
+            // The batch is committed. After a failure, the next write tries again.
+            await completeRemovals().catch(() => {});
+        }
+    };
+
+    const updateMemory = ({ collection, id, record }) => {
+        if (record) {
+            getIds(collection).add(id);
+            loadedCollections.get(collection)?.set(id, record);
+        } else {
             getIds(collection).delete(id);
             loadedCollections.get(collection)?.delete(id);
         }
@@ -97,12 +126,12 @@ export const openLocalDatabase = async storage => {
         );
         const writtenEntries = [];
         try {
-            for (const batch of splitIntoBatches(storedEntries)) {
-                await storeBatch(batch);
-                writtenEntries.push(...batch);
-            }
-            for (const batch of splitIntoBatches(removedEntries)) {
-                await removeBatch(batch);
+            for (const batch of splitIntoBatches([
+                ...storedEntries,
+                ...removedEntries,
+            ])) {
+                await writeBatch(batch);
+                batch.forEach(updateMemory);
                 writtenEntries.push(...batch);
             }
         } catch (cause) {
@@ -119,8 +148,9 @@ export const openLocalDatabase = async storage => {
     };
 
     /**
-     * Writes the change set `{ records, removedIds }` that `getChanges` resolves: first the records,
-     * then the removals. No other update runs in between, so `getChanges` may read and modify.
+     * Writes the change set `{ records, removedIds }` that `getChanges` resolves: atomically up to
+     * `MAX_BATCH_SIZE` entries, and otherwise the records before the removals. No other update runs
+     * in between, so `getChanges` may read and modify.
      */
     const updateRecords = getChanges =>
         enqueueUpdate(async () => {
@@ -140,9 +170,12 @@ export const openLocalDatabase = async storage => {
         );
 
     await verifyFormatVersion(storage);
+    journalledKeys =
+        JSON.parse(await storage.getItem(REMOVAL_JOURNAL_KEY)) ?? [];
+    const ignoredKeys = new Set(journalledKeys);
     for (const key of await storage.getAllKeys()) {
         const entry = parseRecordKey(key);
-        if (entry) {
+        if (entry && !ignoredKeys.has(key)) {
             getIds(entry.collection).add(entry.id);
         }
     }
