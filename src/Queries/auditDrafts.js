@@ -135,19 +135,11 @@ export const useAuditEditor = auditId => {
 };
 
 export const useSubmitAuditDraft = () => {
-    const { database, outbox, recordView } = useSession();
+    const { outbox, recordView } = useSession();
     return async draft => {
-        const view = await recordView.openView(["checkIns", "photos"]);
+        const view = await recordView.openView(["checkIns"]);
         // The user may have discarded the draft's check-in, and checked in again.
         const [checkIn] = listPassedCheckIns(view, draft.visitId);
-        const failedPhotoIds = draft.photoIds.filter(
-            id => view.getRecord("photos", id)?.uploadState === "failed",
-        );
-        await database.patchRecords("photos", failedPhotoIds, {
-            uploadState: "local",
-            attempts: 0,
-            lastError: null,
-        });
         await outbox.enqueueItem(
             createSubmissionItem(
                 { ...draft, checkInId: checkIn?.id ?? draft.checkInId },

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from "uuid";
 import { DAY_MS } from "../Config/durations";
 import { AppError } from "../Domain/AppError";
+import { QUEUED_UPLOAD } from "./photoUploader";
 import { getUnsyncedWork } from "./references";
 
 // Until then the photo opens offline. Afterwards it is downloaded when needed.
@@ -29,9 +30,7 @@ export const createLocalPhotos = ({ database, files, directory }) => {
             bytes,
             source,
             takenAt,
-            uploadState: "local",
-            attempts: 0,
-            lastError: null,
+            ...QUEUED_UPLOAD,
         });
         await writeFile(path).catch(cause => {
             throw new AppError(

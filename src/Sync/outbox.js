@@ -6,6 +6,7 @@ import {
     isConflicted,
     needsAttention,
 } from "../Domain/outboxOrder";
+import { QUEUED_UPLOAD } from "./photoUploader";
 import { resolveReferences } from "./references";
 
 const DEPENDENCY_ERROR = {
@@ -28,6 +29,32 @@ export const createOutbox = ({
     photoUploader,
     requestSync,
 }) => {
+    // Items that the user discarded or corrected. Any other absent item was acknowledged.
+    const withdrawnItemIds = new Set();
+
+    /** Resolves the item, and rejects if the server has it or may still receive it. */
+    const getFailedItem = async itemId => {
+        const item = await database.getRecord("outbox", itemId);
+        if (
+            !item ||
+            !needsAttention(
+                item,
+                await database.getRecordsByIds("photos", item.photoIds),
+            )
+        ) {
+            throw new AppError(
+                "item_in_progress",
+                `Outbox item ${itemId} has not failed.`,
+            );
+        }
+        return item;
+    };
+
+    const listRequeuedPhotos = async photoIds =>
+        (await database.getRecordsByIds("photos", photoIds))
+            .filter(photo => photo.uploadState === "failed")
+            .map(photo => ({ ...photo, ...QUEUED_UPLOAD }));
+
     const createItem = ({ entity, op, entityId, payload, ...options }) => ({
         id: createUuid(),
         entity,
@@ -56,7 +83,7 @@ export const createOutbox = ({
      * `payload`, and optionally:
      *
      * - `dependsOn`: IDs of records whose queued creates must be sent first.
-     * - `photoIds`: photos that must be uploaded first.
+     * - `photoIds`: photos that must be uploaded first. Failed ones get new attempts.
      * - `references`: `{ collection, id }` of records to keep on the phone while the item exists.
      * - `draftId`: the draft that the item submits. It is deleted with the acknowledgement.
      * - `replacedItemId`: the failed item that this one corrects.
@@ -65,7 +92,11 @@ export const createOutbox = ({
         const item = createItem(input);
         await database.updateRecords(async () => {
             const items = await database.getRecords("outbox");
-            const replacedItem = items.find(({ id }) => id === replacedItemId);
+            // A failed photo can upload, and release its item, while the correction form is open.
+            const replacedItem =
+                replacedItemId && !withdrawnItemIds.has(replacedItemId)
+                    ? await getFailedItem(replacedItemId)
+                    : null;
             if (
                 items.some(
                     other => other !== replacedItem && isDuplicate(item, other),
@@ -79,10 +110,14 @@ export const createOutbox = ({
                     ? replacedItem.sequence
                     : Math.max(0, ...items.map(other => other.sequence)) + 1;
             return resolveReferences(database, {
-                records: { outbox: [{ ...item, sequence }] },
+                records: {
+                    photos: await listRequeuedPhotos(item.photoIds),
+                    outbox: [{ ...item, sequence }],
+                },
                 removedIds: { outbox: replacedItem ? [replacedItem.id] : [] },
             });
         });
+        withdrawnItemIds.add(replacedItemId);
         requestSync();
     };
 
@@ -100,19 +135,7 @@ export const createOutbox = ({
     /** Removes an item that the server has not accepted. Its draft becomes editable again. */
     const discardItem = async itemId => {
         await database.updateRecords(async () => {
-            const item = await database.getRecord("outbox", itemId);
-            if (
-                !item ||
-                !needsAttention(
-                    item,
-                    await database.getRecordsByIds("photos", item.photoIds),
-                )
-            ) {
-                throw new AppError(
-                    "item_in_progress",
-                    `Outbox item ${itemId} has not failed.`,
-                );
-            }
+            const item = await getFailedItem(itemId);
             const failedDependants = (await database.getRecords("outbox"))
                 .filter(
                     other => item.op === "create" && dependsOnItem(other, item),
@@ -127,6 +150,7 @@ export const createOutbox = ({
                 removedIds: { outbox: [itemId] },
             });
         });
+        withdrawnItemIds.add(itemId);
         requestSync();
     };
 

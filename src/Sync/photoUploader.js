@@ -10,6 +10,12 @@ import { getBackoffMs, MAX_RETRY_COUNT } from "./backoff";
 
 const MAX_PARALLEL_UPLOAD_COUNT = 4;
 
+export const QUEUED_UPLOAD = {
+    uploadState: "local",
+    attempts: 0,
+    lastError: null,
+};
+
 export const isTransientPhotoFailure = ({ lastError }) =>
     !isRefusal(lastError) && lastError.code !== "photo_missing";
 
@@ -130,11 +136,7 @@ export const createPhotoUploader = ({
                     photo => photo.uploadState === "failed" && isMatch(photo),
                 )
                 .map(photo => photo.id);
-            await database.patchRecords("photos", photoIds, {
-                uploadState: "local",
-                attempts: 0,
-                lastError: null,
-            });
+            await database.patchRecords("photos", photoIds, QUEUED_UPLOAD);
             await startUploads();
         },
         stopUploads: async () => {
