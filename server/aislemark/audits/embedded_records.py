@@ -3,14 +3,21 @@
 from itertools import chain
 from typing import Any
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select, update
 from sqlalchemy.orm import aliased
 
 from aislemark.audits.models import Audit
 from aislemark.audits.schemas import CheckInEvidenceSchema, PreviousAuditSchema
+from aislemark.extensions import db
 from aislemark.schemas import BaseSchema
+from aislemark.sync.revisions import Write
 from aislemark.templates.models import Template
 from aislemark.visits.models import CheckIn
+
+RESTAMP_LATER_AUDITS = update(Audit).where(
+    Audit.store_id == bindparam("changed_store_id"),
+    Audit.submitted_at > bindparam("changed_submitted_at"),
+)
 
 
 def build_json_object(entity: object, schema: type[BaseSchema]) -> ColumnElement[Any]:
@@ -46,3 +53,13 @@ def select_previous_audit() -> ScalarSelect[Any]:
         .correlate(Audit)
         .scalar_subquery()
     )
+
+
+def restamp_later_audits(write: Write, audit: Audit) -> None:
+    """Put the audits whose `previousAudit` may be `audit` in the next delta."""
+    parameters = {
+        "revision": write.revision,
+        "changed_store_id": audit.store_id,
+        "changed_submitted_at": audit.submitted_at,
+    }
+    db.session.connection().execute(RESTAMP_LATER_AUDITS, parameters)

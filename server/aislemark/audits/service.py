@@ -7,6 +7,7 @@ from sqlalchemy import and_, bindparam, exists, select
 from aislemark import errors
 from aislemark.access.roles import Module
 from aislemark.audits.answers import collect_photo_ids, list_questions, match_answers
+from aislemark.audits.embedded_records import restamp_later_audits
 from aislemark.audits.models import Audit, AuditStatus, QcState
 from aislemark.audits.scoring import calculate_scores
 from aislemark.audits.submission_time import resolve_submission_time
@@ -86,25 +87,25 @@ def submit_audit(context: OutboxContext, payload: Payload) -> None:
     # A clock change during the audit can make the device's duration negative, or decades long.
     device_duration = payload["submitted_at"] - payload["started_at"]
     duration = min(max(device_duration, timedelta()), MAX_AUDIT_DURATION)
-    db.session.add(
-        Audit(
-            id=context.entity_id,
-            organisation_id=actor.organisation_id,
-            visit_id=visit.id,
-            check_in_id=check_in.id,
-            store_id=visit.store_id,
-            template_id=template.id,
-            template_version=template.version,
-            auditor_id=actor.id,
-            answers=answers,
-            started_at=submitted_at - duration,
-            submitted_at=submitted_at,
-            clock_skew_seconds=(payload["submitted_at"] - submitted_at).total_seconds(),
-            is_late=is_late,
-            received_at=now,
-            **calculate_scores(template.categories, answers),
-        )
+    audit = Audit(
+        id=context.entity_id,
+        organisation_id=actor.organisation_id,
+        visit_id=visit.id,
+        check_in_id=check_in.id,
+        store_id=visit.store_id,
+        template_id=template.id,
+        template_version=template.version,
+        auditor_id=actor.id,
+        answers=answers,
+        started_at=submitted_at - duration,
+        submitted_at=submitted_at,
+        clock_skew_seconds=(payload["submitted_at"] - submitted_at).total_seconds(),
+        is_late=is_late,
+        received_at=now,
+        **calculate_scores(template.categories, answers),
     )
+    db.session.add(audit)
+    restamp_later_audits(context.write, audit)
     visit.status = VisitStatus.MISSED if is_late else VisitStatus.AUDITED
     signal_module(actor.organisation_id, Module.QC, Module.BEAT_PLANS)
 
@@ -155,6 +156,7 @@ def resubmit_audit(context: OutboxContext, payload: Payload) -> None:
     audit.received_at = context.write.time
     audit.reviewer_id = None
     audit.reviewed_at = None
+    restamp_later_audits(context.write, audit)
     signal_module(audit.organisation_id, Module.QC)
 
 
@@ -164,5 +166,6 @@ def archive_audit(context: OutboxContext, payload: Payload) -> None:
     if audit.archived_at is None:
         audit.archived_at = context.write.time
         audit.archive_reason = payload["reason"]
+        restamp_later_audits(context.write, audit)
         signal_users([audit.auditor_id])
         signal_module(audit.organisation_id, Module.QC)
