@@ -1,8 +1,8 @@
 """Applies the audit outbox items: submission, resubmission and archiving."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy import and_, bindparam, exists, func, select
 
 from aislemark import errors
 from aislemark.access.roles import Module
@@ -27,7 +27,15 @@ REVISION_KEYS = ("value", "comment", "photoIds", "qcReason")
 
 # One statement, because it runs inside the organisation's write lock.
 SELECT_SUBMISSION_RECORDS = (
-    select(Visit, CheckIn, Template, exists().where(Audit.visit_id == Visit.id))
+    select(
+        Visit,
+        CheckIn,
+        Template,
+        exists().where(Audit.visit_id == Visit.id),
+        select(func.max(Audit.submitted_at))
+        .where(Audit.store_id == Visit.store_id)
+        .scalar_subquery(),
+    )
     .select_from(Visit)
     .outerjoin(
         CheckIn,
@@ -47,14 +55,17 @@ SELECT_SUBMISSION_RECORDS = (
 
 def load_submission_records(
     context: OutboxContext, payload: Payload
-) -> tuple[Visit, CheckIn, Template]:
-    """A cancelled visit or an archived template is accepted: the audit may predate the change."""
+) -> tuple[Visit, CheckIn, Template, datetime | None]:
+    """Return the referenced records, and the store's latest `submitted_at` if it has an audit.
+
+    A cancelled visit or an archived template is accepted: the audit may predate the change.
+    """
     ids = {key: payload[key] for key in ("visit_id", "check_in_id", "template_id")}
     parameters = {**ids, "organisation_id": context.actor.organisation_id}
     row = db.session.execute(SELECT_SUBMISSION_RECORDS, parameters).first()
     if row is None:
         raise ApiError(errors.NOT_FOUND, f"Visit {ids['visit_id']} does not exist.")
-    visit, check_in, template, has_audit = row
+    visit, check_in, template, has_audit, latest_submitted_at = row
     if visit.assignee_id != context.actor.id:
         raise ApiError(errors.FORBIDDEN, f"Visit {visit.id} is assigned to another user.")
     if has_audit:
@@ -64,12 +75,12 @@ def load_submission_records(
         raise ApiError(errors.CHECK_IN_REQUIRED, message)
     if template is None:
         raise ApiError(errors.NOT_FOUND, f"No published template has the ID {ids['template_id']}.")
-    return visit, check_in, template
+    return visit, check_in, template, latest_submitted_at
 
 
 def submit_audit(context: OutboxContext, payload: Payload) -> None:
     actor, now = context.actor, context.write.time
-    visit, check_in, template = load_submission_records(context, payload)
+    visit, check_in, template, latest_submitted_at = load_submission_records(context, payload)
     questions = list_questions(template.categories)
     answers_by_id = match_answers(questions, payload["answers"])
     answers = [
@@ -105,7 +116,8 @@ def submit_audit(context: OutboxContext, payload: Payload) -> None:
         **calculate_scores(template.categories, answers),
     )
     db.session.add(audit)
-    restamp_later_audits(context.write, audit)
+    if latest_submitted_at is not None and latest_submitted_at > submitted_at:
+        restamp_later_audits(context.write, audit)
     visit.status = VisitStatus.MISSED if is_late else VisitStatus.AUDITED
     signal_module(actor.organisation_id, Module.QC, Module.BEAT_PLANS)
 
