@@ -111,3 +111,9 @@ export const createErrorResponse = (
         { code, message: "Injected by a test.", details },
         { status },
     );
+
+/** An interceptor that never answers. */
+export const waitForAbort = ({ signal }) =>
+    new Promise((resolve, reject) =>
+        signal.addEventListener("abort", () => reject(signal.reason)),
+    );

@@ -111,3 +111,35 @@ it("refuses a database from a later release", async () => {
         code: "storage_format_unsupported",
     });
 });
+
+describe("after the removal in a change set fails", () => {
+    const NEW_STORE = { id: "store-2" };
+
+    const readStoresAfterReopening = async () =>
+        (await openLocalDatabase(storage)).getRecords("stores");
+
+    beforeEach(async () => {
+        await database.putRecord("stores", STORE);
+        jest.spyOn(storage, "removeMany").mockRejectedValueOnce(
+            new Error("I/O error"),
+        );
+        await database.updateRecords(() => ({
+            records: { stores: [NEW_STORE] },
+            removedIds: { stores: [STORE.id] },
+        }));
+    });
+
+    it("has the whole change set in memory", async () => {
+        expect(await database.getRecords("stores")).toEqual([NEW_STORE]);
+    });
+
+    it("has the whole change set after reopening", async () => {
+        expect(await readStoresAfterReopening()).toEqual([NEW_STORE]);
+    });
+
+    it("keeps a later record with the removed ID", async () => {
+        await (await openLocalDatabase(storage)).putRecord("stores", STORE);
+
+        expect(await readStoresAfterReopening()).toEqual([NEW_STORE, STORE]);
+    });
+});

@@ -4,6 +4,7 @@ import {
     createSyncScenario,
     enqueueStoreCreate,
     enqueueStoreUpdate,
+    enqueueTicket,
     getOutboxItems,
     getVisibleRecords,
 } from "../../dev/testing/syncScenario";
@@ -146,5 +147,51 @@ describe("after an update gets 409", () => {
         expect(server.database.getRecord("stores", store.id).name).toBe(
             "Later",
         );
+    });
+});
+
+describe("after an item's photo has failed", () => {
+    let item;
+
+    const correctItem = () =>
+        session.outbox.enqueueItem({ ...item, replacedItemId: item.id });
+
+    beforeEach(async () => {
+        server.setMode("refusing");
+        await enqueueTicket({ session, services, store }, { photoCount: 1 });
+        [item] = await syncInMode("online");
+    });
+
+    it("uploads the photo again with a correction", async () => {
+        await correctItem();
+        await advanceTime();
+
+        expect(server.database.getRecords("tickets")).toMatchObject([
+            { photoIds: item.photoIds },
+        ]);
+    });
+
+    it.each([
+        ["is being sent", "slow"],
+        ["was acknowledged", "online"],
+    ])("refuses a correction once the item %s", async (_, mode) => {
+        server.setMode(mode);
+        await session.outbox.retryItem(item);
+        await advanceTime();
+
+        await expect(correctItem()).rejects.toMatchObject({
+            code: "item_in_progress",
+        });
+    });
+
+    it("queues a correction of a discarded item as a new item", async () => {
+        await session.outbox.discardItem(item.id);
+        server.setMode("offline");
+
+        await correctItem();
+
+        expect(await getOutboxItems(session)).toMatchObject([
+            { entityId: item.entityId },
+        ]);
     });
 });

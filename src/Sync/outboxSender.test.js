@@ -8,6 +8,7 @@ import {
     enqueueTicket,
     getOutboxItems,
     startSession,
+    waitForAbort,
 } from "../../dev/testing/syncScenario";
 import { DAY_MS } from "../Config/durations";
 
@@ -125,13 +126,7 @@ it("sends an item queued during a sync with no further trigger", async () => {
 it.each(["/outbox", "/photos"])(
     "resumes at start-up after a kill during POST %s",
     async path => {
-        server.setInterceptor(
-            path,
-            request =>
-                new Promise((resolve, reject) =>
-                    request.signal.addEventListener("abort", reject),
-                ),
-        );
+        server.setInterceptor(path, waitForAbort);
         await enqueueTicket(phone, { photoCount: 1 });
         await advanceTime();
         server.setInterceptor(path, null);

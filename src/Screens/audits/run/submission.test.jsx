@@ -19,6 +19,10 @@ import {
     setConnected,
     settleApp,
 } from "../../../../dev/testing/renderApp";
+import {
+    createErrorResponse,
+    waitForAbort,
+} from "../../../../dev/testing/syncScenario";
 
 it("shows the summary of an audit that is waiting to sync", async () => {
     await setConnected(await renderAnsweredRun(), false);
@@ -200,3 +204,27 @@ it("uploads a refused photo again with the corrected submission", async () => {
 
     expect(listServerAudits(phone)).toHaveLength(1);
 });
+
+it.each([
+    ["HTTP 400", () => createErrorResponse(400), "1 failed"],
+    ["HTTP 500", () => createErrorResponse(500), "1 to sync"],
+    ["a timeout", waitForAbort, "1 to sync"],
+])(
+    "keeps an audit and its photo across a restart after %s",
+    async (_, interceptRequest, expectedStatus) => {
+        const phone = await renderAnsweredRun();
+        await addPhoto(1);
+        phone.server.setInterceptor("/outbox", interceptRequest);
+
+        await pressButton("Submit");
+        await settleApp(30_000);
+        await restartApp(phone);
+
+        expect(
+            screen.getByRole("button", {
+                name: `Sync center: ${expectedStatus}`,
+            }),
+        ).toBeOnTheScreen();
+        expect(phone.services.files.listPaths()).toHaveLength(1);
+    },
+);
