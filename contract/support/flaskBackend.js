@@ -2,7 +2,7 @@ import { createHttpClient } from "../../src/Api/httpClient";
 
 /**
  * Creates an organisation on Flask; docs/development.md gives the format of `description`. Resolves
- * its `users`, `stores`, `templates` and `visits`, with `createClient(token)`.
+ * its `users`, `stores`, `templates` and `visits`, with `fetch` and `createClient(token)`.
  */
 export const createFlaskOrganisation = async description => {
     const createClient = token =>
@@ -19,5 +19,5 @@ export const createFlaskOrganisation = async description => {
             expectedKey: "users",
         },
     );
-    return { ...organisation, createClient };
+    return { ...organisation, fetch, createClient };
 };

@@ -45,10 +45,11 @@ export const createFakeServer = () => {
     const state = {
         mode: "online",
         database,
-        appliedItemIds: new Set(),
+        changedIdsByItemId: new Map(),
         passwordsByUserId: new Map(),
         photoFilesById: new Map(),
         pushTokensByUserId: new Map(),
+        uploaderIdsByPhotoId: new Map(),
         userIdsByToken: new Map(),
     };
     const interceptorsByPath = new Map();
@@ -77,9 +78,9 @@ export const createFakeServer = () => {
         putRecords,
         /** Adds or replaces the user with this profile and `password`. */
         putUser: ({ password, ...account }) => {
-            const { id, name, role, active } = account;
+            const { id, name, role, active, emailAlertsEnabled } = account;
             state.passwordsByUserId.set(id, password);
-            putRecords({ users: [{ id, name, role, active }], userAccounts: [account] });
+            putRecords({ users: [{ id, name, role, active }], userAccounts: [account], alertPreferences: [{ id, emailAlertsEnabled }] });
         },
         revokeSessions: () => state.userIdsByToken.clear(),
         /** `mode` is "online", "slow", "offline" or "refusing". */

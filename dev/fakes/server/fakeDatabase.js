@@ -7,16 +7,22 @@ export const createFakeDatabase = () => {
     const writeRow = (collection, id, record) =>
         rowsByKey.set(`${collection}/${id}`, { collection, id, record, revision });
 
+    const getRecord = (collection, id) => rowsByKey.get(`${collection}/${id}`)?.record;
+
+    // A cancelled visit stays readable by ID, because work done offline may still arrive for it.
+    const removeRow = (collection, id) =>
+        writeRow(collection, id, collection === "visits" ? { ...getRecord(collection, id), isRemoved: true } : undefined);
+
     const listRows = (sinceRevision = 0) => [...rowsByKey.values()].filter(row => row.revision > sinceRevision);
 
     return {
         getRevision: () => revision,
         /** Returns the `{ collection, id, record }` rows changed after `sinceRevision`. */
         listRows,
-        getRecord: (collection, id) => rowsByKey.get(`${collection}/${id}`)?.record,
+        getRecord,
         getRecords: collection =>
             listRows()
-                .filter(row => row.collection === collection && row.record)
+                .filter(row => row.collection === collection && row.record && !row.record.isRemoved)
                 .map(row => row.record),
         /** Applies a change set as one revision. */
         writeChanges: ({ records = {}, removedIds = {} }) => {
@@ -28,7 +34,7 @@ export const createFakeDatabase = () => {
                 changedRecords.forEach(record => writeRow(collection, record.id, { ...record, updatedAt }));
             }
             for (const [collection, ids] of Object.entries(removedIds)) {
-                ids.forEach(id => writeRow(collection, id, undefined));
+                ids.forEach(id => removeRow(collection, id));
             }
         },
     };

@@ -12,13 +12,13 @@ const collectPhotoIds = value =>
         return typeof child === "object" ? collectPhotoIds(child) : [];
     });
 
-const applyItem = (item, user, { database, photoFilesById }) => {
+const applyItem = (item, user, { database, photoFilesById, uploaderIdsByPhotoId }) => {
     const { modules, checkItem, completeItem } = OUTBOX_RULES[`${item.entity}/${item.op}`] ?? {};
     if (modules && !hasModule(user, ...modules)) {
         throw createApiError(403, "forbidden");
     }
     checkItem?.({ item, user, database });
-    const photoIds = collectPhotoIds(item.payload).filter(id => !photoFilesById.has(id));
+    const photoIds = collectPhotoIds(item.payload).filter(id => !photoFilesById.has(id) || uploaderIdsByPhotoId.get(id) !== user.id);
     if (photoIds.length > 0) {
         throw createApiError(422, "unknown_photo", { photoIds });
     }
@@ -27,25 +27,25 @@ const applyItem = (item, user, { database, photoFilesById }) => {
 };
 
 const receiveItem = async ({ request, state, user }) => {
-    const { database, appliedItemIds } = state;
+    const { database, changedIdsByItemId } = state;
     const item = { ...(await request.json()), userId: user.id, createdAt: new Date().toISOString() };
     if (!getOutboxEntity(item)) {
         throw createApiError(422, "validation_failed");
     }
-    const previousRevision = database.getRevision();
-    const readChanges = () => {
-        const rows = database.listRows().filter(row => row.id === item.entityId || row.revision > previousRevision);
+    const readChanges = (changedIds = []) => {
+        const rows = database.listRows().filter(row => row.id === item.entityId || changedIds.includes(row.id));
         return createChangeSet(rows, user);
     };
-    if (!appliedItemIds.has(item.id)) {
+    if (!changedIdsByItemId.has(item.id)) {
+        const previousRevision = database.getRevision();
         try {
             applyItem(item, user, state);
         } catch (error) {
             throw error.status === 409 ? createApiError(409, error.code, readChanges()) : error;
         }
-        appliedItemIds.add(item.id);
+        changedIdsByItemId.set(item.id, database.listRows(previousRevision).map(row => row.id));
     }
-    return readChanges();
+    return readChanges(changedIdsByItemId.get(item.id));
 };
 
 export const OUTBOX_ROUTE = { method: "POST", pattern: /^\/outbox$/, handleRequest: receiveItem };

@@ -1,11 +1,13 @@
-import { createApiError } from "./createApiError";
+import { assertAccepted, createApiError } from "./createApiError";
 
-const uploadPhoto = async ({ request, state }) => {
+const uploadPhoto = async ({ request, state, user }) => {
     const form = await request.formData();
     const id = form.get("id");
     if (!state.photoFilesById.has(id)) {
         state.photoFilesById.set(id, form.get("file"));
+        state.uploaderIdsByPhotoId.set(id, user.id);
     }
+    assertAccepted(state.uploaderIdsByPhotoId.get(id) === user.id, 409, "already_exists");
     return { remoteKey: `${id}.jpg` };
 };
 

@@ -17,7 +17,7 @@ const SCOPE_PREDICATES = {
     userAccounts: (account, user) => isManager(user) && hasModule(user, "users"),
     templates: (template, user) => template.published || hasModule(user, "templates"),
     beatPlans: (plan, user) => isInPlanScope(plan.assigneeId, user),
-    visits: (visit, user) => !visit.cancelledAt && isInPlanScope(visit.assigneeId, user),
+    visits: (visit, user) => !visit.isRemoved && isInPlanScope(visit.assigneeId, user),
     checkIns: (checkIn, user) => isInPlanScope(checkIn.userId, user),
     audits: (audit, user) =>
         (hasModule(user, "audits") && audit.auditorId === user.id) ||

@@ -85,7 +85,7 @@ describe("Beat plan", () => {
         const phone = await openPlan({ visits: [visit] });
 
         phone.server.putRecords({
-            visits: [{ ...visit, cancelledAt: new Date().toISOString() }],
+            visits: [{ ...visit, isRemoved: true }],
         });
         await resumeApp(phone);
 
