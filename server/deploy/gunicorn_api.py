@@ -1,6 +1,8 @@
 """gunicorn settings of an API instance. `aislemark-api@.service` passes `--bind`."""
 
 import os
+from contextlib import suppress
+from typing import Any
 
 wsgi_app = "aislemark.app:create_app()"
 worker_class = "sync"
@@ -14,3 +16,12 @@ timeout = 600
 graceful_timeout = 600
 # The instances on a host would share one default path.
 control_socket_disable = True
+
+
+def post_request(_worker: object, request: Any) -> None:
+    """Discard the unread request body, which nginx has already buffered and limited.
+
+    Closing a socket with unread data resets it, and nginx then replaces a 401 or 413 with a 502.
+    """
+    with suppress(OSError):
+        request.body.read()
