@@ -10,7 +10,9 @@ import { useLocalRecord } from "./useLocalQuery";
 import { useServerQuery } from "./useServerQuery";
 
 export const findStoredPhoto = async (database, files, photoId) => {
-    const photo = await database.getRecord("photos", photoId);
+    const photo =
+        (await database.getRecord("photos", photoId)) ??
+        (await database.getRecord("cachedPhotos", photoId));
     return photo && (await files.hasFile(photo.path)) ? photo : null;
 };
 

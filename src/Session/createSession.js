@@ -11,6 +11,7 @@ import { startAlertBanners } from "./alertBanners";
 import { createQueryClient } from "./createQueryClient";
 import { keepStoreHistoryCurrent } from "./keepStoreHistoryCurrent";
 import { startLiveUpdates } from "./liveUpdates";
+import { startPhotoCache } from "./photoCache";
 import { registerPushToken } from "./registerPushToken";
 
 /** Opens the data of `userId` on `serverUrl`, and starts syncing it. */
@@ -50,6 +51,14 @@ export const createSession = async ({
         userId,
     });
     keepStoreHistoryCurrent({ client, database, syncEngine, userId });
+    const stopPhotoCache = startPhotoCache({
+        client,
+        database,
+        files: services.files,
+        directory: `photos/${accountKey}/cache`,
+        syncEngine,
+        userId,
+    });
     registerPushToken({ push: services.push, client, syncEngine });
     const alertBanner = createAlertBannerStore();
     const stopAlertBanners = startAlertBanners({
@@ -77,6 +86,7 @@ export const createSession = async ({
         recordView,
         stopAlertBanners,
         stopLiveUpdates,
+        stopPhotoCache,
         syncEngine,
         syncStatus,
     };
@@ -86,6 +96,7 @@ export const createSession = async ({
 export const closeSession = async session => {
     session.stopLiveUpdates();
     session.stopAlertBanners();
+    session.stopPhotoCache();
     const syncStopped = session.syncEngine.stopSync();
     session.client.close();
     await syncStopped;

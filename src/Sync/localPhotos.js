@@ -60,7 +60,16 @@ export const createLocalPhotos = ({ database, files, directory }) => {
 
         /** A photo has one owner, so reuse copies the file. Resolves the copy's ID. */
         copyPhoto: (photo, owner) =>
-            storePhoto(photo, owner, path => files.copyFile(photo.path, path)),
+            storePhoto(
+                // A `cachedPhotos` record has neither field, and the upload needs both.
+                {
+                    source: "gallery",
+                    takenAt: new Date().toISOString(),
+                    ...photo,
+                },
+                owner,
+                path => files.copyFile(photo.path, path),
+            ),
 
         removeUnusedPhotos: () =>
             database.updateRecords(async () => {
