@@ -68,6 +68,7 @@ export const useShareExport = () => {
         const uri = await downloadFile(files, {
             ...describeExportDownload(client, exportName, filters),
             fileName,
+            isShared: true,
         });
         await share.shareFile({
             uri,

@@ -11,7 +11,7 @@ import {
 } from "@dr.pogodin/react-native-fs";
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
-const REPORT_DIRECTORY = `${CachesDirectoryPath}/reports`;
+const SHARED_DIRECTORY = `${CachesDirectoryPath}/shared`;
 
 // The library strips "file://" but does not percent-decode.
 const convertUriToPath = uri =>
@@ -44,13 +44,19 @@ const removeIfPresent = async absolutePath => {
 };
 
 /**
- * Moves `absolutePath` to the temporary file `fileName`, deletes the previous report, and resolves
- * the URI. A report must outlive the share sheet: on Android, the receiving app reads it later.
+ * Deletes the previous shared file, and resolves the path of the next. A shared file must outlive
+ * the share sheet: on Android, the receiving app reads it later.
  */
-export const replaceReportFile = async (absolutePath, fileName) => {
-    const targetPath = getTemporaryPath(fileName, REPORT_DIRECTORY);
-    await removeIfPresent(REPORT_DIRECTORY);
+const prepareSharedPath = async fileName => {
+    const targetPath = getTemporaryPath(fileName, SHARED_DIRECTORY);
+    await removeIfPresent(SHARED_DIRECTORY);
     await createParentDirectory(targetPath);
+    return targetPath;
+};
+
+/** Moves `absolutePath` to the shared file `fileName`, and resolves its URI. */
+export const replaceSharedFile = async (absolutePath, fileName) => {
+    const targetPath = await prepareSharedPath(fileName);
     await moveFile(absolutePath, targetPath);
     return convertPathToUri(targetPath);
 };
@@ -81,8 +87,10 @@ export const files = {
     // Android's Image drops `headers` unless the source is an array.
     getRemoteImageSource: async ({ url, headers }) => [{ uri: url, headers }],
 
-    async downloadFile({ url, headers, fileName }) {
-        const targetPath = getTemporaryPath(fileName);
+    async downloadFile({ url, headers, fileName, isShared = false }) {
+        const targetPath = isShared
+            ? await prepareSharedPath(fileName)
+            : getTemporaryPath(fileName);
         const { statusCode } = await new Promise((resolve, reject) => {
             downloadFile({
                 fromUrl: url,

@@ -6,7 +6,7 @@ import {
     moveFile,
     unlink,
 } from "@dr.pogodin/react-native-fs";
-import { files, replaceReportFile } from "./files";
+import { files, replaceSharedFile } from "./files";
 
 jest.mock("@dr.pogodin/react-native-fs", () => ({
     CachesDirectoryPath: "/cache",
@@ -91,6 +91,20 @@ describe("remote files", () => {
         });
     });
 
+    it("replaces the previous shared file with an `isShared` download", async () => {
+        downloadFile.mockReturnValue({
+            promise: Promise.resolve({ statusCode: 200 }),
+        });
+
+        const { uri } = await files.downloadFile({
+            ...download,
+            isShared: true,
+        });
+
+        expect(unlink).toHaveBeenCalledWith("/cache/shared");
+        expect(uri).toBe("file:///cache/shared/audits.csv");
+    });
+
     it("rejects a download after a transport failure", async () => {
         downloadFile.mockReturnValue({
             promise: Promise.reject(new Error("Connection refused")),
@@ -109,22 +123,19 @@ describe("remote files", () => {
     });
 });
 
-describe("replaceReportFile", () => {
+describe("replaceSharedFile", () => {
     it.each([
-        [
-            "Store #4 100%.pdf",
-            "file:///cache/reports/Store%20%234%20100%25.pdf",
-        ],
-        ["24/7.pdf", "file:///cache/reports/24-7.pdf"],
+        ["Store #4 100%.pdf", "file:///cache/shared/Store%20%234%20100%25.pdf"],
+        ["24/7.pdf", "file:///cache/shared/24-7.pdf"],
     ])("resolves the file name %j to %s", async (fileName, expectedUri) => {
-        expect(await replaceReportFile("/tmp/1.pdf", fileName)).toBe(
+        expect(await replaceSharedFile("/tmp/1.pdf", fileName)).toBe(
             expectedUri,
         );
     });
 
     it("removes the previous report", async () => {
-        await replaceReportFile("/tmp/1.pdf", "audit.pdf");
+        await replaceSharedFile("/tmp/1.pdf", "audit.pdf");
 
-        expect(unlink).toHaveBeenCalledWith("/cache/reports");
+        expect(unlink).toHaveBeenCalledWith("/cache/shared");
     });
 });

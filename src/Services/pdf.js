@@ -1,6 +1,6 @@
 import { generatePDF } from "react-native-html-to-pdf";
 import { palette } from "../Config/theme";
-import { replaceReportFile } from "./files";
+import { replaceSharedFile } from "./files";
 
 const A4_POINTS = { width: 595, height: 842 };
 
@@ -19,6 +19,6 @@ export const pdf = {
             ...IOS_PAGE_OPTIONS,
         });
         // Android appends random digits to the library's own `fileName` option.
-        return { uri: await replaceReportFile(filePath, `${fileName}.pdf`) };
+        return { uri: await replaceSharedFile(filePath, `${fileName}.pdf`) };
     },
 };

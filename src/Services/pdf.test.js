@@ -1,11 +1,11 @@
 import { generatePDF } from "react-native-html-to-pdf";
-import { replaceReportFile } from "./files";
+import { replaceSharedFile } from "./files";
 import { pdf } from "./pdf";
 
 jest.mock("react-native-html-to-pdf", () => ({
     generatePDF: jest.fn(async () => ({ filePath: "/cache/PDF_4711.pdf" })),
 }));
-jest.mock("./files", () => ({ replaceReportFile: jest.fn() }));
+jest.mock("./files", () => ({ replaceSharedFile: jest.fn() }));
 
 const report = { html: "<p>Audit</p>", fileName: "audit" };
 
@@ -22,12 +22,12 @@ describe("pdf", () => {
     });
 
     it("renames the generated file to `fileName`", async () => {
-        replaceReportFile.mockResolvedValue("file:///cache/audit.pdf");
+        replaceSharedFile.mockResolvedValue("file:///cache/audit.pdf");
 
         expect(await pdf.createPdf(report)).toEqual({
             uri: "file:///cache/audit.pdf",
         });
-        expect(replaceReportFile).toHaveBeenCalledWith(
+        expect(replaceSharedFile).toHaveBeenCalledWith(
             "/cache/PDF_4711.pdf",
             "audit.pdf",
         );
