@@ -1,6 +1,16 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import {
+    CommonActions,
+    useNavigation,
+    usePreventRemove,
+} from "@react-navigation/native";
 import { useRef } from "react";
 import { useConfirm } from "../overlays/ConfirmProvider";
+
+/** Closes a form without its prompt, for a caller that has already asked the user. */
+export const CONFIRMED_GO_BACK_ACTION = {
+    ...CommonActions.goBack(),
+    payload: { isConfirmed: true },
+};
 
 /** Returns a function that resolves whether the user agrees to lose their input. */
 export const useConfirmDiscard = () => {
@@ -24,7 +34,11 @@ export const useUnsavedChangesPrompt = hasUnsavedChanges => {
     const confirmDiscard = useConfirmDiscard();
     const isSavedRef = useRef(false);
     usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-        if (isSavedRef.current || (await confirmDiscard())) {
+        if (
+            isSavedRef.current ||
+            data.action.payload?.isConfirmed ||
+            (await confirmDiscard())
+        ) {
             navigation.dispatch(data.action);
         }
     });

@@ -1,4 +1,4 @@
-import { countDaysBetween } from "../dates";
+import { addCalendarDays, countDaysBetween } from "../dates";
 import { listScheduleDates } from "./planSchedule";
 import { canCancelVisit } from "./visitSelection";
 
@@ -57,3 +57,17 @@ export const buildSelectionChange = (
                 : { date })),
     };
 };
+
+/** The inverse of `buildSelectionChange`. */
+export const createSelectionFormValues = (
+    visits,
+    { action, assigneeId = null, date = null, dayOffset },
+) => ({
+    action,
+    assigneeId,
+    date:
+        dayOffset === undefined
+            ? date
+            : addCalendarDays(visits[0].date, dayOffset),
+    keepsIntervals: date === null,
+});

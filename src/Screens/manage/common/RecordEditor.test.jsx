@@ -43,3 +43,14 @@ it("restores the server's record when a refused edit is discarded", async () => 
     expect(screen.getByText("Station Road")).toBeOnTheScreen();
     expect(screen.queryByText(/Market Square/)).toBeNull();
 });
+
+it("asks once before discarding a refused edit that was changed again", async () => {
+    await reopenRefusedStoreEdit();
+    await enterText("Name", "Lake View");
+
+    await pressButton("Discard my changes");
+    await pressButton("Discard");
+
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+    expect(screen.queryByText("Edit store")).toBeNull();
+});

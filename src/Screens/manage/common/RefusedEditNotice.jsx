@@ -1,5 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useConfirmDiscard } from "../../../Components/forms/useUnsavedChangesPrompt";
+import {
+    CONFIRMED_GO_BACK_ACTION,
+    useConfirmDiscard,
+} from "../../../Components/forms/useUnsavedChangesPrompt";
 import Notice from "../../../Components/Notice";
 import { getErrorMessage } from "../../../Domain/errorMessages";
 
@@ -30,7 +33,7 @@ const RefusedEditNotice = ({ edit, describeValues = () => ({}) }) => {
     const discardEdit = async () => {
         if (await confirmDiscard()) {
             await edit.discardRefusedEdit();
-            navigation.goBack();
+            navigation.dispatch(CONFIRMED_GO_BACK_ACTION);
         }
     };
 

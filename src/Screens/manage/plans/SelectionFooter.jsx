@@ -104,6 +104,7 @@ const SelectionFooter = ({ edit, view, visits }) => {
             {targetAction && !countError && (
                 <SelectionTargetSheet
                     action={targetAction}
+                    initialChange={edit.values}
                     view={view}
                     visits={visits}
                     onSave={saveChange}

@@ -6,7 +6,10 @@ import SelectField from "../../../Components/forms/SelectField";
 import BottomSheet from "../../../Components/overlays/BottomSheet";
 import ScreenFooter from "../../../Components/ScreenFooter";
 import { getCalendarDate } from "../../../Domain/dates";
-import { buildSelectionChange } from "../../../Domain/plans/planFormValues";
+import {
+    buildSelectionChange,
+    createSelectionFormValues,
+} from "../../../Domain/plans/planFormValues";
 import { previewSelection } from "../../../Domain/plans/planPreviews";
 import { formatCount } from "../../../Domain/text";
 import { useAssignees } from "../../../Queries/plans";
@@ -16,17 +19,25 @@ import { createNameOptions } from "./planDisplay";
 
 const ACTION_LABELS = { reassign: "Reassign", copy: "Copy" };
 
-/** Asks to whom and to which date `action` takes `visits`, then calls `onSave(change, addedCount)`. */
-const SelectionTargetSheet = ({ action, view, visits, onSave, onClose }) => {
+/**
+ * Asks to whom and to which date `action` takes `visits`, starting from the target of
+ * `initialChange`, then calls `onSave(change, addedCount)`.
+ */
+const SelectionTargetSheet = ({
+    action,
+    initialChange,
+    view,
+    visits,
+    onSave,
+    onClose,
+}) => {
     const now = useCurrentTime();
     const { data: assignees } = useAssignees();
     const { control, setValue } = useForm({
-        defaultValues: {
+        defaultValues: createSelectionFormValues(visits, {
+            ...initialChange,
             action,
-            assigneeId: null,
-            date: null,
-            keepsIntervals: true,
-        },
+        }),
     });
     const values = useWatch({ control });
     const change = useMemo(

@@ -165,6 +165,16 @@ it("keeps an audited visit when its plan is deleted", async () => {
     expect(listServerStoreNames(phone, auditor)).toEqual(["Airport Road"]);
 });
 
+const reassignAllVisits = async () => {
+    await pressButton("Select visits");
+    await pressButton("Select all");
+    await pressButton(/^Change \d+ visit/);
+    await pressButton(/^Reassign/);
+    await pressButton(/^To auditor/);
+    await pressRole("radio", "Karthik Iyer");
+    await pressButton("Reassign");
+};
+
 describe("a selection", () => {
     it("reassigns the visits that have not started", async () => {
         const { phone, colleague } = await openPlanDay([
@@ -172,18 +182,28 @@ describe("a selection", () => {
             "planned",
             "planned",
         ]);
-        await pressButton("Select visits");
-        await pressButton("Select all");
 
-        await pressButton("Change 2 visits");
-        await pressButton(/^Reassign/);
-        await pressButton(/^To auditor/);
-        await pressRole("radio", "Karthik Iyer");
-        await pressButton("Reassign");
+        await reassignAllVisits();
 
         expect(listServerStoreNames(phone, colleague)).toEqual([
             "Lake View",
             "Temple Street",
+        ]);
+    });
+
+    it("reopens with its target after a refusal", async () => {
+        const { phone, colleague } = await openPlanDay(["planned"]);
+        phone.server.setMode("refusing");
+        await reassignAllVisits();
+        phone.server.setMode("online");
+
+        await pressButton("Review");
+        await pressButton("Change 1 visit");
+        await pressButton(/^Reassign/);
+        await pressButton("Reassign");
+
+        expect(listServerStoreNames(phone, colleague)).toEqual([
+            "Airport Road",
         ]);
     });
 
