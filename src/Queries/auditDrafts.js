@@ -148,5 +148,3 @@ export const useSubmitAuditDraft = () => {
         );
     };
 };
-
-export const useDeleteAuditDraft = () => useSession().drafts.deleteDraft;

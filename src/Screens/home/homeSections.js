@@ -4,6 +4,7 @@ import AttentionCard from "../audits/AttentionCard";
 import ReviewQueueSection from "../review/queue/ReviewQueueSection";
 import MyTicketsSection from "../tickets/MyTicketsSection";
 import TodayVisitsCard from "../visits/TodayVisitsCard";
+import InaccessibleDraftNotices from "./InaccessibleDraftNotices";
 import WorkTilesCard from "./WorkTilesCard";
 import OverviewCard from "./manager/OverviewCard";
 import SetUpCard from "./manager/SetUpCard";
@@ -51,6 +52,7 @@ const HOME_SECTIONS = [
     },
     { key: "workTiles", Section: WorkTilesCard },
     { key: "attention", Section: AttentionCard, modules: ["audits"] },
+    { key: "inaccessibleDrafts", Section: InaccessibleDraftNotices },
 ];
 
 export const getHomeSections = user =>

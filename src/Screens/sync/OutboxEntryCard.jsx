@@ -11,6 +11,7 @@ import { space, textStyles } from "../../Config/theme";
 import { formatDateTime } from "../../Domain/dates";
 import { isConflicted, needsAttention } from "../../Domain/outboxOrder";
 import { formatCount, joinDetails } from "../../Domain/text";
+import { useCurrentUser } from "../../Queries/session";
 import {
     useDiscardItem,
     useRetryItem,
@@ -34,6 +35,7 @@ const describeProgress = ({ item, photos }) => {
 const OutboxEntryCard = ({ entry }) => {
     const { item, description, photos, blockingTitle } = entry;
     const navigation = useNavigation();
+    const user = useCurrentUser();
     const requestConfirmation = useConfirm();
     const retryItem = useRetryItem();
     const discardItem = useDiscardItem();
@@ -42,7 +44,7 @@ const OutboxEntryCard = ({ entry }) => {
         item.photoIds.some(id => status.uploadingPhotoIds.includes(id)),
     );
     const hasFailed = needsAttention(item, photos);
-    const correctionRoute = hasFailed && getCorrectionRoute(item);
+    const correctionRoute = hasFailed && getCorrectionRoute(item, user);
     const errorMessages = getEntryErrorMessages(entry);
 
     const correctItem = async () => {

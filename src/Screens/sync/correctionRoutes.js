@@ -1,3 +1,4 @@
+import { hasModule } from "../../Domain/access";
 import { TICKET_CORRECTION_ROUTE_GETTERS } from "../tickets/ticketCorrectionRoutes";
 
 /**
@@ -36,5 +37,26 @@ const CORRECTION_ROUTE_GETTERS = {
     }),
 };
 
-export const getCorrectionRoute = item =>
-    CORRECTION_ROUTE_GETTERS[item.entity]?.(item);
+const MODULES_BY_ROUTE_NAME = {
+    AuditRun: "audits",
+    AuditSummary: "audits",
+    QcReview: "qc",
+    TicketDetail: "tickets",
+    TicketEdit: "tickets",
+    TicketForm: "tickets",
+    TicketNote: "tickets",
+    UserForm: "users",
+    OrganisationSettings: "users",
+    StoreForm: "stores",
+    TemplateEditor: "templates",
+    PlanForm: "beat_plans",
+    VisitSelection: "beat_plans",
+};
+
+/** Returns undefined if `item` has no correction screen, or if `user` has lost that screen's module. */
+export const getCorrectionRoute = (item, user) => {
+    const route = CORRECTION_ROUTE_GETTERS[item.entity]?.(item);
+    return route && hasModule(user, MODULES_BY_ROUTE_NAME[route.name])
+        ? route
+        : undefined;
+};

@@ -5,10 +5,8 @@ import { useConfirm } from "../../../Components/overlays/ConfirmProvider";
 import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import { isFixDraft, listEditableAnswers } from "../../../Domain/audits/draft";
 import { formatCount } from "../../../Domain/text";
-import {
-    useDeleteAuditDraft,
-    useSubmitAuditDraft,
-} from "../../../Queries/auditDrafts";
+import { useSubmitAuditDraft } from "../../../Queries/auditDrafts";
+import { useDeleteDraft } from "../../../Queries/drafts";
 
 /** Returns the two actions that end a draft: `submitAudit` and `deleteDraft`. */
 export const useDraftActions = ({ editor, showInvalidQuestions }) => {
@@ -16,7 +14,7 @@ export const useDraftActions = ({ editor, showInvalidQuestions }) => {
     const requestConfirmation = useConfirm();
     const showSnackbar = useSnackbar();
     const submitAuditDraft = useSubmitAuditDraft();
-    const deleteAuditDraft = useDeleteAuditDraft();
+    const deleteAuditDraft = useDeleteDraft();
     const markSaved = useUnsavedChangesPrompt(
         useStore(editor, state => state.saveError !== null),
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Notice from "../../../Components/Notice";
 import { space } from "../../../Config/theme";
 import { getErrorMessage } from "../../../Domain/errorMessages";
+import { useCurrentUser } from "../../../Queries/session";
 import { useOutboxEntries } from "../../../Queries/sync";
 import { getCorrectionRoute } from "../../sync/correctionRoutes";
 
@@ -11,6 +12,7 @@ const SYNC_CENTER_ROUTE = { name: "SyncCenter" };
 /** One notice for each refused outbox item, leading to its form. `entities` and `entityId` filter them. */
 const RefusedEditList = ({ entities, entityId }) => {
     const navigation = useNavigation();
+    const user = useCurrentUser();
     const { data: entries = [] } = useOutboxEntries();
     const refusedEntries = entries.filter(
         ({ item }) =>
@@ -24,7 +26,8 @@ const RefusedEditList = ({ entities, entityId }) => {
 
     const openCorrection = item => {
         const { name, params } =
-            (!item.draftId && getCorrectionRoute(item)) || SYNC_CENTER_ROUTE;
+            (!item.draftId && getCorrectionRoute(item, user)) ||
+            SYNC_CENTER_ROUTE;
         navigation.navigate(name, params);
     };
 
