@@ -39,6 +39,7 @@ IMPORT_EMPTY = ErrorType(422, "import_empty")
 IMPORT_INVALID_QUOTES = ErrorType(422, "import_invalid_quotes")
 IMPORT_TOO_MANY_COLUMNS = ErrorType(422, "import_too_many_columns")
 IMPORT_TOO_MANY_ROWS = ErrorType(422, "import_too_many_rows")
+IMPORT_UNKNOWN_ENCODING = ErrorType(422, "import_unknown_encoding")
 IMPORT_UNREADABLE = ErrorType(422, "import_unreadable")
 IMPORT_WORKBOOK_TOO_LARGE = ErrorType(422, "import_workbook_too_large")
 

@@ -46,7 +46,7 @@ const useSendFile = file => {
 };
 
 /**
- * Previews `file` with `settings`, `{ sheetName?, mapping? }`. Unlike `useServerQuery` it does not
+ * Previews `file` with `settings`, `{ sheetName?, encoding?, mapping? }`. Unlike `useServerQuery` it does not
  * repeat after a pull, because each request uploads the file.
  */
 export const useImportPreview = (file, settings) => {

@@ -9,6 +9,7 @@ from aislemark.errors import ApiError
 from aislemark.limits import MAX_IMPORT_BYTES
 from aislemark.schemas import normalise_email
 from aislemark.store_import.cells import STORE_FIELDS
+from aislemark.store_import.csv_reader import SELECTABLE_ENCODINGS
 from aislemark.store_import.headers import ColumnMapping
 from aislemark.store_import.parsing import parse_rows, read_table, resolve_mapping
 from aislemark.store_import.rejections import RejectionCause
@@ -63,6 +64,9 @@ def format_counts(plan: ImportPlan) -> str:
 def print_mapping(table: Table, mapping: ColumnMapping) -> None:
     if len(table.sheet_names) > 1:
         click.echo(f"Sheet {table.sheet_name!r} of {table.sheet_names}", err=True)
+    if table.encoding and (samples := table.list_encoding_samples()):
+        message = f"Encoding {table.encoding} gives {samples}. If that is garbled, pass --encoding."
+        click.echo(message, err=True)
     for field, indexes in mapping.items():
         labels = " + ".join(map(table.get_column_label, indexes))
         click.echo(f"{field}: {labels or '(no column)'}", err=True)
@@ -87,6 +91,11 @@ def print_preview(plan: ImportPlan) -> None:
 )
 @click.option("--sheet", "sheet_name", help="The XLSX sheet. Default: the best match.")
 @click.option(
+    "--encoding",
+    type=click.Choice(SELECTABLE_ENCODINGS),
+    help="The CSV encoding. Default: UTF-8 or UTF-16 if the file is valid in it, else cp1252.",
+)
+@click.option(
     "--column",
     "column_options",
     metavar="FIELD=HEADER",
@@ -100,6 +109,7 @@ def import_stores_command(
     file: BinaryIO,
     member: str,
     sheet_name: str | None,
+    encoding: str | None,
     column_options: tuple[str, ...],
     dry_run: bool,
     is_confirmed: bool,
@@ -107,7 +117,7 @@ def import_stores_command(
     """Upsert stores by code from a CSV or XLSX FILE. The exit status is 1 if a row is rejected."""
     organisation_id = find_organisation_id(member)
     try:
-        table = read_table(file.read(MAX_IMPORT_BYTES + 1), sheet_name)
+        table = read_table(file.read(MAX_IMPORT_BYTES + 1), sheet_name, encoding)
     except ApiError as error:
         raise click.ClickException(error.message) from error
     mapping = resolve_mapping(table, parse_column_options(table, column_options))

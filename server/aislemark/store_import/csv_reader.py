@@ -2,12 +2,13 @@
 
 import csv
 from collections.abc import Iterator
+from dataclasses import replace
 from io import StringIO
 from statistics import median_low
 
 from charset_normalizer import from_bytes
 
-from aislemark.errors import IMPORT_INVALID_QUOTES, IMPORT_UNREADABLE, ApiError
+from aislemark.errors import IMPORT_INVALID_QUOTES, IMPORT_UNKNOWN_ENCODING, ApiError
 from aislemark.store_import.table import (
     HEADER_SEARCH_ROW_COUNT,
     Table,
@@ -17,7 +18,13 @@ from aislemark.store_import.table import (
 )
 
 # Unrestricted, the library reads most short Windows-1252 files as another code page.
-ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DETECTED_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+# Covers every Windows code page, in which Excel saves a CSV file by default.
+SELECTABLE_ENCODINGS = [
+    *DETECTED_ENCODINGS,
+    *("cp1250", "cp1251", "cp1253", "cp1254", "cp1255", "cp1256", "cp1257", "cp1258"),
+    *("cp874", "cp932", "cp949", "cp950", "gb18030"),
+]
 # The comma is last, so it loses a tie: it also occurs in addresses and decimal numbers.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LENGTH = 64 * 1024
@@ -50,11 +57,14 @@ def parse_records(text: str, delimiter: str) -> Iterator[list[str]]:
         ) from error
 
 
-def read_csv(content: bytes) -> Table:
-    match = from_bytes(content, cp_isolation=ENCODINGS).best()
+def read_csv(content: bytes, encoding: str | None = None) -> Table:
+    encodings = [encoding] if encoding else DETECTED_ENCODINGS
+    # An empty sample disables the plausibility score, which can rank cp1252 above valid UTF-8.
+    match = from_bytes(
+        content, steps=1, chunk_size=0, cp_isolation=encodings, preemptive_behaviour=False
+    ).best()
     if match is None:
-        message = "The file is neither XLSX nor CSV in UTF-8, UTF-16 or Windows-1252."
-        raise ApiError(IMPORT_UNREADABLE, message)
+        raise ApiError(IMPORT_UNKNOWN_ENCODING, f"The file is neither XLSX nor CSV in {encodings}.")
     text = str(match)
     delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
-    return build_table(parse_records(text, delimiter))
+    return replace(build_table(parse_records(text, delimiter)), encoding=match.encoding)

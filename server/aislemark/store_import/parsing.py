@@ -43,14 +43,14 @@ class ParsedRows:
     rejections: list[Rejection]
 
 
-def read_table(content: bytes, sheet_name: str | None = None) -> Table:
+def read_table(content: bytes, sheet_name: str | None = None, encoding: str | None = None) -> Table:
     if len(content) > MAX_IMPORT_BYTES:
         raise ApiError(PAYLOAD_TOO_LARGE, f"The file has over {MAX_IMPORT_BYTES} bytes.")
     if content.startswith(OLE_SIGNATURE):
         raise ApiError(IMPORT_UNREADABLE, "The file is legacy XLS or has a password.")
-    return (
-        read_xlsx(content, sheet_name) if content.startswith(ZIP_SIGNATURE) else read_csv(content)
-    )
+    if content.startswith(ZIP_SIGNATURE):
+        return read_xlsx(content, sheet_name)
+    return read_csv(content, encoding)
 
 
 def resolve_mapping(table: Table, overrides: ColumnMapping) -> ColumnMapping:

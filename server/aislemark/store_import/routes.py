@@ -27,7 +27,7 @@ MULTIPART_OVERHEAD_BYTES = 64 * 1024
 def read_uploaded_table() -> tuple[Table, ColumnMapping]:
     request.max_content_length = MAX_IMPORT_BYTES + MULTIPART_OVERHEAD_BYTES
     body = load_multipart_body(REQUEST_SCHEMA)
-    table = read_table(body["file"].read(), body["sheet_name"])
+    table = read_table(body["file"].read(), body["sheet_name"], body["encoding"])
     return table, resolve_mapping(table, body["mapping"])
 
 
@@ -51,6 +51,8 @@ def preview_import() -> dict[str, Any]:
     return summarise_plan(plan) | {
         "sheet_name": table.sheet_name,
         "sheet_names": table.sheet_names,
+        "encoding": table.encoding,
+        "encoding_samples": table.list_encoding_samples(),
         "columns": [
             {"label": table.get_column_label(index), "samples": table.list_samples(index)}
             for index in range(len(table.headers))

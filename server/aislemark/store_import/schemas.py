@@ -7,6 +7,7 @@ from aislemark.json_limits import check_json_limits
 from aislemark.multipart import UploadedFile
 from aislemark.schemas import BaseSchema, convert_to_camel_case
 from aislemark.store_import.cells import STORE_FIELDS
+from aislemark.store_import.csv_reader import SELECTABLE_ENCODINGS
 from aislemark.store_import.rejections import RejectionCause
 from aislemark.stores.schemas import StoreValuesSchema
 
@@ -48,6 +49,7 @@ class FieldKey(fields.String):
 class StoreImportRequestSchema(BaseSchema):
     file = UploadedFile(required=True)
     sheet_name = fields.String(load_default=None)
+    encoding = fields.String(load_default=None, validate=validate.OneOf(SELECTABLE_ENCODINGS))
     # Zero-based column indexes. An absent field is matched by its header; an empty list skips it.
     mapping = JsonPart(ColumnMappingSchema, load_default=dict)
 
@@ -75,6 +77,8 @@ class ImportColumnSchema(BaseSchema):
 class StoreImportPreviewSchema(ImportSummarySchema):
     sheet_name = fields.String(required=True, allow_none=True)
     sheet_names = fields.List(fields.String(), required=True)
+    encoding = fields.String(required=True, allow_none=True)
+    encoding_samples = fields.List(fields.String(), required=True)
     columns = fields.List(fields.Nested(ImportColumnSchema), required=True)
     mapping = fields.Nested(ColumnMappingSchema, required=True)
     sample_stores = fields.List(fields.Nested(StoreValuesSchema), required=True)

@@ -36,14 +36,23 @@ class Table:
     rows: list[Row]
     sheet_name: str | None = None
     sheet_names: Sequence[str] = ()
+    # None for XLSX.
+    encoding: str | None = None
 
     def get_column_label(self, index: int) -> str:
         header = " ".join(self.headers[index].split())[:MAX_HEADER_LENGTH]
         return header or f"Column {get_column_letter(index + 1)}"
 
     def list_samples(self, index: int) -> list[str]:
-        values = filter(None, (row.cells[index] for row in self.rows))
-        return [value[:MAX_EXCERPT_LENGTH] for value in islice(values, SAMPLE_COUNT)]
+        return list_excerpts(filter(None, (row.cells[index] for row in self.rows)))
+
+    def list_encoding_samples(self) -> list[str]:
+        """Return the first cells with non-ASCII text, which a wrong `encoding` garbles."""
+        return list_excerpts(cell for row in self.rows for cell in row.cells if not cell.isascii())
+
+
+def list_excerpts(values: Iterable[str]) -> list[str]:
+    return [value[:MAX_EXCERPT_LENGTH] for value in islice(values, SAMPLE_COUNT)]
 
 
 def collect_rows(records: Iterable[list[str]], max_row_count: int) -> list[Row]:

@@ -50,6 +50,22 @@ def test_non_latin_name_is_kept(name):
     assert parse_values(build_csv(HEADER, f"1,{name},9.9,78.1"))[0]["name"] == name
 
 
+@pytest.mark.parametrize("name", ["Main\u200b", "\u200b\u200b\u200bA", "Ã©", "é charset=cp1252"])
+@pytest.mark.parametrize("prefix", ["", "\u200b"])
+def test_valid_utf_8_is_never_read_as_a_code_page(name, prefix):
+    assert read_table(build_csv(f"{prefix}Code,Name", f"1,{name}")).encoding == "utf_8"
+
+
+@pytest.mark.parametrize(
+    ("encoding", "name"),
+    [("cp1250", "Łódź"), ("cp1251", "Магазин"), ("cp932", "東京駅前店"), ("gb18030", "北京朝阳店")],
+)
+def test_selected_encoding_overrides_the_detection(encoding, name):
+    table = read_table(f"Code,Name\n1,{name}".encode(encoding), encoding=encoding)
+
+    assert table.rows[0].cells == ["1", name]
+
+
 @pytest.mark.parametrize("first_lines", [[], ["Магазины", "Шифр,Название,Широта,Долгота"]])
 def test_file_with_an_absent_or_unknown_header_is_read_through_the_mapping(first_lines):
     content = build_csv(*first_lines, ROW)

@@ -39,6 +39,16 @@ def test_rejected_row_is_printed_and_fails_the_command(run_command):
     assert result.exit_code == 1
 
 
+@pytest.mark.parametrize(
+    ("options", "expected_text"),
+    [([], "cp1252 gives ['Ìèð']"), (["--encoding", "cp1251"], "cp1251 gives ['Мир']")],
+)
+def test_preview_prints_the_encoding_with_a_sample(run_command, options, expected_text):
+    content = "Code,Name,Lat,Lng\nA1,Мир,9.9,78.1".encode("cp1251")
+
+    assert expected_text in run_command(content, "--dry-run", *options).stderr
+
+
 def test_column_option_maps_an_unknown_header(run_command, organisation_id):
     run_command(UNKNOWN_HEADER_CONTENT, "--column", "code=SAP key", "--yes")
 

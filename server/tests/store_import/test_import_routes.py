@@ -1,4 +1,5 @@
 from datetime import timedelta
+from io import BytesIO
 
 import pytest
 from sqlalchemy import select
@@ -53,6 +54,18 @@ def test_response_has_the_counts_and_each_rejection(client, path):
 @pytest.mark.parametrize("path", [PREVIEW_PATH, IMPORT_PATH])
 def test_request_without_the_stores_module_returns_403(sign_in, path):
     assert upload_file(sign_in(UserFactory()), path, CONTENT).status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("form", "expected_values"),
+    [({}, ("cp1252", ["Ìèð"])), ({"encoding": "cp1251"}, ("cp1251", ["Мир"]))],
+)
+def test_preview_has_the_encoding_and_its_samples(client, form, expected_values):
+    file = BytesIO(f"{HEADER}\nA1,Мир,9.9,78.1".encode("cp1251"))
+
+    body = client.post(PREVIEW_PATH, data={"file": (file, "stores.csv"), **form}).json
+
+    assert (body["encoding"], body["encodingSamples"]) == expected_values
 
 
 def test_preview_writes_nothing(client, organisation_id):

@@ -23,6 +23,8 @@ export const getImportErrorMessage = error =>
         import_too_many_columns: `This file has more than ${MAX_IMPORT_COLUMN_COUNT} columns. Remove the ones you don't need.`,
         import_workbook_too_large: `This workbook unpacks to more than ${formatMegabytes(MAX_IMPORT_EXPANDED_BYTES)} or has millions of cells. Save just the store list as CSV.`,
         import_empty: "This file has no stores in it.",
+        import_unknown_encoding:
+            "This file's text can't be read. Choose its encoding below, or save it as Excel (.xlsx) or CSV UTF-8.",
         import_unreadable:
             "This file can't be read. Save it as Excel (.xlsx) without a password, or as CSV UTF-8.",
         import_invalid_quotes: `Row ${error.details?.rowNumber} has a stray or unclosed quotation mark. Fix it and choose the file again.`,

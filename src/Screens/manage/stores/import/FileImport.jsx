@@ -15,6 +15,7 @@ import {
     useStoreImport,
 } from "../../../../Queries/storeImports";
 import { useSyncStatus } from "../../../../Queries/sync";
+import EncodingCard from "./EncodingCard";
 import ImportOutcome from "./ImportOutcome";
 import ImportPreview from "./ImportPreview";
 
@@ -116,6 +117,12 @@ const FileImport = ({ file, onPickFile }) => {
                         />
                     ) : (
                         <Skeleton />
+                    )}
+                    {error?.code === "import_unknown_encoding" && (
+                        <EncodingCard
+                            settings={settings}
+                            onChange={setSettings}
+                        />
                     )}
                 </ScreenScroll>
             )}

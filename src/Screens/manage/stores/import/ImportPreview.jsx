@@ -10,6 +10,7 @@ import { formatCoordinates } from "../../../../Domain/stores/coordinates";
 import { IMPORT_FIELDS } from "../../../../Domain/stores/importFields";
 import { joinDetails } from "../../../../Domain/text";
 import ColumnField from "./ColumnField";
+import EncodingCard from "./EncodingCard";
 import ImportCounts from "./ImportCounts";
 import RejectionsCard from "./RejectionsCard";
 
@@ -49,6 +50,14 @@ const ImportPreview = ({ preview, settings, onChange }) => {
                     />
                 </Card>
             )}
+            {Boolean(preview.encoding) &&
+                preview.encodingSamples.length > 0 && (
+                    <EncodingCard
+                        preview={preview}
+                        settings={settings}
+                        onChange={onChange}
+                    />
+                )}
             {preview.mapping.code.length > 0 ? (
                 <>
                     <Card title="What will change">

@@ -101,6 +101,27 @@ it("previews again with another sheet", async () => {
     expect(sentForms.at(-1).get("sheetName")).toBe("South");
 });
 
+it("shows how an assumed encoding reads the file", async () => {
+    await openPreview({
+        body: { ...PREVIEW, encoding: "cp1252", encodingSamples: ["Ìèð"] },
+    });
+
+    expect(screen.getByText("Check the letters")).toBeOnTheScreen();
+    expect(screen.getByText("Ìèð")).toBeOnTheScreen();
+});
+
+it("previews an undecodable file again with the selected encoding", async () => {
+    const { sentForms } = await openPreview({
+        body: { code: "import_unknown_encoding" },
+        status: 422,
+    });
+
+    await pressButton(/^Text encoding/);
+    await pressElement(screen.getByRole("radio", { name: /^Cyrillic/ }));
+
+    expect(sentForms.at(-1).get("encoding")).toBe("cp1251");
+});
+
 it("disables the import until the code has a column", async () => {
     await openPreview({
         body: { ...PREVIEW, mapping: { ...PREVIEW.mapping, code: [] } },
