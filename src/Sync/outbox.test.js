@@ -55,6 +55,20 @@ it("rejects when storage is full", async () => {
     ).rejects.toMatchObject({ code: "storage_failed" });
 });
 
+it("sends earlier work after storage was full", async () => {
+    const photoIds = await enqueueTicket(
+        { session, services, store },
+        { photoCount: 1 },
+    );
+    services.createStorage.setWriteError(new Error("Disk full"));
+    await syncInMode("online");
+
+    services.createStorage.setWriteError(null);
+    await advanceTime(32_000);
+
+    expect(server.database.getRecords("tickets")).toMatchObject([{ photoIds }]);
+});
+
 it("sends a failed item after Retry", async () => {
     await enqueueStoreUpdate(session, store.id, { name: "Renamed" });
     const [item] = await syncInMode("refusing");

@@ -73,7 +73,7 @@ export const createOutboxSender = ({
             : recordAttempt(item, error, "failed");
     };
 
-    // The records are written before the item is removed, so a crash in between causes a replay.
+    // The item is never removed before its records are stored, so a crash only causes a replay.
     const acknowledgeItem = (item, { records, removedIds }) =>
         storeServerChanges(database, {
             records,
