@@ -1,8 +1,10 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import update
 
+from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.organisations.models import Organisation
 from aislemark.sync import pull
@@ -134,3 +136,21 @@ def test_change_without_begin_write_raises():
 
     with pytest.raises(RuntimeError, match="without begin_write"):
         db.session.flush()
+
+
+def test_users_with_equal_permissions_pull_their_own_records(sign_in):
+    users = UserFactory.create_batch(2)
+    tickets = [TicketFactory(raiser=user) for user in users]
+
+    pulled_ids = [sign_in(user).pull_ids("tickets") for user in users]
+
+    assert pulled_ids == [[str(ticket.id)] for ticket in tickets]
+
+
+def test_retention_follows_the_time_of_each_pull(client, user, time_machine):
+    ticket = TicketFactory(raiser=user, closed_at=get_current_time() - timedelta(days=29))
+    earlier_ids = client.pull_ids("tickets")
+
+    time_machine.move_to(get_current_time() + timedelta(days=2))
+
+    assert (earlier_ids, client.pull_ids("tickets")) == ([str(ticket.id)], [])
