@@ -1,7 +1,9 @@
 """Correlated subqueries that select an audit's related records as JSON objects."""
 
+from datetime import datetime
 from itertools import chain
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select, update
 from sqlalchemy.orm import aliased
@@ -39,8 +41,9 @@ def select_previous_audit() -> ScalarSelect[Any]:
     previous = aliased(Audit)
     previous_template = aliased(Template)
     family_id = select(Template.family_id).where(Template.id == Audit.template_id).correlate(Audit)
-    return (
-        select(build_json_object(previous, PreviousAuditSchema))
+    # The search reads only an index, since it skips every audit of the store's other templates.
+    previous_id = (
+        select(previous.id)
         .join_from(previous, previous_template, previous_template.id == previous.template_id)
         .where(
             previous.store_id == Audit.store_id,
@@ -51,15 +54,21 @@ def select_previous_audit() -> ScalarSelect[Any]:
         .order_by(previous.submitted_at.desc())
         .limit(1)
         .correlate(Audit)
+    )
+    found_audit = aliased(Audit)
+    return (
+        select(build_json_object(found_audit, PreviousAuditSchema))
+        .where(found_audit.id == previous_id.scalar_subquery())
+        .correlate(Audit)
         .scalar_subquery()
     )
 
 
-def restamp_later_audits(write: Write, audit: Audit) -> None:
-    """Put the audits whose `previousAudit` may be `audit` in the next delta."""
+def restamp_later_audits(write: Write, store_id: UUID, submitted_at: datetime) -> None:
+    """Put the store's audits after `submitted_at` in the next delta, for their `previousAudit`."""
     parameters = {
         "revision": write.revision,
-        "changed_store_id": audit.store_id,
-        "changed_submitted_at": audit.submitted_at,
+        "changed_store_id": store_id,
+        "changed_submitted_at": submitted_at,
     }
     db.session.connection().execute(RESTAMP_LATER_AUDITS, parameters)

@@ -38,7 +38,12 @@ class Audit(ReplicatedRecord):
         create_revision_index(__tablename__),
         Index(None, "organisation_id", "submitted_at"),
         Index(None, "auditor_id", "submitted_at"),
-        Index(None, "store_id", "submitted_at", postgresql_include=["template_id", "archived_at"]),
+        Index(
+            None,
+            "store_id",
+            "submitted_at",
+            postgresql_include=["id", "template_id", "archived_at"],
+        ),
         Index(
             "ix_audits_unfinished",
             "organisation_id",

@@ -1,8 +1,9 @@
 """Payloads of the audit outbox items."""
 
+from contextlib import suppress
 from typing import Any
 
-from marshmallow import fields, validate
+from marshmallow import ValidationError, fields, validate
 
 from aislemark.audits.models import AnswerValue
 from aislemark.limits import MAX_NOTE_LENGTH, MAX_QUESTION_COUNT
@@ -20,13 +21,12 @@ class AnswerInputSchema(BaseSchema):
     photo_ids = PhotoIds(required=True)
 
 
-def is_value_only_answer(answer: object) -> bool:
+def is_answer_without_photos(answer: object) -> bool:
     return (
         isinstance(answer, dict)
         and answer.keys() == ANSWER_KEYS
         and isinstance(answer["questionId"], str)
         and answer["value"] in ANSWER_VALUES
-        and answer["comment"] is None
         and answer["photoIds"] == []
     )
 
@@ -37,12 +37,17 @@ class AnswerInput(fields.Nested):
     def __init__(self) -> None:
         super().__init__(AnswerInputSchema)
 
-    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> JsonObject:
-        # Most answers have no comment or photo, and skip the cost of a schema load. Their
-        # `questionId` is checked against the template, like every other.
-        if is_value_only_answer(value):
-            return dict(value)
-        answer = self.schema.dump(super()._deserialize(value, *args, **kwargs))
+    def deserialize(self, value: Any, *args: Any, **kwargs: Any) -> JsonObject:
+        # Most answers have no photo, and skip the cost of a schema load. Their `questionId` is
+        # checked against the template, like every other.
+        if is_answer_without_photos(value):
+            if value["comment"] is None:
+                return dict(value)
+            # The schema load below reports an invalid comment under its key.
+            with suppress(ValidationError):
+                comment = self.schema.fields["comment"].deserialize(value["comment"])
+                return {**value, "comment": comment or None}
+        answer = self.schema.dump(super().deserialize(value, *args, **kwargs))
         return {**answer, "comment": answer["comment"] or None}
 
 

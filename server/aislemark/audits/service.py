@@ -1,8 +1,9 @@
 """Applies the audit outbox items: submission, resubmission and archiving."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
+from typing import Any
 
-from sqlalchemy import and_, bindparam, exists, func, select
+from sqlalchemy import Row, and_, bindparam, exists, func, insert, select, update
 
 from aislemark import errors
 from aislemark.access.roles import Module
@@ -25,16 +26,21 @@ MAX_AUDIT_DURATION = timedelta(days=30)
 PENDING_REVIEW: JsonObject = {"qcState": QcState.PENDING, "qcReason": None}
 REVISION_KEYS = ("value", "comment", "photoIds", "qcReason")
 
-# One statement, because it runs inside the organisation's write lock.
-SELECT_SUBMISSION_RECORDS = (
+# A submission holds the organisation's write lock, so it reads once and avoids the ORM's flush.
+SELECT_SUBMISSION_VISIT = (
     select(
-        Visit,
-        CheckIn,
-        Template,
-        exists().where(Audit.visit_id == Visit.id),
+        Visit.id,
+        Visit.assignee_id,
+        Visit.store_id,
+        Visit.starts_at,
+        Visit.ends_at,
+        CheckIn.clock_skew_seconds.label("check_in_skew_seconds"),
+        Template.version.label("template_version"),
+        Template.categories,
+        exists().where(Audit.visit_id == Visit.id).label("has_audit"),
         select(func.max(Audit.submitted_at))
         .where(Audit.store_id == Visit.store_id)
-        .scalar_subquery(),
+        .label("store_last_audited_at"),
     )
     .select_from(Visit)
     .outerjoin(
@@ -51,37 +57,33 @@ SELECT_SUBMISSION_RECORDS = (
     )
     .where(Visit.id == bindparam("visit_id"), Visit.organisation_id == bindparam("organisation_id"))
 )
+INSERT_AUDIT = insert(Audit)
+UPDATE_VISIT = update(Visit).where(Visit.id == bindparam("visit_id"))
 
 
-def load_submission_records(
-    context: OutboxContext, payload: Payload
-) -> tuple[Visit, CheckIn, Template, datetime | None]:
-    """Return the referenced records, and the store's latest `submitted_at` if it has an audit.
-
-    A cancelled visit or an archived template is accepted: the audit may predate the change.
-    """
+def read_submission_visit(context: OutboxContext, payload: Payload) -> Row[*tuple[Any, ...]]:
+    """A cancelled visit or an archived template is accepted: the audit may predate the change."""
     ids = {key: payload[key] for key in ("visit_id", "check_in_id", "template_id")}
     parameters = {**ids, "organisation_id": context.actor.organisation_id}
-    row = db.session.execute(SELECT_SUBMISSION_RECORDS, parameters).first()
-    if row is None:
+    visit = db.session.connection().execute(SELECT_SUBMISSION_VISIT, parameters).first()
+    if visit is None:
         raise ApiError(errors.NOT_FOUND, f"Visit {ids['visit_id']} does not exist.")
-    visit, check_in, template, has_audit, latest_submitted_at = row
     if visit.assignee_id != context.actor.id:
         raise ApiError(errors.FORBIDDEN, f"Visit {visit.id} is assigned to another user.")
-    if has_audit:
+    if visit.has_audit:
         raise ApiError(errors.VISIT_ALREADY_AUDITED, f"Visit {visit.id} already has an audit.")
-    if check_in is None:
+    if visit.check_in_skew_seconds is None:
         message = f"checkInId {ids['check_in_id']} is not a passed check-in of visit {visit.id}."
         raise ApiError(errors.CHECK_IN_REQUIRED, message)
-    if template is None:
+    if visit.template_version is None:
         raise ApiError(errors.NOT_FOUND, f"No published template has the ID {ids['template_id']}.")
-    return visit, check_in, template, latest_submitted_at
+    return visit
 
 
 def submit_audit(context: OutboxContext, payload: Payload) -> None:
-    actor, now = context.actor, context.write.time
-    visit, check_in, template, latest_submitted_at = load_submission_records(context, payload)
-    questions = list_questions(template.categories)
+    actor, write = context.actor, context.write
+    visit = read_submission_visit(context, payload)
+    questions = list_questions(visit.categories)
     answers_by_id = match_answers(questions, payload["answers"])
     answers = [
         {**answers_by_id[question["id"]], **PENDING_REVIEW, "history": []} for question in questions
@@ -92,33 +94,36 @@ def submit_audit(context: OutboxContext, payload: Payload) -> None:
         payload["submitted_at"],
         visit,
         request_skew=context.clock_skew,
-        check_in_skew=timedelta(seconds=check_in.clock_skew_seconds),
-        now=now,
+        check_in_skew=timedelta(seconds=visit.check_in_skew_seconds),
+        now=write.time,
     )
     # A clock change during the audit can make the device's duration negative, or decades long.
     device_duration = payload["submitted_at"] - payload["started_at"]
     duration = min(max(device_duration, timedelta()), MAX_AUDIT_DURATION)
-    audit = Audit(
-        id=context.entity_id,
-        organisation_id=actor.organisation_id,
-        visit_id=visit.id,
-        check_in_id=check_in.id,
-        store_id=visit.store_id,
-        template_id=template.id,
-        template_version=template.version,
-        auditor_id=actor.id,
-        answers=answers,
-        started_at=submitted_at - duration,
-        submitted_at=submitted_at,
-        clock_skew_seconds=(payload["submitted_at"] - submitted_at).total_seconds(),
-        is_late=is_late,
-        received_at=now,
-        **calculate_scores(template.categories, answers),
-    )
-    db.session.add(audit)
-    if latest_submitted_at is not None and latest_submitted_at > submitted_at:
-        restamp_later_audits(context.write, audit)
-    visit.status = VisitStatus.MISSED if is_late else VisitStatus.AUDITED
+    audit_values = {
+        "id": context.entity_id,
+        "organisation_id": actor.organisation_id,
+        "visit_id": visit.id,
+        "check_in_id": payload["check_in_id"],
+        "store_id": visit.store_id,
+        "template_id": payload["template_id"],
+        "template_version": visit.template_version,
+        "auditor_id": actor.id,
+        "answers": answers,
+        "started_at": submitted_at - duration,
+        "submitted_at": submitted_at,
+        "clock_skew_seconds": (payload["submitted_at"] - submitted_at).total_seconds(),
+        "is_late": is_late,
+        "received_at": write.time,
+        **calculate_scores(visit.categories, answers),
+        **write.stamp,
+    }
+    visit_status = VisitStatus.MISSED if is_late else VisitStatus.AUDITED
+    connection = db.session.connection()
+    connection.execute(INSERT_AUDIT, audit_values)
+    connection.execute(UPDATE_VISIT, {"visit_id": visit.id, "status": visit_status, **write.stamp})
+    if visit.store_last_audited_at is not None and visit.store_last_audited_at > submitted_at:
+        restamp_later_audits(write, visit.store_id, submitted_at)
     signal_module(actor.organisation_id, Module.QC, Module.BEAT_PLANS)
 
 
@@ -168,7 +173,7 @@ def resubmit_audit(context: OutboxContext, payload: Payload) -> None:
     audit.received_at = context.write.time
     audit.reviewer_id = None
     audit.reviewed_at = None
-    restamp_later_audits(context.write, audit)
+    restamp_later_audits(context.write, audit.store_id, audit.submitted_at)
     signal_module(audit.organisation_id, Module.QC)
 
 
@@ -178,6 +183,6 @@ def archive_audit(context: OutboxContext, payload: Payload) -> None:
     if audit.archived_at is None:
         audit.archived_at = context.write.time
         audit.archive_reason = payload["reason"]
-        restamp_later_audits(context.write, audit)
+        restamp_later_audits(context.write, audit.store_id, audit.submitted_at)
         signal_users([audit.auditor_id])
         signal_module(audit.organisation_id, Module.QC)

@@ -1,12 +1,18 @@
 """Converts the device time of a submission to server time, and decides whether it is late."""
 
 from datetime import datetime, timedelta
-from typing import NamedTuple
-
-from aislemark.visits.models import Visit
+from typing import NamedTuple, Protocol
 
 # A measured skew includes the request's transit time.
 MAX_TRANSIT_TIME = timedelta(minutes=1)
+
+
+class VisitBounds(Protocol):
+    @property
+    def starts_at(self) -> datetime: ...
+
+    @property
+    def ends_at(self) -> datetime: ...
 
 
 class SubmissionTime(NamedTuple):
@@ -16,7 +22,7 @@ class SubmissionTime(NamedTuple):
 
 def resolve_submission_time(
     device_time: datetime,
-    visit: Visit,
+    visit: VisitBounds,
     *,
     request_skew: timedelta,
     check_in_skew: timedelta,

@@ -525,7 +525,7 @@ def upgrade() -> None:
         "audits",
         ["store_id", "submitted_at"],
         unique=False,
-        postgresql_include=["template_id", "archived_at"],
+        postgresql_include=["id", "template_id", "archived_at"],
     )
     op.create_index(
         "ix_audits_unfinished",
@@ -545,7 +545,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_audits_store_id_submitted_at"),
         table_name="audits",
-        postgresql_include=["template_id", "archived_at"],
+        postgresql_include=["id", "template_id", "archived_at"],
     )
     op.drop_index("ix_audits_revision", table_name="audits")
     op.drop_index(op.f("ix_audits_organisation_id_submitted_at"), table_name="audits")
