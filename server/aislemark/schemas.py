@@ -52,7 +52,12 @@ class EmailAddress(Text):
     """An e-mail address in its stored form: trimmed and lower-case."""
 
     def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=MAX_EMAIL_LENGTH, validate=validate.Email(), **kwargs)
+        super().__init__(
+            max_length=MAX_EMAIL_LENGTH,
+            validate=validate.Email(),
+            metadata={"format": "email"},
+            **kwargs,
+        )
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> str:
         return normalise_email(super()._deserialize(*args, **kwargs))
