@@ -4,6 +4,7 @@ from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import Row, and_, bindparam, exists, func, insert, select, update
+from sqlalchemy.orm import aliased
 
 from aislemark import errors
 from aislemark.access.roles import Module
@@ -26,6 +27,7 @@ MAX_AUDIT_DURATION = timedelta(days=30)
 PENDING_REVIEW: JsonObject = {"qcState": QcState.PENDING, "qcReason": None}
 REVISION_KEYS = ("value", "comment", "photoIds", "qcReason")
 
+PlannedTemplate = aliased(Template)
 # A submission holds the organisation's write lock, so it reads once and avoids the ORM's flush.
 SELECT_SUBMISSION_VISIT = (
     select(
@@ -42,7 +44,7 @@ SELECT_SUBMISSION_VISIT = (
         .where(Audit.store_id == Visit.store_id)
         .label("store_last_audited_at"),
     )
-    .select_from(Visit)
+    .join_from(Visit, PlannedTemplate, PlannedTemplate.id == Visit.template_id)
     .outerjoin(
         CheckIn,
         and_(CheckIn.id == bindparam("check_in_id"), CheckIn.visit_id == Visit.id, CheckIn.passed),
@@ -52,6 +54,7 @@ SELECT_SUBMISSION_VISIT = (
         and_(
             Template.id == bindparam("template_id"),
             Template.organisation_id == Visit.organisation_id,
+            Template.family_id == PlannedTemplate.family_id,
             Template.published,
         ),
     )
@@ -76,7 +79,8 @@ def read_submission_visit(context: OutboxContext, payload: Payload) -> Row[*tupl
         message = f"checkInId {ids['check_in_id']} is not a passed check-in of visit {visit.id}."
         raise ApiError(errors.CHECK_IN_REQUIRED, message)
     if visit.template_version is None:
-        raise ApiError(errors.NOT_FOUND, f"No published template has the ID {ids['template_id']}.")
+        message = f"The visit's template has no published version with the ID {ids['template_id']}."
+        raise ApiError(errors.NOT_FOUND, message)
     return visit
 
 

@@ -6,6 +6,7 @@ from aislemark.access.roles import Module
 from tests.access.matrix import ROLES
 from tests.support.example_items import build_item
 from tests.support.example_requests import send_example_request
+from tests.support.factories import TemplateFactory
 from tests.support.scenario import Scenario
 
 
@@ -77,6 +78,14 @@ def test_ticket_with_the_id_of_an_audit_cannot_take_its_photo():
     response = scenario.client.post("/outbox", json=ticket_item)
 
     assert response.json.get("code") == "photo_already_attached"
+
+
+def test_audit_must_use_the_template_family_of_its_visit():
+    scenario = Scenario()
+    item = build_item("audit/create", scenario)
+    item["payload"]["templateId"] = TemplateFactory(categories=scenario.template.categories).id
+
+    assert scenario.client.post("/outbox", json=item).status_code == 404
 
 
 def test_conflict_does_not_return_the_audit_of_a_colleague():

@@ -40,9 +40,9 @@ def payload(visit, template):
 
 
 @pytest.fixture
-def missed_visit(auditor):
+def missed_visit(auditor, template):
     date = get_current_time().date() - timedelta(days=2)
-    return VisitFactory(assignee=auditor, date=date, status=VisitStatus.MISSED)
+    return VisitFactory(assignee=auditor, template=template, date=date, status=VisitStatus.MISSED)
 
 
 def submit_audit(client, payload, **options):
@@ -145,7 +145,9 @@ def test_each_question_needs_exactly_one_answer(client, payload, indexes):
 
 def test_missing_required_photo_names_the_question(client, visit):
     question = build_question(photoRequired=True)
-    template = TemplateFactory(categories=[build_category(question)])
+    template = TemplateFactory(
+        family_id=visit.template_id, version=2, categories=[build_category(question)]
+    )
     payload = build_submission(CheckInFactory(visit=visit), template)
 
     response = client.send_item("audit", "create", payload)
@@ -251,7 +253,7 @@ def count_submission_statements(client, auditor, upload_photo, question_count):
     questions = [build_question() for _ in range(question_count)]
     template = TemplateFactory(categories=[build_category(*questions)])
     answers = [build_answer_input(item, photoIds=[upload_photo()]) for item in questions]
-    check_in = CheckInFactory(visit=VisitFactory(assignee=auditor))
+    check_in = CheckInFactory(visit=VisitFactory(assignee=auditor, template=template))
     payload = build_submission(check_in, template, answers=answers)
     with record_statements() as statements:
         submit_audit(client, payload)
