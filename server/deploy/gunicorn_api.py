@@ -1,5 +1,6 @@
 """gunicorn settings of an API instance. `aislemark-api@.service` passes `--bind`."""
 
+import gc
 import os
 from contextlib import suppress
 from typing import Any
@@ -25,3 +26,8 @@ def post_request(_worker: object, request: Any) -> None:
     """
     with suppress(OSError):
         request.body.read()
+
+
+def when_ready(_server: object) -> None:
+    # Excludes the preloaded modules from garbage collections, which large responses trigger.
+    gc.freeze()

@@ -45,10 +45,10 @@ class Audit(ReplicatedRecord):
             postgresql_include=["id", "template_id", "archived_at"],
         ),
         Index(
-            "ix_audits_unfinished",
+            "ix_audits_unapproved",
             "organisation_id",
             "auditor_id",
-            postgresql_where=text("status != 'approved' AND archived_at IS NULL"),
+            postgresql_where=text("status != 'approved'"),
         ),
     )
 

@@ -26,6 +26,7 @@ class Notification(ReplicatedRecord):
     __table_args__ = (
         create_revision_index(__tablename__),
         Index(None, "user_id", "created_at"),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
         Index(None, "email_due_at", postgresql_where=text("email_due_at IS NOT NULL")),
     )
 

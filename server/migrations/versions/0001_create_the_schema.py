@@ -227,6 +227,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at"),
         "notifications",
         ["user_id", "created_at"],
@@ -528,19 +535,19 @@ def upgrade() -> None:
         postgresql_include=["id", "template_id", "archived_at"],
     )
     op.create_index(
-        "ix_audits_unfinished",
+        "ix_audits_unapproved",
         "audits",
         ["organisation_id", "auditor_id"],
         unique=False,
-        postgresql_where=sa.text("status != 'approved' AND archived_at IS NULL"),
+        postgresql_where=sa.text("status != 'approved'"),
     )
 
 
 def downgrade() -> None:
     op.drop_index(
-        "ix_audits_unfinished",
+        "ix_audits_unapproved",
         table_name="audits",
-        postgresql_where=sa.text("status != 'approved' AND archived_at IS NULL"),
+        postgresql_where=sa.text("status != 'approved'"),
     )
     op.drop_index(
         op.f("ix_audits_store_id_submitted_at"),
@@ -583,6 +590,11 @@ def downgrade() -> None:
     op.drop_table("password_codes")
     op.drop_table("outbox_receipts")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.drop_index("ix_notifications_revision", table_name="notifications")
     op.drop_index(
         op.f("ix_notifications_email_due_at"),
