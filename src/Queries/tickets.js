@@ -7,7 +7,7 @@ import { sortBy, sortByName } from "../Domain/arrays";
 import { sortItems } from "../Domain/outboxOrder";
 import { findTickets } from "../Domain/tickets/filters";
 import { getItemTicketId } from "../Domain/tickets/outboxEntities";
-import { useSession } from "./session";
+import { useHasModule, useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 import {
     usePagedQuery,
@@ -52,11 +52,14 @@ export const useTicket = ticketId =>
 
 /** Returns `{ templateId, startedAt, isDraft? }` of the ticket's audit, if the user can open it. */
 export const useTicketAudit = ({ id, auditId }) => {
+    const canOpenDrafts = useHasModule("audits");
     const { data: localAudit } = useLocalQuery({
-        queryKey: ["tickets", "audit", auditId],
+        queryKey: ["tickets", "audit", auditId, canOpenDrafts],
         collections: ["audits", "drafts"],
         read: view => {
-            const draft = view.getRecord("drafts", auditId);
+            const draft = canOpenDrafts
+                ? view.getRecord("drafts", auditId)
+                : null;
             return (
                 view.getRecord("audits", auditId) ??
                 (draft && { ...draft, isDraft: true })

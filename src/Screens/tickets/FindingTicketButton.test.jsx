@@ -12,7 +12,11 @@ import {
     template,
 } from "../../../dev/testing/auditScenario";
 import { buildTicket, buildUser } from "../../../dev/testing/factories";
-import { pressButton, setConnected } from "../../../dev/testing/renderApp";
+import {
+    pressButton,
+    resumeApp,
+    setConnected,
+} from "../../../dev/testing/renderApp";
 import {
     chooseOption,
     listServerTickets,
@@ -52,6 +56,18 @@ it("links the finding to its ticket, and the ticket back to the draft", async ()
     await pressButton(/^Daily standards, /);
 
     expect(getQuestion(2).getByText(/From this audit/)).toBeOnTheScreen();
+});
+
+it("omits the link to a draft after the audits module is removed", async () => {
+    const phone = await renderAnsweredRun();
+    await raiseTicket();
+    await pressButton("Ticket #1");
+
+    phone.server.putUser({ ...auditor, modules: ["tickets"] });
+    await resumeApp(phone);
+
+    expect(screen.getByText("Finding")).toBeOnTheScreen();
+    expect(screen.queryByText("From audit")).toBeNull();
 });
 
 it("raises a ticket from the summary of an audit that is still queued", async () => {

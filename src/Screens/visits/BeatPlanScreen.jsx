@@ -33,23 +33,33 @@ const BeatPlanScreen = ({ navigation, route }) => {
     const selectDate = value =>
         navigation.setParams({ date: value === today ? undefined : value });
 
-    const emptyState = (
-        <EmptyState
-            icon="calendar-blank-outline"
-            title={
-                date === today
-                    ? "No visits planned today"
-                    : `No visits planned for ${formatLongDate(date)}`
-            }
-            message="Visits appear here when your manager plans them."
-            action={
-                nextPlanDate && {
-                    label: `Next visits: ${formatRelativeDate(nextPlanDate, now)}`,
-                    onPress: () => selectDate(nextPlanDate),
+    const oldestDate = addCalendarDays(today, -PAST_DAY_COUNT);
+
+    // An alert or a link can open a date that the picker does not offer.
+    const emptyState =
+        date < oldestDate ? (
+            <EmptyState
+                icon="history"
+                title="This plan is no longer on your phone"
+                message={`Plans are kept here for ${PAST_DAY_COUNT} days after their date.`}
+            />
+        ) : (
+            <EmptyState
+                icon="calendar-blank-outline"
+                title={
+                    date === today
+                        ? "No visits planned today"
+                        : `No visits planned for ${formatLongDate(date)}`
                 }
-            }
-        />
-    );
+                message="Visits appear here when your manager plans them."
+                action={
+                    nextPlanDate && {
+                        label: `Next visits: ${formatRelativeDate(nextPlanDate, now)}`,
+                        onPress: () => selectDate(nextPlanDate),
+                    }
+                }
+            />
+        );
 
     return (
         <Screen
@@ -94,7 +104,7 @@ const BeatPlanScreen = ({ navigation, route }) => {
             {isPickerOpen && (
                 <CalendarDatePicker
                     value={date}
-                    minimumDate={addCalendarDays(today, -PAST_DAY_COUNT)}
+                    minimumDate={oldestDate}
                     onSelect={selectDate}
                     onClose={() => setIsPickerOpen(false)}
                 />

@@ -6,6 +6,7 @@ import {
     resumeApp,
     setConnected,
 } from "../../../dev/testing/renderApp";
+import { openLink } from "../../../dev/testing/reviewScenario";
 import {
     buildOwnVisit,
     farStore,
@@ -66,6 +67,14 @@ describe("Beat plan", () => {
         expect(screen.getByRole("button", { name: /Road/ })).toHaveTextContent(
             /Airport Road/,
         );
+    });
+
+    it("explains a link to a plan that has left the phone", async () => {
+        await openLink(await openPlan(), "plan/2026-12-20");
+
+        expect(
+            screen.getByText("This plan is no longer on your phone"),
+        ).toBeOnTheScreen();
     });
 
     it("shows a past visit as missed while offline", async () => {
