@@ -19,7 +19,7 @@ import { PLAN_ENTITIES } from "./plans/planEntities";
  *   and it tolerates absent records. It leaves `updatedAt` as the server set it.
  * - `describeItem(item, view)`: returns `{ icon, title, subtitle }` for the Sync center.
  *
- * `view` has the synchronous `getRecord(collection, id)` and `getRecords(collection)`.
+ * `view` has the synchronous `getRecord`, `getRecords` and `findRecords` of `Storage/recordView.js`.
  */
 const OUTBOX_ENTITIES = [
     ...AUDIT_ENTITIES,

@@ -1,4 +1,7 @@
-export const formatNumber = value => value.toLocaleString("en");
+// On Hermes, `toLocaleString` creates a native formatter on every call.
+const NUMBER_FORMAT = new Intl.NumberFormat("en");
+
+export const formatNumber = value => NUMBER_FORMAT.format(value);
 
 /** Returns "1 visit" or "3 visits". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
@@ -20,11 +23,18 @@ export const removeUnsupportedCharacters = text =>
 
 /** Returns a function that finds the `items` whose text has every word of its argument. */
 export const createTextSearch = (items, getText) => {
-    const texts = items.map(item => getText(item).toLowerCase());
+    const entries = items.map(item => ({
+        item,
+        text: getText(item).toLowerCase(),
+    }));
     return searchText => {
         const words = searchText.toLowerCase().split(/\s+/).filter(Boolean);
-        return items.filter((_, index) =>
-            words.every(word => texts[index].includes(word)),
-        );
+        return words
+            .reduce(
+                (matches, word) =>
+                    matches.filter(entry => entry.text.includes(word)),
+                entries,
+            )
+            .map(entry => entry.item);
     };
 };

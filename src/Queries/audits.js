@@ -9,14 +9,18 @@ import { useLocalQuery } from "./useLocalQuery";
 import { useRecordQuery, useSnapshotQuery } from "./useServerQuery";
 
 const getSyncState = (view, auditId) => {
-    const items = view.getRecords("outbox");
-    const auditItems = items.filter(item => item.entityId === auditId);
+    const auditItems = view.findRecords("outbox", "entityId", auditId);
     if (auditItems.length === 0) {
         return null;
     }
     const hasFailed = item =>
         needsAttention(item, getItemPhotos(item, view)) ||
-        findBlockingItem(item, items)?.state === "failed";
+        findBlockingItem(
+            item,
+            [auditId, ...item.dependsOn].flatMap(id =>
+                view.findRecords("outbox", "entityId", id),
+            ),
+        )?.state === "failed";
     return auditItems.some(hasFailed) ? "failed" : "pending";
 };
 

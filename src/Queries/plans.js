@@ -8,11 +8,11 @@ import { useLocalQuery } from "./useLocalQuery";
 
 const VISIT_COLLECTIONS = ["visits", "stores", "templates", "users"];
 
-const readVisits = (view, predicate) =>
+const readVisits = (view, fieldName, value) =>
     joinVisitRecords(
         view,
         sortBy(
-            view.getRecords("visits").filter(predicate),
+            view.findRecords("visits", fieldName, value),
             visit => visit.order,
         ),
     );
@@ -56,7 +56,7 @@ export const useTeamVisits = date =>
     useLocalQuery({
         queryKey: ["visits", "team", date],
         collections: [...VISIT_COLLECTIONS, "checkIns"],
-        read: view => readVisits(view, visit => visit.date === date),
+        read: view => readVisits(view, "date", date),
     });
 
 /** The dates on which any auditor has a visit. */
@@ -80,10 +80,7 @@ export const useBeatPlan = planId =>
                 plan && {
                     ...plan,
                     assignee: view.getRecord("users", plan.assigneeId),
-                    visits: readVisits(
-                        view,
-                        visit => visit.beatPlanId === planId,
-                    ),
+                    visits: readVisits(view, "beatPlanId", planId),
                 }
             );
         },

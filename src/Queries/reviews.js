@@ -67,6 +67,18 @@ export const useReviewQueue = () => {
     });
 };
 
+export const useReviewQueueCount = () => {
+    const user = useCurrentUser();
+    return useLocalQuery({
+        queryKey: ["audits", "reviewQueueCount"],
+        collections: ["audits"],
+        read: view =>
+            view
+                .getRecords("audits")
+                .filter(audit => canReviewAudit(user, audit)).length,
+    });
+};
+
 /** The user's review drafts whose audit someone else has finished or archived. */
 export const useSupersededReviews = () =>
     useLocalQuery({

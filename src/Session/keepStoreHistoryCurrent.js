@@ -1,5 +1,5 @@
 import { fetchStoreHistories } from "../Api/storeHistory";
-import { MINUTE_MS } from "../Config/durations";
+import { MINUTE_MS, SECOND_MS } from "../Config/durations";
 import { MAX_HISTORY_STORE_COUNT } from "../Config/limits";
 import {
     getHistorySnapshotId,
@@ -8,6 +8,8 @@ import {
 
 const SNAPSHOT_MAX_AGE_MS = 30 * MINUTE_MS;
 const RETRY_DELAY_MS = MINUTE_MS;
+// A check reads every visit on the phone, so a burst of pulls causes only one.
+const CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 // The absolute value tolerates a device clock that was set back.
 const isOlderThan = (timestamp, durationMs) =>
@@ -52,17 +54,35 @@ export const keepStoreHistoryCurrent = ({
 }) => {
     let isFetching = false;
     let failedAt = -Infinity;
+    let checkedAt = -Infinity;
+
+    database.subscribe(entries => {
+        if (
+            entries.some(
+                ({ collection, record }) =>
+                    collection === "visits" && record?.assigneeId === userId,
+            )
+        ) {
+            checkedAt = -Infinity;
+        }
+    });
 
     syncEngine.subscribeToPulls(async () => {
-        if (isFetching || !isOlderThan(failedAt, RETRY_DELAY_MS)) {
+        if (
+            isFetching ||
+            !isOlderThan(failedAt, RETRY_DELAY_MS) ||
+            !isOlderThan(checkedAt, CHECK_INTERVAL_MS)
+        ) {
             return;
         }
         isFetching = true;
+        checkedAt = Date.now();
         try {
             await prefetchHistories({ client, database, userId });
         } catch {
             // The previous snapshots stay, and a later pull tries again.
             failedAt = Date.now();
+            checkedAt = -Infinity;
         }
         isFetching = false;
     });

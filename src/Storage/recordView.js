@@ -1,11 +1,12 @@
 import { createEmitter } from "../Domain/createEmitter";
 import { getOutboxEntity } from "../Domain/outboxEntities";
 import { isConflicted, sortItems } from "../Domain/outboxOrder";
+import { createFieldIndexes } from "./fieldIndexes";
 
 const getItemCollections = item => getOutboxEntity(item).collections;
 
 /** `overlay` maps a collection to its changed records by ID; `undefined` marks a removal. */
-const createView = (storedCollections, overlay) => {
+const createView = (storedCollections, fieldIndexes, overlay) => {
     const getStoredRecords = collection => {
         if (!storedCollections.has(collection)) {
             throw new Error(
@@ -14,23 +15,40 @@ const createView = (storedCollections, overlay) => {
         }
         return storedCollections.get(collection);
     };
+    /** Returns `storedRecords` of `collection` with its overlay. */
+    const applyOverlay = (collection, storedRecords) => {
+        const changedRecords = overlay.get(collection);
+        const records = changedRecords
+            ? [
+                  ...storedRecords.filter(({ id }) => !changedRecords.has(id)),
+                  ...changedRecords.values(),
+              ]
+            : storedRecords;
+        return records.filter(record => record && !record.isRemoved);
+    };
     return {
         getRecord: (collection, id) =>
             overlay.get(collection)?.has(id)
                 ? overlay.get(collection).get(id)
                 : getStoredRecords(collection).get(id),
-        getRecords: collection => {
-            const storedRecords = [...getStoredRecords(collection).values()];
-            const changedRecords = overlay.get(collection);
-            const records = changedRecords
-                ? [
-                      ...storedRecords.filter(
-                          ({ id }) => !changedRecords.has(id),
-                      ),
-                      ...changedRecords.values(),
-                  ]
-                : storedRecords;
-            return records.filter(record => record && !record.isRemoved);
+        getRecords: collection =>
+            applyOverlay(collection, [
+                ...getStoredRecords(collection).values(),
+            ]),
+        findRecords: (collection, fieldName, value) => {
+            const storedRecords = getStoredRecords(collection);
+            const ids = fieldIndexes.getCandidateIds({
+                collection,
+                fieldName,
+                value,
+                storedRecords,
+            });
+            const candidates = [...ids]
+                .map(id => storedRecords.get(id))
+                .filter(Boolean);
+            return applyOverlay(collection, candidates).filter(
+                record => record[fieldName] === value,
+            );
         },
     };
 };
@@ -61,14 +79,30 @@ const addToOverlay = (overlay, { records = {}, removedIds = {} }) => {
     }
 };
 
+const createInitialResult = serverRecords => {
+    const overlay = new Map();
+    addToOverlay(overlay, { records: serverRecords });
+    return { items: [], overlay };
+};
+
+// A failed attempt that leaves an item pending changes only its `attempts` and `lastError`.
+const hasSameEffect = (item, other) =>
+    item === other ||
+    (item.id === other?.id &&
+        item.payload === other.payload &&
+        [item, other].every(({ state }) => state === "pending"));
+
 /**
  * What screens read: the server's records with the queued outbox items applied. The result is never
  * stored, so a pull cannot overwrite an edit, and discarding an item restores the server's state.
  */
 export const createRecordView = database => {
     const changeEmitter = createEmitter();
+    const fieldIndexes = createFieldIndexes(database);
     let queuedCollections = new Set();
-    let cachedOverlay = null;
+    let queuedItems = [];
+    let cachedResult = null;
+    let hasOutboxChanged = false;
 
     const loadCollections = async collections =>
         new Map(
@@ -80,31 +114,40 @@ export const createRecordView = database => {
             ),
         );
 
-    const buildOverlay = async (serverRecords = {}) => {
-        const items = sortItems([
-            ...(await database.loadCollection("outbox")).values(),
-        ]);
+    /** Resolves `{ items, overlay }`. While the outbox starts with the items of `earlier`, only later ones are applied. */
+    const applyOutbox = async earlier => {
+        const items = sortItems(await database.getRecords("outbox"));
+        queuedItems = items;
         queuedCollections = new Set(items.flatMap(getItemCollections));
-        const overlay = new Map();
-        addToOverlay(overlay, { records: serverRecords });
+        const { items: appliedItems, overlay } = earlier?.items.every(
+            (item, index) => hasSameEffect(item, items[index]),
+        )
+            ? earlier
+            : createInitialResult();
         const view = createView(
             await loadCollections(queuedCollections),
+            fieldIndexes,
             overlay,
         );
-        for (const item of items.filter(
-            queuedItem => !isConflicted(queuedItem),
-        )) {
+        for (const item of items
+            .slice(appliedItems.length)
+            .filter(queuedItem => !isConflicted(queuedItem))) {
             addToOverlay(overlay, getItemChanges(item, view));
         }
-        return overlay;
+        return { items, overlay };
     };
 
-    const getOverlay = () => {
-        cachedOverlay ??= buildOverlay().catch(error => {
-            cachedOverlay = null;
-            throw error;
-        });
-        return cachedOverlay;
+    const getCachedResult = () => {
+        if (!cachedResult || hasOutboxChanged) {
+            hasOutboxChanged = false;
+            cachedResult = Promise.resolve(cachedResult)
+                .then(applyOutbox)
+                .catch(error => {
+                    cachedResult = null;
+                    throw error;
+                });
+        }
+        return cachedResult;
     };
 
     database.subscribe(entries => {
@@ -115,12 +158,19 @@ export const createRecordView = database => {
             .filter(entry => entry.collection === "outbox" && entry.record)
             .flatMap(entry => getItemCollections(entry.record))
             .forEach(collection => queuedCollections.add(collection));
-        if (
-            changedCollections.some(
-                name => name === "outbox" || queuedCollections.has(name),
-            )
-        ) {
-            cachedOverlay = null;
+        const changesOutbox = entries.some(
+            ({ collection, record }) =>
+                collection === "outbox" &&
+                !queuedItems.some(item => hasSameEffect(item, record)),
+        );
+        const changesQueuedCollection = changedCollections.some(name =>
+            queuedCollections.has(name),
+        );
+        hasOutboxChanged ||= changesOutbox;
+        if (changesQueuedCollection) {
+            cachedResult = null;
+        }
+        if (changesOutbox || changesQueuedCollection) {
             changedCollections.push(...queuedCollections);
         }
         changeEmitter.emit(changedCollections);
@@ -128,16 +178,17 @@ export const createRecordView = database => {
 
     return {
         /**
-         * Resolves a view of `collections` with the synchronous `getRecord(collection, id)` and
-         * `getRecords(collection)`. Only `getRecord` returns a record that is marked `isRemoved`.
+         * Resolves a view of `collections` with the synchronous `getRecord(collection, id)`,
+         * `getRecords(collection)` and, through an index, `findRecords(collection, fieldName, value)`.
+         * Only `getRecord` returns a record that is marked `isRemoved`.
          * `serverRecords`, by collection, are fetched records to read as if they were stored.
          */
         openView: async (collections, serverRecords) => {
             const storedCollections = await loadCollections(collections);
-            const overlay = await (serverRecords
-                ? buildOverlay(serverRecords)
-                : getOverlay());
-            return createView(storedCollections, overlay);
+            const { overlay } = await (serverRecords
+                ? applyOutbox(createInitialResult(serverRecords))
+                : getCachedResult());
+            return createView(storedCollections, fieldIndexes, overlay);
         },
         /** Calls `listener` with the names of the collections whose view may have changed. */
         subscribe: changeEmitter.subscribe,

@@ -15,15 +15,18 @@ export const createFakeDatabase = () => {
 
     const listRows = (sinceRevision = 0) => [...rowsByKey.values()].filter(row => row.revision > sinceRevision);
 
+        const getRecords = collection =>
+            listRows()
+                .filter(row => row.collection === collection && row.record && !row.record.isRemoved)
+                .map(row => row.record);
+
     return {
         getRevision: () => revision,
         /** Returns the `{ collection, id, record }` rows changed after `sinceRevision`. */
         listRows,
         getRecord,
-        getRecords: collection =>
-            listRows()
-                .filter(row => row.collection === collection && row.record && !row.record.isRemoved)
-                .map(row => row.record),
+        getRecords,
+        findRecords: (collection, fieldName, value) => getRecords(collection).filter(record => record[fieldName] === value),
         /** Applies a change set as one revision. */
         writeChanges: ({ records = {}, removedIds = {} }) => {
             revision += 1;

@@ -13,6 +13,25 @@ const getLocalDayBounds = date => ({
     endsAt: parseDate(addCalendarDays(date, 1)).toISOString(),
 });
 
+/** Returns a function that lists the records of `collection` with the given `assigneeId` and `date`. */
+const createPlanLookup = (view, collection) => {
+    const groupsByAssigneeId = new Map();
+    return ({ assigneeId, date }) => {
+        if (!groupsByAssigneeId.has(assigneeId)) {
+            const records = view.findRecords(
+                collection,
+                "assigneeId",
+                assigneeId,
+            );
+            groupsByAssigneeId.set(
+                assigneeId,
+                groupBy(records, record => record.date),
+            );
+        }
+        return groupsByAssigneeId.get(assigneeId).get(date) ?? [];
+    };
+};
+
 /** Returns the visits of `change` that are new or have a new `order`. */
 const buildChangedVisits = (change, plan, batchId) => {
     const defaults = {
@@ -35,10 +54,7 @@ const buildChangedVisits = (change, plan, batchId) => {
  * `{ assigneeId, date, storeId, templateId }`.
  */
 export const createPlanBatch = view => {
-    const storedVisitsByPlanKey = groupBy(
-        view.getRecords("visits"),
-        getPlanKey,
-    );
+    const findStoredVisits = createPlanLookup(view, "visits");
     const changesByPlanKey = new Map();
     const addedRequests = [];
     const cancelledVisits = [];
@@ -47,7 +63,7 @@ export const createPlanBatch = view => {
         const planKey = getPlanKey({ assigneeId, date });
         if (!changesByPlanKey.has(planKey)) {
             const visits = sortBy(
-                storedVisitsByPlanKey.get(planKey) ?? [],
+                findStoredVisits({ assigneeId, date }),
                 visit => visit.order,
             );
             const visitsByKey = new Map(
@@ -83,13 +99,11 @@ export const createPlanBatch = view => {
 
     /** A new visit keeps `batchId` until it is acknowledged, so later items can depend on its item. */
     const buildChangeSet = ({ batchId, userId }) => {
-        const plansByKey = new Map(
-            view.getRecords("beatPlans").map(plan => [getPlanKey(plan), plan]),
-        );
+        const findStoredPlans = createPlanLookup(view, "beatPlans");
         const records = { beatPlans: [], visits: [] };
-        for (const [planKey, change] of changesByPlanKey) {
+        for (const change of changesByPlanKey.values()) {
             const { assigneeId, date } = change;
-            const plan = plansByKey.get(planKey) ?? {
+            const plan = findStoredPlans(change).at(-1) ?? {
                 id: derivePlanId(change),
                 assigneeId,
                 date,

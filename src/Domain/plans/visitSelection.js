@@ -18,10 +18,9 @@ export const findSelectableVisits = (view, filters, now) =>
             visit =>
                 matchesFilter(visit.assigneeId, filters.assigneeId) &&
                 matchesFilter(visit.storeId, filters.storeId) &&
-                matchesFilter(
-                    view.getRecord("templates", visit.templateId)?.familyId,
-                    filters.templateFamilyId,
-                ) &&
+                (!filters.templateFamilyId ||
+                    view.getRecord("templates", visit.templateId)?.familyId ===
+                        filters.templateFamilyId) &&
                 (!filters.fromDate || visit.date >= filters.fromDate) &&
                 (!filters.toDate || visit.date <= filters.toDate) &&
                 (filters.status

@@ -86,9 +86,9 @@ export const listEvidenceFlags = (audit, serverFlags, getStore) =>
             .filter(flag => !flag.photoId)
             .map(flag => ({ ...flag, questionCount: audit.answers.length })),
         ...listGeofenceFlags(audit.checkIn, getStore(audit.storeId)),
-        ...audit.answers.flatMap(answer =>
-            listPhotoFlags(answer, serverFlags, getStore),
-        ),
+        ...audit.answers
+            .filter(answer => answer.photoIds.length > 0)
+            .flatMap(answer => listPhotoFlags(answer, serverFlags, getStore)),
     ].map(flag => ({
         icon: FLAG_ICONS[flag.kind],
         message: FLAG_FORMATTERS[flag.kind](flag),

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Card from "../../../Components/Card";
 import IconButton from "../../../Components/IconButton";
@@ -55,4 +56,4 @@ const styles = StyleSheet.create({
     summary: { flex: 1 },
 });
 
-export default StoreCard;
+export default memo(StoreCard);

@@ -1,17 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import MetricTile from "../../../Components/MetricTile";
 import { formatNumber } from "../../../Domain/text";
-import { useReviewQueue } from "../../../Queries/reviews";
+import { useReviewQueueCount } from "../../../Queries/reviews";
 
 const ReviewTiles = () => {
     const navigation = useNavigation();
-    const { data: entries } = useReviewQueue();
+    const { data: auditCount } = useReviewQueueCount();
     return (
         <MetricTile
             icon="clipboard-search-outline"
             tone="indigo"
             label="To review"
-            value={entries && formatNumber(entries.length)}
+            value={
+                auditCount === undefined ? undefined : formatNumber(auditCount)
+            }
             onPress={() => navigation.navigate("Review")}
         />
     );
