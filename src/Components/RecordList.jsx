@@ -42,6 +42,7 @@ const PagingFooter = ({ query }) => {
 /**
  * A virtualised list of cards. Rows are recycled, so `renderItem(item, index)` must keep no state.
  * `emptyState` replaces an empty list; `pagedQuery`, from `usePagedQuery`, loads more at the end.
+ * `emptyState` remounts `header`, so a header with an input needs `ListEmptyComponent` instead.
  */
 const RecordList = ({
     items,
@@ -53,7 +54,7 @@ const RecordList = ({
     ...listProps
 }) => {
     const refreshControl = usePullToRefresh(onRefresh);
-    if (items.length === 0) {
+    if (items.length === 0 && !listProps.ListEmptyComponent) {
         return (
             <ScreenScroll onRefresh={onRefresh}>
                 {header}

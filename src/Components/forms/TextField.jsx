@@ -48,6 +48,8 @@ const TextField = ({
                     aria-label={label}
                     placeholder={isPill ? label : undefined}
                     placeholderTextColor={palette.placeholderText}
+                    // On iOS, the form follows the caret only if the input itself cannot scroll.
+                    scrollEnabled={Boolean(inputProps.numberOfLines)}
                     {...inputProps}
                     onChangeText={text =>
                         onChange(removeUnsupportedCharacters(text))

@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import {
     Animated,
-    KeyboardAvoidingView,
     Pressable,
     StyleSheet,
     Text,
@@ -33,11 +32,7 @@ const SheetFrame = ({ title, onClose, isFullHeight, footer, children }) => {
         outputRange: [160, 0],
     });
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={-insets.bottom}
-            style={[styles.container, { paddingTop: insets.top + space.xl }]}
-        >
+        <View style={[styles.container, { paddingTop: insets.top + space.xl }]}>
             <Animated.View
                 aria-hidden
                 style={[styles.scrim, { opacity: progress }]}
@@ -81,7 +76,7 @@ const SheetFrame = ({ title, onClose, isFullHeight, footer, children }) => {
                 )}
                 {footer}
             </Animated.View>
-        </KeyboardAvoidingView>
+        </View>
     );
 };
 

@@ -12,6 +12,8 @@ import { OverlayContext } from "./OverlayHost";
 /**
  * Shows `children` over the whole app while its screen is focused; Android's back button calls
  * `onClose`. The children render in `OverlayHost`, so they do not receive the screen's contexts.
+ * They also update one commit late, which makes a native input revert each keystroke: keep an
+ * input's text in a child, or bind it with `ControlledField`.
  */
 const Overlay = ({ onClose, children }) => {
     const setOverlay = useContext(OverlayContext);

@@ -5,7 +5,8 @@ import {
     useEffect,
     useState,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SnackbarOverlayContext } from "./SnackbarProvider";
 
 export const OverlayContext = createContext(null);
@@ -15,6 +16,7 @@ export const OverlayContext = createContext(null);
  * (or the camera) while another is visible or closing.
  */
 const OverlayHost = ({ children }) => {
+    const insets = useSafeAreaInsets();
     const [elementsById, setElementsById] = useState({});
 
     const setOverlay = useCallback((id, element) => {
@@ -40,21 +42,33 @@ const OverlayHost = ({ children }) => {
             >
                 {children}
             </View>
-            {entries.map(([id, element], index) => (
-                <View
-                    key={id}
-                    aria-hidden={index < entries.length - 1}
-                    style={StyleSheet.absoluteFill}
-                >
-                    {element}
+            {/* Always mounted: a new KeyboardAvoidingView ignores a keyboard that is already open. */}
+            <KeyboardAvoidingView
+                behavior="padding"
+                keyboardVerticalOffset={-insets.bottom}
+                style={styles.layer}
+            >
+                <View style={styles.overlays}>
+                    {entries.map(([id, element], index) => (
+                        <View
+                            key={id}
+                            aria-hidden={index < entries.length - 1}
+                            collapsable={false}
+                            style={StyleSheet.absoluteFill}
+                        >
+                            {element}
+                        </View>
+                    ))}
                 </View>
-            ))}
+            </KeyboardAvoidingView>
         </OverlayContext>
     );
 };
 
 const styles = StyleSheet.create({
     content: { flex: 1 },
+    layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+    overlays: { flex: 1, pointerEvents: "box-none" },
 });
 
 export default OverlayHost;

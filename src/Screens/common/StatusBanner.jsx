@@ -7,7 +7,11 @@ import { useSyncStatus } from "../../Queries/sync";
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 const BannerLine = ({ icon, message, color, backgroundColor }) => (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor }]}>
+    <View
+        aria-live="polite"
+        collapsable={false}
+        style={[styles.banner, { backgroundColor }]}
+    >
         <Icon name={icon} size={18} color={color} />
         <Text maxFontSizeMultiplier={1.5} style={[styles.message, { color }]}>
             {message}

@@ -64,7 +64,11 @@ const CheckInResult = ({ store, checkIn }) => {
                 {height / fontScale >= MIN_HEIGHT_FOR_DIAGRAM && (
                     <GeofenceDiagram radiusM={radiusM} checkIn={checkIn} />
                 )}
-                <View aria-live="polite" style={styles.texts}>
+                <View
+                    aria-live="polite"
+                    collapsable={false}
+                    style={styles.texts}
+                >
                     <Text
                         role="heading"
                         aria-level={2}

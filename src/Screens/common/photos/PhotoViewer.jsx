@@ -22,6 +22,8 @@ const PhotoViewer = ({ photoIds, initialIndex, onRemove, onClose }) => {
             <View
                 role="dialog"
                 aria-label={title}
+                onAccessibilityEscape={onClose}
+                collapsable={false}
                 style={[
                     styles.viewer,
                     { paddingTop: insets.top, paddingBottom: insets.bottom },

@@ -88,8 +88,8 @@ const PlanDayList = ({ date, visits, now }) => {
                     )}
                 </View>
             }
-            emptyState={
-                searchText !== "" && (
+            ListEmptyComponent={
+                searchText === "" ? null : (
                     <NoResultsState onClear={() => setSearchText("")} />
                 )
             }

@@ -1,7 +1,9 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import FilterChip from "../../../Components/FilterChip";
+import ControlledField from "../../../Components/forms/ControlledField";
 import OptionRow from "../../../Components/forms/OptionRow";
 import SearchField from "../../../Components/forms/SearchField";
 import { useConfirmDiscard } from "../../../Components/forms/useUnsavedChangesPrompt";
@@ -31,7 +33,10 @@ const StorePickerSheet = ({ addedStoreIds, maxCount, onAdd, onClose }) => {
     const confirmDiscard = useConfirmDiscard();
     const { data: stores } = useStores();
     const [region, setRegion] = useState(null);
-    const [searchText, setSearchText] = useState("");
+    const { control, setValue } = useForm({
+        defaultValues: { searchText: "" },
+    });
+    const searchText = useWatch({ control, name: "searchText" });
     const regionOptions = useMemo(() => listRegionOptions(stores), [stores]);
     const regionStores = useMemo(
         () =>
@@ -64,7 +69,7 @@ const StorePickerSheet = ({ addedStoreIds, maxCount, onAdd, onClose }) => {
 
     const clearFilters = () => {
         setRegion(null);
-        setSearchText("");
+        setValue("searchText", "");
     };
 
     const renderStore = ({ item: store }) => {
@@ -109,10 +114,11 @@ const StorePickerSheet = ({ addedStoreIds, maxCount, onAdd, onClose }) => {
         >
             <View style={styles.filters}>
                 <View style={styles.search}>
-                    <SearchField
+                    <ControlledField
+                        component={SearchField}
+                        control={control}
+                        name="searchText"
                         label="Search"
-                        value={searchText}
-                        onChange={setSearchText}
                     />
                 </View>
                 {regionOptions.length > 0 && (
