@@ -46,6 +46,7 @@ export const createFakeFiles = ({ fetch }) => {
         removeTemporaryFile: async uri => {
             temporaryFiles.delete(uri);
         },
+        removeSharedFiles: async () => temporaryFiles.clear(),
         getFileUri: async path => documentsUri + path,
         readBase64: async uri => readBytes(uri).toString("base64"),
         createUploadPart: async ({ uri, name, type }) =>

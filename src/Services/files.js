@@ -80,6 +80,8 @@ export const files = {
 
     getFileUri: async path => convertPathToUri(getStoredPath(path)),
 
+    removeSharedFiles: () => removeIfPresent(SHARED_DIRECTORY),
+
     readBase64: uri => readFile(convertUriToPath(uri), "base64"),
 
     createUploadPart: async ({ uri, name, type }) => ({ uri, name, type }),

@@ -88,6 +88,8 @@ export const createSessionController = services => {
     const signOut = async () => {
         await accountStorage.removeToken();
         await endSession("signedOut");
+        // After a failure, the next sign-out removes them.
+        services.files.removeSharedFiles().catch(() => {});
         // Signing out must work offline; the server's session then expires by itself.
         postLogout(createClient(sessionToken)).catch(() => {});
     };

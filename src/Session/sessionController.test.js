@@ -50,6 +50,14 @@ it("stays signed out after an offline sign-out", async () => {
     expect((await getStateAfterRestart()).status).toBe("signedOut");
 });
 
+it("removes a downloaded export at sign-out", async () => {
+    phone.services.files.addTemporaryFile("audits.csv", "Store,Score");
+
+    await phone.controller.signOut();
+
+    expect(phone.services.files.listTemporaryUris()).toEqual([]);
+});
+
 it("ignores a keychain token that belongs to another account", async () => {
     await advanceTime();
     const account = {

@@ -45,6 +45,8 @@ export const createPreviewFiles = ({ storage, fetch }) => {
         hasFile: async path => (await storage.getItem(path)) !== null,
         removeFile: path => storage.removeItem(path),
         removeTemporaryFile,
+        removeSharedFiles: () =>
+            Promise.all([...fileNamesByUri.keys()].map(removeTemporaryFile)),
         getFileUri,
         readBase64: async uri => (await readDataUrl(uri)).split(",")[1],
         createUploadPart: async ({ uri, name, type }) =>
