@@ -15,6 +15,15 @@ const createResponseError = (status, body) => {
     });
 };
 
+const removeDefaultPort = url => url.replace(/:(80|443)(?=\/|$)/, "");
+
+// React Native always follows redirects, and its `Response` has no `redirected`.
+const isRedirected = (response, serverUrl) =>
+    Boolean(response.url) &&
+    !removeDefaultPort(response.url).startsWith(
+        `${removeDefaultPort(serverUrl)}/`,
+    );
+
 const getFailureCode = (error, signal) => {
     if (signal.aborted) {
         return "timeout";
@@ -79,6 +88,13 @@ export const createHttpClient = ({
             timeoutMs,
         );
         if (!response.ok) {
+            // A redirect can drop the token or turn POST into GET, so its 401 or 405 is no refusal.
+            if (isRedirected(response, serverUrl)) {
+                throw new AppError(
+                    "unexpected_response",
+                    `${method} ${path}: redirected to ${response.url}.`,
+                );
+            }
             if (error?.code === "unauthenticated") {
                 onUnauthenticated?.();
             }
