@@ -1,15 +1,17 @@
 const ESM_PACKAGES = [
     "(jest-)?react-native[^/]*",
+    "@dr.pogodin/react-native-fs",
     "@react-native[^/]*",
     "@react-navigation",
     "@shopify/flash-list",
     "uuid",
 ];
 
-module.exports = {
+const createProject = platform => ({
+    displayName: platform,
     preset: "@react-native/jest-preset",
     haste: {
-        defaultPlatform: process.env.JEST_PLATFORM ?? "android",
+        defaultPlatform: platform,
         platforms: ["android", "ios", "native"],
     },
     modulePathIgnorePatterns: ["<rootDir>/server"],
@@ -18,7 +20,11 @@ module.exports = {
         "react-native-gesture-handler/jestSetup",
         "@shopify/flash-list/jestSetup",
     ],
-    testTimeout: 30_000,
     transform: { "\\.(jsx?|mjs|tsx?)$": "babel-jest" },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join("|")})/)`],
+});
+
+module.exports = {
+    projects: ["android", "ios"].map(createProject),
+    testTimeout: 30_000,
 };

@@ -1,4 +1,4 @@
-const appConfig = require("../jest.config");
+const [appConfig] = require("../jest.config").projects;
 
 module.exports = {
     rootDir: "..",
