@@ -1,21 +1,35 @@
-import { useQuery } from "@tanstack/react-query";
+import { hashKey, useQuery } from "@tanstack/react-query";
+import isDeepEqual from "fast-deep-equal/es6";
+import { useMemo } from "react";
+import { useEnabledWhileFocused } from "./screenFocus";
 import { useSession } from "./session";
+
+// The default copies every record whose index has changed. Unchanged records keep their identity anyway.
+const keepEqualResult = (previousResult, result) =>
+    isDeepEqual(previousResult, result) ? previousResult : result;
 
 /**
  * Reads the phone's records, with queued changes applied, and reads again when one of `collections`
- * changes. `read(view)` uses the synchronous `view.getRecord(collection, id)` and
- * `view.getRecords(collection)`; an undefined result becomes null.
+ * changes. `read(view)` receives the view of `recordView.openView`; an undefined result becomes null.
  */
 export const useLocalQuery = ({
     queryKey,
     collections,
     read,
     serverRecords,
+    enabled,
     ...options
 }) => {
-    const { recordView } = useSession();
-    return useQuery({
-        queryKey: ["local", ...queryKey],
+    const { queryClient, recordView } = useSession();
+    const localKey = ["local", ...queryKey];
+    const queryHash = hashKey(localKey);
+    // A covered screen can hold an outdated result, which a form must not take its initial values from.
+    const startsInvalidated = useMemo(
+        () => queryClient.getQueryCache().get(queryHash)?.state.isInvalidated,
+        [queryClient, queryHash],
+    );
+    const query = useQuery({
+        queryKey: localKey,
         queryFn: async () =>
             (await read(
                 await recordView.openView(collections, serverRecords),
@@ -24,8 +38,18 @@ export const useLocalQuery = ({
         staleTime: Infinity,
         // An unused result is not kept current, so a later screen must not start from it.
         gcTime: 0,
+        enabled: useEnabledWhileFocused(enabled),
+        structuralSharing: keepEqualResult,
         ...options,
     });
+    return startsInvalidated && !query.isFetchedAfterMount
+        ? {
+              data: undefined,
+              error: null,
+              isPending: true,
+              refetch: query.refetch,
+          }
+        : query;
 };
 
 /** Reads one record; `data` is null when the phone does not have it. */

@@ -1,16 +1,23 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { SECOND_MS } from "../Config/durations";
+import { useEnabledWhileFocused } from "./screenFocus";
 import { useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";
 
 const SNAPSHOT_STALE_TIME_MS = 30 * SECOND_MS;
 
 /** Reads from the server with `fetchData(client)`, and again after each pull while it is stale. */
-export const useServerQuery = ({ queryKey, fetchData, ...options }) => {
+export const useServerQuery = ({
+    queryKey,
+    fetchData,
+    enabled,
+    ...options
+}) => {
     const { client } = useSession();
     return useQuery({
         queryKey: ["server", ...queryKey],
         queryFn: () => fetchData(client),
+        enabled: useEnabledWhileFocused(enabled),
         ...options,
     });
 };
@@ -18,7 +25,7 @@ export const useServerQuery = ({ queryKey, fetchData, ...options }) => {
 const joinPages = data => data.pages.flatMap(page => page.items);
 
 /** Pages through `fetchPage(client, cursor)`, which resolves `{ items, nextCursor }`. `data` is the items. */
-export const usePagedQuery = ({ queryKey, fetchPage, ...options }) => {
+export const usePagedQuery = ({ queryKey, fetchPage, enabled, ...options }) => {
     const { client } = useSession();
     return useInfiniteQuery({
         queryKey: ["server", ...queryKey],
@@ -26,6 +33,7 @@ export const usePagedQuery = ({ queryKey, fetchPage, ...options }) => {
         initialPageParam: undefined,
         getNextPageParam: page => page.nextCursor,
         select: joinPages,
+        enabled: useEnabledWhileFocused(enabled),
         ...options,
     });
 };

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { ScreenBannerContext } from "../Components/Screen";
+import { refetchInvalidatedQueries } from "../Queries/screenFocus";
 import { SessionContext, useCurrentUser } from "../Queries/session";
 import StatusBanner from "../Screens/common/StatusBanner";
 import SyncFailureAnnouncer from "../Screens/sync/SyncFailureAnnouncer";
@@ -23,6 +24,9 @@ const SignedInNavigator = ({ session, pendingLink }) => {
                 <ScreenBannerContext value={STATUS_BANNER}>
                     <StackNavigator
                         routes={[...ROUTES, ...getHiddenTabRoutes(user)]}
+                        onStateChange={() =>
+                            refetchInvalidatedQueries(session.queryClient)
+                        }
                     >
                         <DeepLinkHandler pendingLink={pendingLink} />
                         <SyncFailureAnnouncer />

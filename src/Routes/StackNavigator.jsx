@@ -14,8 +14,8 @@ const NAVIGATION_THEME = {
 };
 
 /** A navigation container over `routes`. `children` render above its screens and can navigate. */
-const StackNavigator = ({ routes, children }) => (
-    <NavigationContainer theme={NAVIGATION_THEME}>
+const StackNavigator = ({ routes, onStateChange, children }) => (
+    <NavigationContainer theme={NAVIGATION_THEME} onStateChange={onStateChange}>
         <ConfirmProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 {routes.map(({ name, component }) => (

@@ -19,10 +19,10 @@ export const createQueryClient = ({ recordView, syncEngine }) => {
 
     // A completed pull shows that the server is reachable, and may follow a change that it signalled.
     syncEngine.subscribeToPulls(() =>
-        queryClient.refetchQueries({
+        queryClient.invalidateQueries({
             queryKey: ["server"],
-            type: "active",
-            stale: true,
+            // The `stale` filter never matches the disabled query of a covered screen.
+            predicate: query => query.isStaleByTime(query.options.staleTime),
         }),
     );
 
