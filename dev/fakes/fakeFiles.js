@@ -1,5 +1,3 @@
-import { Buffer } from "node:buffer";
-
 /** Creates an in-memory `files` service. Downloads go through `fetch`. */
 export const createFakeFiles = ({ fetch }) => {
     const storedFiles = new Map();

@@ -1,4 +1,3 @@
-import { Buffer } from "node:buffer";
 import { createCodedError } from "./createCodedError";
 
 // A valid 8×6 JPEG, so that the real server accepts it too.

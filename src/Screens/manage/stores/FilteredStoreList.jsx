@@ -15,7 +15,7 @@ const STATUS_OPTIONS = [
     { value: false, label: "Inactive" },
 ];
 
-const getStoreText = store =>
+export const getStoreText = store =>
     joinDetails(store.name, store.code, store.region, store.addressText);
 const renderStore = store => <StoreCard store={store} />;
 
