@@ -3,10 +3,13 @@ import { radii, space, textStyles, tones } from "../Config/theme";
 import Icon from "./Icon";
 
 /** A status label. `tone` is a key of the theme's `tones`. */
-const Badge = ({ label, tone = "neutral", icon }) => (
+const Badge = ({ label, tone = "neutral", icon, maxFontSizeMultiplier }) => (
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
         {icon && <Icon name={icon} size={14} color={tones[tone].color} />}
-        <Text style={[styles.label, { color: tones[tone].color }]}>
+        <Text
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
+            style={[styles.label, { color: tones[tone].color }]}
+        >
             {label}
         </Text>
     </View>

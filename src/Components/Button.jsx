@@ -29,6 +29,7 @@ const Button = ({
     trailingIcon,
     disabled = false,
     isBusy = false,
+    maxFontSizeMultiplier,
     style,
     ...touchableProps
 }) => {
@@ -56,6 +57,7 @@ const Button = ({
             )}
             {icon && !isPending && <Icon name={icon} size={20} color={color} />}
             <Text
+                maxFontSizeMultiplier={maxFontSizeMultiplier}
                 style={[
                     isText ? textStyles.label : textStyles.button,
                     styles.label,

@@ -2,6 +2,22 @@ import { StyleSheet, Text, View } from "react-native";
 import { elevations, palette, radii, space, textStyles } from "../Config/theme";
 import Button from "./Button";
 import Touchable from "./Touchable";
+import { useIsLargeText } from "./useIsLargeText";
+
+const CardHeader = ({ title, action }) => {
+    const isLargeText = useIsLargeText();
+
+    return (
+        <View style={[styles.header, isLargeText && styles.wrappedHeader]}>
+            <Text role="heading" aria-level={2} style={styles.title}>
+                {title}
+            </Text>
+            {action && (
+                <Button variant="text" {...action} style={styles.action} />
+            )}
+        </View>
+    );
+};
 
 /** Spaces its children evenly. `action` is the `{ label, onPress }` of a link beside `title`. */
 const Card = ({
@@ -20,20 +36,7 @@ const Card = ({
             onPress={onPress}
             style={[styles.card, hasError && styles.error, style]}
         >
-            {Boolean(title) && (
-                <View style={styles.header}>
-                    <Text role="heading" aria-level={2} style={styles.title}>
-                        {title}
-                    </Text>
-                    {action && (
-                        <Button
-                            variant="text"
-                            {...action}
-                            style={styles.action}
-                        />
-                    )}
-                </View>
-            )}
+            {Boolean(title) && <CardHeader title={title} action={action} />}
             {children}
         </Container>
     );
@@ -53,7 +56,8 @@ const styles = StyleSheet.create({
         borderColor: palette.errorOutline,
     },
     header: { flexDirection: "row", alignItems: "center", gap: space.md },
-    title: { ...textStyles.heading, flex: 1 },
+    wrappedHeader: { flexWrap: "wrap" },
+    title: { ...textStyles.heading, flexGrow: 1, flexShrink: 1 },
     action: { justifyContent: "flex-end", marginVertical: -space.md },
 });
 

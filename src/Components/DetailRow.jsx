@@ -2,10 +2,10 @@ import { StyleSheet, Text, View } from "react-native";
 import { space, textStyles } from "../Config/theme";
 import Button from "./Button";
 
-/** A label and its value. With `onPress` the value is a link. */
+/** A label and its value, which moves below the label when it is long. With `onPress` the value is a link. */
 const DetailRow = ({ label, value, onPress }) => (
     <View style={styles.row}>
-        <Text style={styles.label}>{label}</Text>
+        <Text style={textStyles.caption}>{label}</Text>
         {onPress ? (
             <Button
                 variant="text"
@@ -22,13 +22,18 @@ const DetailRow = ({ label, value, onPress }) => (
 const styles = StyleSheet.create({
     row: {
         flexDirection: "row",
+        flexWrap: "wrap",
         alignItems: "center",
         justifyContent: "space-between",
-        gap: space.lg,
+        columnGap: space.lg,
     },
-    label: { ...textStyles.caption, maxWidth: "50%" },
-    value: { ...textStyles.body, flex: 1, textAlign: "right" },
-    link: { flexShrink: 1, marginVertical: -space.md },
+
+    value: { ...textStyles.body, maxWidth: "100%" },
+    link: {
+        maxWidth: "100%",
+        marginVertical: -space.md,
+        paddingVertical: space.md,
+    },
 });
 
 export default DetailRow;

@@ -1,10 +1,16 @@
 import { StyleSheet } from "react-native";
-import { elevations, radii, space } from "../Config/theme";
+import { elevations, MAX_BAR_FONT_SCALE, radii, space } from "../Config/theme";
 import Button from "./Button";
 
 /** Floats over a `RecordList`, whose bottom padding keeps the last row clear of it. */
 const FloatingButton = ({ label, icon = "plus", onPress }) => (
-    <Button label={label} icon={icon} onPress={onPress} style={styles.button} />
+    <Button
+        label={label}
+        icon={icon}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        onPress={onPress}
+        style={styles.button}
+    />
 );
 
 const styles = StyleSheet.create({

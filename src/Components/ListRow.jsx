@@ -37,7 +37,9 @@ const ListRow = ({
             )}
             <View style={styles.texts}>
                 <Text
-                    numberOfLines={titleLineCount}
+                    numberOfLines={
+                        titleLineCount && titleLineCount * (isLargeText ? 2 : 1)
+                    }
                     style={textStyles.rowTitle}
                 >
                     {title}

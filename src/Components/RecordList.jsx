@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { palette, space } from "../Config/theme";
+import { FLOATING_BUTTON_CLEARANCE, palette, space } from "../Config/theme";
 import { getErrorMessage } from "../Domain/errorMessages";
 import Notice from "./Notice";
 import ScreenScroll from "./ScreenScroll";
@@ -56,7 +56,7 @@ const RecordList = ({
     const refreshControl = usePullToRefresh(onRefresh);
     if (items.length === 0 && !listProps.ListEmptyComponent) {
         return (
-            <ScreenScroll onRefresh={onRefresh}>
+            <ScreenScroll onRefresh={onRefresh} clearsFloatingButton>
                 {header}
                 {emptyState}
             </ScreenScroll>
@@ -95,7 +95,10 @@ const RecordList = ({
 };
 
 const styles = StyleSheet.create({
-    content: { paddingTop: space.lg - ITEM_PADDING, paddingBottom: 88 },
+    content: {
+        paddingTop: space.lg - ITEM_PADDING,
+        paddingBottom: FLOATING_BUTTON_CLEARANCE,
+    },
     header: {
         gap: space.md,
         paddingHorizontal: space.lg,

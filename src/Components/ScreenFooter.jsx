@@ -1,20 +1,40 @@
 import { StyleSheet, Text, View } from "react-native";
-import { palette, space, textStyles } from "../Config/theme";
+import {
+    MAX_BAR_FONT_SCALE,
+    palette,
+    space,
+    textStyles,
+} from "../Config/theme";
 import Button from "./Button";
+
+const FooterButton = ({ style, ...buttonProps }) => (
+    <Button
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        {...buttonProps}
+        style={[styles.button, style]}
+    />
+);
 
 /** `primary` and `secondary` are `Button` props. `hint` says why an action is disabled. */
 const ScreenFooter = ({ primary, secondary, hint }) => (
     <View style={styles.footer}>
-        {Boolean(hint) && <Text style={styles.hint}>{hint}</Text>}
+        {Boolean(hint) && (
+            <Text
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.hint}
+            >
+                {hint}
+            </Text>
+        )}
         <View style={styles.buttons}>
             {secondary && (
-                <Button
+                <FooterButton
                     variant="secondary"
                     style={styles.secondary}
                     {...secondary}
                 />
             )}
-            {primary && <Button style={styles.primary} {...primary} />}
+            {primary && <FooterButton style={styles.primary} {...primary} />}
         </View>
     </View>
 );
@@ -28,9 +48,11 @@ const styles = StyleSheet.create({
         borderTopColor: palette.divider,
     },
     hint: { ...textStyles.caption, textAlign: "center" },
-    buttons: { flexDirection: "row", gap: space.md },
-    secondary: { flexGrow: 1, flexShrink: 0.2 },
-    primary: { flexGrow: 2, flexShrink: 1 },
+    // Buttons whose labels do not fit side by side are stacked.
+    buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+    button: { maxWidth: "100%", paddingHorizontal: space.sm },
+    secondary: { flexGrow: 1 },
+    primary: { flexGrow: 2 },
 });
 
 export default ScreenFooter;

@@ -1,6 +1,11 @@
 import { StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, space, textStyles } from "../Config/theme";
+import {
+    MAX_BAR_FONT_SCALE,
+    palette,
+    space,
+    textStyles,
+} from "../Config/theme";
 import IconButton from "./IconButton";
 
 const ScreenHeader = ({ title, subtitle, actions, onBack, children }) => {
@@ -19,7 +24,7 @@ const ScreenHeader = ({ title, subtitle, actions, onBack, children }) => {
                     <Text
                         role="heading"
                         numberOfLines={2}
-                        maxFontSizeMultiplier={1.5}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                         style={styles.title}
                     >
                         {title}
@@ -27,7 +32,7 @@ const ScreenHeader = ({ title, subtitle, actions, onBack, children }) => {
                     {Boolean(subtitle) && (
                         <Text
                             numberOfLines={1}
-                            maxFontSizeMultiplier={1.5}
+                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                             style={styles.subtitle}
                         >
                             {subtitle}

@@ -29,7 +29,7 @@ export const tones = {
     warning: { color: "#9A4D00", tint: "#FFF3E0", graphic: "#F57C00" },
     info: { color: "#1565C0", tint: "#E3F2FD", graphic: "#2196F3" },
     indigo: { color: "#4338CA", tint: "#EEF0FF", graphic: "#4338CA" },
-    neutral: { color: "#424242", tint: "#EEEEEE", graphic: "#9E9E9E" },
+    neutral: { color: "#424242", tint: "#EAEAEA", graphic: "#9E9E9E" },
 };
 
 // One family per weight: with `fontWeight`, Android falls back to the system font.
@@ -88,3 +88,9 @@ export const elevations = {
 };
 
 export const MIN_TOUCH_SIZE = 48;
+
+/** Limits the system text size in bars that do not scroll, which would otherwise fill the screen. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** The bottom padding that lets content scroll clear of a floating button. */
+export const FLOATING_BUTTON_CLEARANCE = 88;

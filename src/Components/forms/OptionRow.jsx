@@ -42,15 +42,17 @@ const OptionRow = ({
                 title={label}
                 subtitle={description}
                 accessory={
-                    <Icon
-                        name={isChecked ? checkedIcon : uncheckedIcon}
-                        size={size}
-                        color={
-                            isChecked
-                                ? palette.primary
-                                : palette.placeholderText
-                        }
-                    />
+                    <View style={styles.indicator}>
+                        <Icon
+                            name={isChecked ? checkedIcon : uncheckedIcon}
+                            size={size}
+                            color={
+                                isChecked
+                                    ? palette.primary
+                                    : palette.placeholderText
+                            }
+                        />
+                    </View>
                 }
                 onPress={onPress}
             />
@@ -59,7 +61,9 @@ const OptionRow = ({
 };
 
 const styles = StyleSheet.create({
-    row: { paddingVertical: space.xs + 2 },
+    row: { paddingVertical: space.sm },
+    // The switch glyph's empty top and bottom must not add to the row's height.
+    indicator: { marginVertical: -space.sm },
     disabled: { opacity: 0.6 },
 });
 

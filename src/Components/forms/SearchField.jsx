@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from "../../Config/limits";
-import { palette } from "../../Config/theme";
+import { MAX_BAR_FONT_SCALE, palette } from "../../Config/theme";
 import IconButton from "../IconButton";
 import TextField from "./TextField";
 
@@ -11,6 +11,7 @@ const SearchField = ({ value, onChange, ...textFieldProps }) => (
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         maxLength={MAX_NAME_LENGTH}
         value={value}
         onChange={onChange}

@@ -7,7 +7,13 @@ import {
     View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { palette, radii, space, textStyles } from "../../Config/theme";
+import {
+    MAX_BAR_FONT_SCALE,
+    palette,
+    radii,
+    space,
+    textStyles,
+} from "../../Config/theme";
 import FormScrollView from "../forms/FormScrollView";
 import IconButton from "../IconButton";
 import Overlay from "./Overlay";
@@ -57,7 +63,11 @@ const SheetFrame = ({ title, onClose, isFullHeight, footer, children }) => {
                 ]}
             >
                 <View style={styles.header}>
-                    <Text role="heading" style={styles.title}>
+                    <Text
+                        role="heading"
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                        style={styles.title}
+                    >
                         {title}
                     </Text>
                     <IconButton

@@ -1,5 +1,6 @@
 import { Component } from "react";
 import Screen from "../Screen";
+import ScreenScroll from "../ScreenScroll";
 import EmptyState from "./EmptyState";
 
 /** Confines a rendering error to one screen, so that the rest of the app and the sync keep running. */
@@ -16,16 +17,18 @@ class ErrorBoundary extends Component {
         }
         return (
             <Screen title="Aislemark">
-                <EmptyState
-                    icon="alert-circle-outline"
-                    tone="error"
-                    title="This screen ran into a problem"
-                    message="Your saved work is safe on this phone."
-                    action={{
-                        label: "Try again",
-                        onPress: () => this.setState({ hasError: false }),
-                    }}
-                />
+                <ScreenScroll>
+                    <EmptyState
+                        icon="alert-circle-outline"
+                        tone="error"
+                        title="This screen ran into a problem"
+                        message="Your saved work is safe on this phone."
+                        action={{
+                            label: "Try again",
+                            onPress: () => this.setState({ hasError: false }),
+                        }}
+                    />
+                </ScreenScroll>
             </Screen>
         );
     }

@@ -13,7 +13,7 @@ const QueryFallback = ({ query }) => {
 /** A screen body: `children(data)`, or the loading, error, offline or not-found state of `query`. */
 const QueryView = ({ query, children }) =>
     query.data === undefined || query.data === null ? (
-        <ScreenScroll>
+        <ScreenScroll clearsFloatingButton>
             <QueryFallback query={query} />
         </ScreenScroll>
     ) : (

@@ -4,7 +4,7 @@ import ListRow from "../../Components/ListRow";
 import RowGroup from "../../Components/RowGroup";
 import { isRejectedAnswer } from "../../Domain/audits/draft";
 import { isPendingEntry } from "../../Domain/audits/listEntries";
-import { formatCount, joinDetails } from "../../Domain/text";
+import { formatCount, formatNumber, joinDetails } from "../../Domain/text";
 import { useOwnAuditEntries } from "../../Queries/audits";
 
 const MAX_ROW_COUNT = 5;
@@ -40,7 +40,7 @@ const AttentionCard = () => {
         return null;
     }
     const viewAll = {
-        label: "View all",
+        label: `See all ${formatNumber(entries.length)}`,
         onPress: () => navigation.navigate("Audits", { filter: "pending" }),
     };
     return (

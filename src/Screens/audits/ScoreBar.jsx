@@ -3,7 +3,7 @@ import Badge from "../../Components/Badge";
 import PinnedBar from "../../Components/PinnedBar";
 import ProgressBar from "../../Components/ProgressBar";
 import Row from "../../Components/Row";
-import { palette, textStyles } from "../../Config/theme";
+import { MAX_BAR_FONT_SCALE, palette, textStyles } from "../../Config/theme";
 import { formatScore, getScoreTone } from "../../Domain/scoreDisplay";
 
 /** Shows `scores`, from `calculateScores`. It is neutral until an answer counts. */
@@ -14,7 +14,7 @@ const ScoreBar = ({ scores, caption, children }) => {
             <Row justifyContent="space-between">
                 <Text
                     aria-live="polite"
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     style={[
                         textStyles.display,
                         !hasApplicableAnswers && styles.neutral,
@@ -26,10 +26,12 @@ const ScoreBar = ({ scores, caption, children }) => {
                     <Badge
                         label={`${majorFails} major`}
                         tone={majorFails > 0 ? "error" : "neutral"}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     />
                     <Badge
                         label={`${minorFails} minor`}
                         tone={minorFails > 0 ? "warning" : "neutral"}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     />
                 </Row>
             </Row>
@@ -37,7 +39,10 @@ const ScoreBar = ({ scores, caption, children }) => {
                 fraction={hasApplicableAnswers ? scorePct / 100 : 0}
                 tone={getScoreTone(scorePct)}
             />
-            <Text maxFontSizeMultiplier={1.3} style={textStyles.caption}>
+            <Text
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={textStyles.caption}
+            >
                 {caption}
             </Text>
             {children}

@@ -12,9 +12,16 @@ import {
     textStyles,
 } from "../../Config/theme";
 
+const MIN_WIDTH_FOR_WIDE_GUTTER = 360;
+
 /** The card on a gradient that the signed-out screens share. */
 const AuthLayout = ({ title, subtitle, children }) => {
     const insets = useSafeAreaInsets();
+    const { width, fontScale } = useWindowDimensions();
+    const gutter = {
+        paddingHorizontal:
+            width / fontScale < MIN_WIDTH_FOR_WIDE_GUTTER ? space.md : space.xl,
+    };
     return (
         <View style={styles.screen}>
             <GradientBackground />
@@ -25,13 +32,18 @@ const AuthLayout = ({ title, subtitle, children }) => {
                 <FormScrollView
                     contentContainerStyle={[
                         styles.content,
+                        gutter,
                         { paddingBottom: insets.bottom + space.xl },
                     ]}
                 >
-                    <Card style={styles.card}>
+                    <Card style={[styles.card, gutter]}>
                         <View style={styles.header}>
                             <Logo size={72} />
-                            <Text role="heading" style={styles.title}>
+                            <Text
+                                role="heading"
+                                maxFontSizeMultiplier={1.5}
+                                style={styles.title}
+                            >
                                 {title}
                             </Text>
                             <Text style={styles.subtitle}>{subtitle}</Text>
@@ -50,14 +62,13 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         alignItems: "center",
         justifyContent: "center",
-        padding: space.xl,
+        paddingTop: space.xl,
     },
     card: {
         ...elevations.floating,
         width: "100%",
         maxWidth: 420,
         gap: space.lg,
-        paddingHorizontal: space.xl,
         paddingTop: space.xxl,
     },
     header: { alignItems: "center", marginBottom: space.sm },

@@ -3,12 +3,14 @@ import { StyleSheet } from "react-native";
 import Badge from "../../Components/Badge";
 import IconButton from "../../Components/IconButton";
 import Touchable from "../../Components/Touchable";
+import { useIsLargeText } from "../../Components/useIsLargeText";
 import { MIN_TOUCH_SIZE } from "../../Config/theme";
 import { useUnsyncedCounts } from "../../Queries/sync";
 
 const SyncBadge = () => {
     const navigation = useNavigation();
     const { data: counts } = useUnsyncedCounts();
+    const isLargeText = useIsLargeText();
     const openSyncCenter = () => navigation.navigate("SyncCenter");
     if (!counts) {
         return null;
@@ -34,9 +36,18 @@ const SyncBadge = () => {
                   icon: "cloud-upload-outline",
                   tone: "info",
               };
-    return (
+    const label = `Sync center: ${badge.label}`;
+
+    return isLargeText ? (
+        <IconButton
+            icon={badge.icon}
+            label={label}
+            hasDot
+            onPress={openSyncCenter}
+        />
+    ) : (
         <Touchable
-            aria-label={`Sync center: ${badge.label}`}
+            aria-label={label}
             onPress={openSyncCenter}
             style={styles.button}
         >

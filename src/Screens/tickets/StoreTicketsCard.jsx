@@ -1,13 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { Text } from "react-native";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import RowGroup from "../../Components/RowGroup";
 import Skeleton from "../../Components/states/Skeleton";
+import { useCollapsedRows } from "../../Components/useCollapsedRows";
 import { textStyles } from "../../Config/theme";
 import { getErrorMessage } from "../../Domain/errorMessages";
-import { formatNumber } from "../../Domain/text";
 import { useStoreHistory } from "../../Queries/storeHistory";
 import TicketRow from "./TicketRow";
 
@@ -25,23 +24,19 @@ const NoTicketsMessage = ({ fetchedAt, error }) =>
 
 const StoreTicketsCard = ({ storeId }) => {
     const navigation = useNavigation();
-    const [isExpanded, setIsExpanded] = useState(false);
     const { data: history, fetchedAt, error } = useStoreHistory(storeId);
     const tickets = history?.tickets ?? [];
-    const visibleTickets = isExpanded
-        ? tickets
-        : tickets.slice(0, COLLAPSED_ROW_COUNT);
-    const action = visibleTickets.length < tickets.length && {
-        label: `Show all ${formatNumber(tickets.length)}`,
-        onPress: () => setIsExpanded(true),
-    };
+    const { visibleItems, action } = useCollapsedRows(
+        tickets,
+        COLLAPSED_ROW_COUNT,
+    );
     return (
         <Card title="Open tickets" action={action}>
             {tickets.length === 0 && (
                 <NoTicketsMessage fetchedAt={fetchedAt} error={error} />
             )}
             <RowGroup>
-                {visibleTickets.map(ticket => (
+                {visibleItems.map(ticket => (
                     <TicketRow
                         key={ticket.id}
                         ticket={ticket}

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import ChipGroup from "../../Components/ChipGroup";
 import FilterBar from "../../Components/FilterBar";
 import FilterChip from "../../Components/FilterChip";
 import FloatingButton from "../../Components/FloatingButton";
 import SearchField from "../../Components/forms/SearchField";
+import ScopeSelector from "../../Components/ScopeSelector";
 import Screen from "../../Components/Screen";
 import EmptyState from "../../Components/states/EmptyState";
 import NoResultsState from "../../Components/states/NoResultsState";
@@ -14,10 +14,6 @@ import FirstSyncGate from "../common/FirstSyncGate";
 import { useStoreOptions } from "../common/useStoreOptions";
 import TicketResults from "./TicketResults";
 
-const SCOPE_OPTIONS = [
-    { value: "mine", label: "Mine" },
-    { value: "all", label: "All" },
-];
 const STATUS_FILTER_OPTIONS = [
     { value: "not_closed", label: "Not closed" },
     ...STATUS_OPTIONS,
@@ -75,9 +71,9 @@ const TicketsTabScreen = ({ navigation }) => {
         >
             <FirstSyncGate>
                 <FilterBar>
-                    <ChipGroup
+                    <ScopeSelector
                         label="Tickets to show"
-                        options={SCOPE_OPTIONS}
+
                         value={scope}
                         onChange={setScope}
                     />

@@ -1,9 +1,9 @@
-import { useState } from "react";
 import { Text } from "react-native";
 import Card from "../../Components/Card";
 import Notice from "../../Components/Notice";
 import RowGroup from "../../Components/RowGroup";
 import Skeleton from "../../Components/states/Skeleton";
+import { useCollapsedRows } from "../../Components/useCollapsedRows";
 import { textStyles } from "../../Config/theme";
 import { formatDateTime } from "../../Domain/dates";
 import { getErrorMessage } from "../../Domain/errorMessages";
@@ -44,24 +44,16 @@ const HistoryStatus = ({ history: { data, fetchedAt, error, refetch } }) => {
 
 const RecentAuditsCard = ({ storeId }) => {
     const history = useStoreHistory(storeId);
-    const [isExpanded, setIsExpanded] = useState(false);
     const audits = history.data?.audits ?? [];
-    const visibleAudits = isExpanded
-        ? audits
-        : audits.slice(0, COLLAPSED_ROW_COUNT);
+    const { visibleItems, action } = useCollapsedRows(
+        audits,
+        COLLAPSED_ROW_COUNT,
+    );
 
     return (
-        <Card
-            title="Recent audits"
-            action={
-                audits.length > COLLAPSED_ROW_COUNT && {
-                    label: isExpanded ? "Show fewer" : "Show more",
-                    onPress: () => setIsExpanded(!isExpanded),
-                }
-            }
-        >
+        <Card title="Recent audits" action={action}>
             <RowGroup>
-                {visibleAudits.map(audit => (
+                {visibleItems.map(audit => (
                     <AuditRow key={audit.id} audit={audit} />
                 ))}
             </RowGroup>

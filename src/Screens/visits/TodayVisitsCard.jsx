@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
-import ProgressRing from "../../Components/ProgressRing";
+import ProgressHeading from "../../Components/ProgressHeading";
 import RowGroup from "../../Components/RowGroup";
 import ErrorState from "../../Components/states/ErrorState";
 import Skeleton from "../../Components/states/Skeleton";
-import { space, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { sortBy } from "../../Domain/arrays";
 import { formatRelativeDate } from "../../Domain/dates";
 import { formatCount, joinDetails } from "../../Domain/text";
@@ -33,25 +33,17 @@ const DayProgress = ({ visits, onViewPlan }) => {
     ).length;
     const remainingCount = visits.length - auditedCount;
     return (
-        <View style={styles.progress}>
-            <ProgressRing
-                size={52}
-                fraction={auditedCount / visits.length}
-                label={`${auditedCount}/${visits.length}`}
-                tone={remainingCount > 0 ? "info" : "success"}
-            />
-            <View style={styles.progressTexts}>
-                <Text role="heading" aria-level={2} style={textStyles.heading}>
-                    Today's visits
-                </Text>
-                <Text style={textStyles.caption}>
-                    {remainingCount > 0
-                        ? `${formatCount(remainingCount, "store")} to go`
-                        : "All done for today"}
-                </Text>
-            </View>
-            <Button variant="text" label="View plan" onPress={onViewPlan} />
-        </View>
+        <ProgressHeading
+            fraction={auditedCount / visits.length}
+            ringLabel={`${auditedCount}/${visits.length}`}
+            title="Today's visits"
+            subtitle={
+                remainingCount > 0
+                    ? `${formatCount(remainingCount, "store")} to go`
+                    : "All done for today"
+            }
+            action={{ label: "View plan", onPress: onViewPlan }}
+        />
     );
 };
 
@@ -170,13 +162,6 @@ const TodayVisitsCard = () => {
 };
 
 const styles = StyleSheet.create({
-    progress: {
-        flexDirection: "row",
-        flexWrap: "wrap",
-        alignItems: "center",
-        columnGap: space.sm,
-    },
-    progressTexts: { flexGrow: 1, flexShrink: 1 },
     moreButton: { marginVertical: -space.md },
 });
 

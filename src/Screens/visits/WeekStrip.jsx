@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, Text, View } from "react-native";
 import Touchable from "../../Components/Touchable";
 import {
+    MAX_BAR_FONT_SCALE,
     MIN_TOUCH_SIZE,
     palette,
     radii,
@@ -21,13 +22,13 @@ const DayButton = ({ date, isSelected, isMarked, onPress }) => {
             style={[styles.day, isSelected && styles.selectedDay]}
         >
             <Text
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={[textStyles.caption, { color }]}
             >
                 {formatDate(date, "EEE")}
             </Text>
             <Text
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={[textStyles.heading, { color }]}
             >
                 {formatDate(date, "d")}

@@ -1,4 +1,4 @@
-import ChipGroup from "../../../Components/ChipGroup";
+import ScopeSelector from "../../../Components/ScopeSelector";
 import Screen from "../../../Components/Screen";
 import { canReadAllAudits } from "../../../Domain/audits/access";
 import { useCurrentUser } from "../../../Queries/session";
@@ -8,11 +8,6 @@ import AuditHistoryList from "../../insights/history/AuditHistoryList";
 import AuditSearchField from "../../insights/history/AuditSearchField";
 import { useAuditFilters } from "../../insights/history/useAuditFilters";
 import OwnAuditList from "./OwnAuditList";
-
-const SCOPE_OPTIONS = [
-    { value: "mine", label: "Mine" },
-    { value: "all", label: "All" },
-];
 
 const getScope = (user, params) => {
     if (!canReadAllAudits(user) || params?.filter) {
@@ -32,9 +27,9 @@ const AuditsTabScreen = ({ navigation, route }) => {
         setOwnFilter(undefined);
     };
     const scopeSelector = canReadAllAudits(user) && (
-        <ChipGroup
+        <ScopeSelector
             label="Audits to show"
-            options={SCOPE_OPTIONS}
+
             value={scope}
             onChange={value =>
                 navigation.setParams({ scope: value, filter: undefined })
@@ -45,7 +40,9 @@ const AuditsTabScreen = ({ navigation, route }) => {
     return (
         <Screen
             title="Audits"
-            subtitle={scope === "all" && "Whole organisation"}
+            subtitle={
+                scope === "all" ? "Whole organisation" : "Your recent audits"
+            }
             actions={
                 scope === "all" && (
                     <ExportButton auditFilters={filterState.queryFilters} />

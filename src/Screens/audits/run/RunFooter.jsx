@@ -44,7 +44,7 @@ const RunFooter = ({
 };
 
 const styles = StyleSheet.create({
-    back: { flexGrow: 0 },
+    back: { minWidth: 72 },
 });
 
 export default RunFooter;

@@ -1,6 +1,7 @@
 import { StyleSheet, Text, View } from "react-native";
 import Card from "../../../Components/Card";
 import Row from "../../../Components/Row";
+import { useIsLargeText } from "../../../Components/useIsLargeText";
 import { space, textStyles } from "../../../Config/theme";
 import { formatFailCounts } from "../../../Domain/audits/labels";
 import { formatScoreChange } from "../../../Domain/audits/previousAudit";
@@ -8,13 +9,14 @@ import AuditStatusBadge from "../AuditStatusBadge";
 import ScoreRing from "../ScoreRing";
 
 const ScoreCard = ({ audit, previousAudit }) => {
+    const isLargeText = useIsLargeText();
     const caption = audit.hasApplicableAnswers
         ? formatScoreChange(audit, previousAudit)
         : "Every answer is N/A";
     return (
-        <Card style={styles.card}>
+        <Card style={!isLargeText && styles.row}>
             <ScoreRing audit={audit} size={102} fontSize={20} />
-            <View style={styles.texts}>
+            <View style={[styles.texts, !isLargeText && styles.fill]}>
                 <Row>
                     <AuditStatusBadge audit={audit} />
                 </Row>
@@ -30,8 +32,9 @@ const ScoreCard = ({ audit, previousAudit }) => {
 };
 
 const styles = StyleSheet.create({
-    card: { flexDirection: "row", alignItems: "center", gap: space.lg },
-    texts: { flex: 1, gap: space.sm },
+    row: { flexDirection: "row", alignItems: "center", gap: space.lg },
+    texts: { gap: space.sm },
+    fill: { flex: 1 },
 });
 
 export default ScoreCard;

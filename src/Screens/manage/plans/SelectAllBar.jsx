@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     bar: {
         flexDirection: "row",
         alignItems: "center",
+        paddingTop: space.sm,
         paddingHorizontal: space.lg,
     },
     label: { ...textStyles.label, flex: 1 },

@@ -63,13 +63,13 @@ const DateRangeChip = ({ fromDate, toDate, onChange }) => {
                     }
                 >
                     <DateField
-                        label="From"
+                        label="First day"
                         value={fromDate}
                         maximumDate={toDate}
                         onChange={date => onChange({ fromDate: date })}
                     />
                     <DateField
-                        label="Until"
+                        label="Last day"
                         value={toDate}
                         minimumDate={fromDate}
                         onChange={date => onChange({ toDate: date })}

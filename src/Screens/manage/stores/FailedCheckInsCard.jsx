@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { Text, View } from "react-native";
 import Badge from "../../../Components/Badge";
@@ -7,6 +6,7 @@ import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
 import Row from "../../../Components/Row";
 import RowGroup from "../../../Components/RowGroup";
+import { useCollapsedRows } from "../../../Components/useCollapsedRows";
 import { textStyles } from "../../../Config/theme";
 import { formatDateTime } from "../../../Domain/dates";
 import {
@@ -74,7 +74,10 @@ const FailedCheckInsCard = ({ store, control, onMovePin }) => {
         control,
         name: ["coordinates", "radiusM"],
     });
-    const [isExpanded, setIsExpanded] = useState(false);
+    const { visibleItems, action } = useCollapsedRows(
+        checkIns,
+        COLLAPSED_ROW_COUNT,
+    );
     if (checkIns.length === 0) {
         return null;
     }
@@ -84,31 +87,22 @@ const FailedCheckInsCard = ({ store, control, onMovePin }) => {
         ...parseCoordinates(coordinates),
         radiusM: Number(radiusM),
     };
-    const toggleAction = {
-        label: isExpanded ? "Show fewer" : `Show all ${checkIns.length}`,
-        onPress: () => setIsExpanded(!isExpanded),
-    };
     return (
-        <Card
-            title="Failed check-ins"
-            action={checkIns.length > COLLAPSED_ROW_COUNT && toggleAction}
-        >
+        <Card title="Failed check-ins" action={action}>
             <Text aria-live="polite" style={textStyles.secondary}>
                 {isSamePoint(geofence, store)
                     ? "If the auditor was at the store, its pin may be in the wrong place."
                     : "The pin has moved. Save the store, then ask the auditor to retry."}
             </Text>
             <RowGroup>
-                {checkIns
-                    .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT)
-                    .map(checkIn => (
-                        <FailedCheckInRow
-                            key={checkIn.id}
-                            checkIn={checkIn}
-                            geofence={geofence}
-                            onMovePin={onMovePin}
-                        />
-                    ))}
+                {visibleItems.map(checkIn => (
+                    <FailedCheckInRow
+                        key={checkIn.id}
+                        checkIn={checkIn}
+                        geofence={geofence}
+                        onMovePin={onMovePin}
+                    />
+                ))}
             </RowGroup>
         </Card>
     );

@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Text } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import Badge from "../../../Components/Badge";
 import Card from "../../../Components/Card";
 import Row from "../../../Components/Row";
@@ -18,8 +18,8 @@ const ReviewAnswerCard = ({ editor, item, previousAudit, onRequestReason }) => {
     const label = `Question ${question.number}`;
     return (
         <Card role="group" aria-label={label}>
-            <Row justifyContent="space-between">
-                <Text style={textStyles.caption}>
+            <Row>
+                <Text style={styles.caption}>
                     {joinDetails(question.categoryName, label)}
                 </Text>
                 <Badge {...SEVERITY_BADGES[question.severity]} />
@@ -44,5 +44,9 @@ const ReviewAnswerCard = ({ editor, item, previousAudit, onRequestReason }) => {
         </Card>
     );
 };
+
+const styles = StyleSheet.create({
+    caption: { ...textStyles.caption, flex: 1 },
+});
 
 export default memo(ReviewAnswerCard);

@@ -1,11 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { useUnsavedChangesPrompt } from "../../../Components/forms/useUnsavedChangesPrompt";
 import { useConfirm } from "../../../Components/overlays/ConfirmProvider";
 import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import ScreenFooter from "../../../Components/ScreenFooter";
-import { space } from "../../../Config/theme";
 import {
     countDecisions,
     getReviewOutcome,
@@ -82,22 +80,16 @@ const ReviewFooter = ({ editor }) => {
             secondary={
                 hasUndecided && {
                     label: "Approve the rest",
-                    style: styles.button,
                     onPress: approveRest,
                 }
             }
             primary={{
                 label: "Finish review",
                 disabled: !outcome,
-                style: styles.button,
                 onPress: submitReview,
             }}
         />
     );
 };
-
-const styles = StyleSheet.create({
-    button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
-});
 
 export default ReviewFooter;

@@ -4,7 +4,7 @@ import Badge from "../../../Components/Badge";
 import PinnedBar from "../../../Components/PinnedBar";
 import ProgressBar from "../../../Components/ProgressBar";
 import Row from "../../../Components/Row";
-import { textStyles } from "../../../Config/theme";
+import { MAX_BAR_FONT_SCALE, textStyles } from "../../../Config/theme";
 import { countDecisions } from "../../../Domain/review/rules";
 import SaveErrorNotice from "../../common/SaveErrorNotice";
 
@@ -18,7 +18,7 @@ const ReviewProgressBar = ({ editor }) => {
             <Row justifyContent="space-between">
                 <Text
                     aria-live="polite"
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                     style={textStyles.rowTitle}
                 >
                     {`${decidedCount} of ${totalCount} reviewed`}
@@ -26,6 +26,7 @@ const ReviewProgressBar = ({ editor }) => {
                 <Badge
                     label={`${rejectedCount} rejected`}
                     tone={rejectedCount > 0 ? "error" : "neutral"}
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 />
             </Row>
             <ProgressBar fraction={decidedCount / totalCount} />
