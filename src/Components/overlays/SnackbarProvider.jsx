@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SECOND_MS } from "../../Config/durations";
 import {
     elevations,
+    MAX_BAR_FONT_SCALE,
     palette,
     radii,
     space,
@@ -96,7 +97,12 @@ const SnackbarProvider = ({ children }) => {
                             }
                             color={palette.inverseText}
                         />
-                        <Text style={styles.message}>{snackbar.message}</Text>
+                        <Text
+                            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                            style={styles.message}
+                        >
+                            {snackbar.message}
+                        </Text>
                     </View>
                 )}
             </KeyboardAvoidingView>

@@ -1,12 +1,13 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, Text } from "react-native";
+import { Text } from "react-native";
 import Badge from "../../Components/Badge";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import CardActions from "../../Components/CardActions";
 import TextField from "../../Components/forms/TextField";
 import Notice from "../../Components/Notice";
 import Row from "../../Components/Row";
-import { space, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { createEmptyAnswer } from "../../Domain/audits/draft";
 import { SEVERITY_BADGES } from "../../Domain/audits/labels";
 import { validateComment } from "../../Domain/audits/pages";
@@ -119,7 +120,7 @@ const QuestionCard = ({
                 />
             )}
             {(!showsComment || showsPhotoButton || Boolean(actions)) && (
-                <Row style={styles.actions}>
+                <CardActions>
                     {!showsComment && (
                         <Button
                             variant="text"
@@ -138,15 +139,11 @@ const QuestionCard = ({
                         />
                     )}
                     {actions}
-                </Row>
+                </CardActions>
             )}
             {picker.sheet}
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    actions: { columnGap: space.lg, rowGap: 0, marginVertical: -space.md },
-});
 
 export default QuestionCard;

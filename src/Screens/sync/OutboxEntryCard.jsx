@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, Text } from "react-native";
+import { Text } from "react-native";
 import Badge from "../../Components/Badge";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import CardActions from "../../Components/CardActions";
 import ListRow from "../../Components/ListRow";
 import Notice from "../../Components/Notice";
 import { useConfirm } from "../../Components/overlays/ConfirmProvider";
-import Row from "../../Components/Row";
-import { space, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { formatDateTime } from "../../Domain/dates";
 import { isConflicted, needsAttention } from "../../Domain/outboxOrder";
 import { formatCount, joinDetails } from "../../Domain/text";
@@ -96,7 +96,7 @@ const OutboxEntryCard = ({ entry }) => {
                         tone={hasFailed ? "error" : "warning"}
                         message={errorMessages.join("\n")}
                     />
-                    <Row style={styles.actions}>
+                    <CardActions>
                         {!isConflicted(item) && (
                             <Button
                                 variant="text"
@@ -121,15 +121,11 @@ const OutboxEntryCard = ({ entry }) => {
                                 onPress={confirmDiscard}
                             />
                         )}
-                    </Row>
+                    </CardActions>
                 </>
             )}
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    actions: { columnGap: space.xl, rowGap: 0, marginVertical: -space.sm },
-});
 
 export default OutboxEntryCard;

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, Text } from "react-native";
+import { Text } from "react-native";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
+import CardActions from "../../Components/CardActions";
 import Notice from "../../Components/Notice";
 import { useConfirm } from "../../Components/overlays/ConfirmProvider";
-import Row from "../../Components/Row";
-import { space, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { getErrorMessage } from "../../Domain/errorMessages";
 import { isConflicted } from "../../Domain/outboxOrder";
 import { ACTION_BUTTONS } from "../../Domain/tickets/display";
@@ -101,7 +101,7 @@ const RefusedChangeCard = ({ item, ticket, getUserName }) => {
             {item.photoIds.length > 0 && !isNewTicket && (
                 <PhotoStrip photoIds={item.photoIds} />
             )}
-            <Row style={styles.actions}>
+            <CardActions>
                 {listRecoveries(item, ticket, user).map(({ label, route }) => (
                     <Button
                         key={label}
@@ -117,13 +117,9 @@ const RefusedChangeCard = ({ item, ticket, getUserName }) => {
                     label="Discard"
                     onPress={discardChange}
                 />
-            </Row>
+            </CardActions>
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    actions: { columnGap: space.xl, rowGap: 0, marginVertical: -space.sm },
-});
 
 export default RefusedChangeCard;

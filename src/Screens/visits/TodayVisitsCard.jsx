@@ -7,7 +7,7 @@ import ProgressHeading from "../../Components/ProgressHeading";
 import RowGroup from "../../Components/RowGroup";
 import ErrorState from "../../Components/states/ErrorState";
 import Skeleton from "../../Components/states/Skeleton";
-import { textStyles } from "../../Config/theme";
+import { space, textStyles } from "../../Config/theme";
 import { sortBy } from "../../Domain/arrays";
 import { formatRelativeDate } from "../../Domain/dates";
 import { formatCount, joinDetails } from "../../Domain/text";

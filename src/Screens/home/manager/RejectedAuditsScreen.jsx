@@ -2,10 +2,10 @@ import { useState } from "react";
 import Badge from "../../../Components/Badge";
 import Button from "../../../Components/Button";
 import Card from "../../../Components/Card";
+import CardActions from "../../../Components/CardActions";
 import ListRow from "../../../Components/ListRow";
 import Notice from "../../../Components/Notice";
 import RecordList from "../../../Components/RecordList";
-import Row from "../../../Components/Row";
 import Screen from "../../../Components/Screen";
 import EmptyState from "../../../Components/states/EmptyState";
 import QueryView from "../../../Components/states/QueryView";
@@ -29,7 +29,7 @@ const RejectedAuditCard = ({ audit, now, onOpen, onArchive }) => {
                 subtitle={auditor?.name}
                 onPress={onOpen}
             />
-            <Row justifyContent="space-between">
+            <CardActions justifyContent="space-between">
                 <Badge
                     tone="error"
                     label={`Rejected ${formatDuration(now - Date.parse(audit.reviewedAt))} ago`}
@@ -41,7 +41,7 @@ const RejectedAuditCard = ({ audit, now, onOpen, onArchive }) => {
                     aria-label={`Archive the audit of ${store?.name}`}
                     onPress={onArchive}
                 />
-            </Row>
+            </CardActions>
         </Card>
     );
 };
