@@ -44,7 +44,7 @@ const SearchableOptions = ({ options, renderOption }) => {
     );
 };
 
-/** A single choice among `options`, each `{ value, label, description?, icon? }`. */
+/** A single choice among `options`, each `{ value, label, description?, icon?, tone? }`. */
 const SelectSheet = ({ title, options, value, onSelect, onClose }) => {
     const isSearchable = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
     const renderOption = option => (
@@ -52,6 +52,7 @@ const SelectSheet = ({ title, options, value, onSelect, onClose }) => {
             label={option.label}
             description={option.description}
             icon={option.icon}
+            tone={option.tone}
             isChecked={option.value === value}
             onPress={() => {
                 onClose();

@@ -30,7 +30,7 @@ const CategoryField = ({ categories = [], ...fieldProps }) => {
     const options = names.map(name => ({
         value: name,
         label: name,
-        icon: getCategoryIcon(name).icon,
+        ...getCategoryIcon(name),
     }));
     return <SelectField label="Category" options={options} {...fieldProps} />;
 };

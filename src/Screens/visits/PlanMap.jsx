@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Notice from "../../Components/Notice";
+import ScreenScroll from "../../Components/ScreenScroll";
 import EmptyState from "../../Components/states/EmptyState";
 import { palette, radii, space } from "../../Config/theme";
 import { createMapPins } from "../../Domain/visits/mapPins";
@@ -15,13 +16,15 @@ const PlanMap = ({ visits, now, onShowList }) => {
 
     if (!StoreMap) {
         return (
-            <EmptyState
-                icon="map-outline"
-                tone="neutral"
-                title="The map isn't set up"
-                message="This version of the app has no map. The list has every store and its distance."
-                action={{ label: "Show list", onPress: onShowList }}
-            />
+            <ScreenScroll>
+                <EmptyState
+                    icon="map-outline"
+                    tone="neutral"
+                    title="The map isn't set up"
+                    message="This version of the app has no map. The list has every store and its distance."
+                    action={{ label: "Show list", onPress: onShowList }}
+                />
+            </ScreenScroll>
         );
     }
 

@@ -41,7 +41,7 @@ const StoreVisitCard = ({ visit, now }) => (
     >
         <RowGroup>
             <ListRow
-                icon="clipboard-text-outline"
+                icon="clipboard-list-outline"
                 tone="indigo"
                 title={visit.templateName}
                 subtitle={`Stop ${visit.stopNumber}`}
