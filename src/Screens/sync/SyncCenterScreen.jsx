@@ -3,18 +3,35 @@ import Screen from "../../Components/Screen";
 import ScreenFooter from "../../Components/ScreenFooter";
 import EmptyState from "../../Components/states/EmptyState";
 import QueryView from "../../Components/states/QueryView";
-import { useOutboxEntries, useRequestSync } from "../../Queries/sync";
+import { isConflicted, needsAttention } from "../../Domain/outboxOrder";
+import {
+    useOutboxEntries,
+    useRequestSync,
+    useRetryItem,
+} from "../../Queries/sync";
 import OutboxEntryCard from "./OutboxEntryCard";
 import SyncSummaryCard from "./SyncSummaryCard";
 
 const SyncCenterScreen = () => {
     const entriesQuery = useOutboxEntries();
     const requestSync = useRequestSync();
+    const retryItem = useRetryItem();
+    // A sync skips failed items, and a conflicted item would only conflict again.
+    const retryableEntries = (entriesQuery.data ?? []).filter(
+        ({ item, photos }) =>
+            needsAttention(item, photos) && !isConflicted(item),
+    );
+    const retryAllAction = retryableEntries.length > 1 && {
+        label: "Retry all",
+        onPress: () =>
+            Promise.all(retryableEntries.map(({ item }) => retryItem(item))),
+    };
     return (
         <Screen
             title="Sync center"
             footer={
                 <ScreenFooter
+                    secondary={retryAllAction}
                     primary={{
                         label: "Sync now",
                         icon: "sync",

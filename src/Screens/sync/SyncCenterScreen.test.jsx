@@ -40,6 +40,21 @@ it("sends a refused item after Retry", async () => {
     expect(screen.getByText("Everything is sent")).toBeOnTheScreen();
 });
 
+it("sends every refused item after Retry all", async () => {
+    const phone = await createSyncScenario();
+    phone.server.setMode("refusing");
+    await enqueueTicket(phone);
+    await enqueueTicket(phone, { photoCount: 1 });
+    await phone.controller.suspendSession();
+    await renderApp(phone);
+    await pressButton("Sync center: 2 failed");
+    phone.server.setMode("online");
+
+    await pressButton("Retry all");
+
+    expect(screen.getByText("Everything is sent")).toBeOnTheScreen();
+});
+
 it("discards a refused item after confirmation", async () => {
     await renderWithQueuedTicket(server => server.setMode("refusing"));
     await pressButton("Sync center: 1 failed");
