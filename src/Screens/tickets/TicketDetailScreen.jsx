@@ -23,11 +23,15 @@ const TicketDetail = ({ ticket, getUserName }) => {
     const requestSync = useRequestSync();
     const { take, start, resolve, close, reopen, comment, ...otherActions } =
         useTicketActions(ticket, () => setOpenSheet("assignee"));
+    // Starting an unassigned ticket leaves it without an assignee, so Assign takes precedence.
+    const pendingAssignment = !ticket.assigneeId && otherActions.assign;
+    const nextTransition = take ?? start ?? resolve ?? close;
     // Reopen takes the footer's second button, so Comment moves to the menu.
     const menuActions = [
         ...(reopen ? [comment] : []),
+        ...(pendingAssignment ? [nextTransition] : []),
         ...Object.values(otherActions),
-    ];
+    ].filter(action => action !== pendingAssignment);
     const closeSheet = () => setOpenSheet(null);
 
     return (
@@ -46,7 +50,7 @@ const TicketDetail = ({ ticket, getUserName }) => {
             footer={
                 <ScreenFooter
                     secondary={reopen ?? comment}
-                    primary={take ?? start ?? resolve ?? close}
+                    primary={pendingAssignment || nextTransition}
                 />
             }
         >

@@ -100,6 +100,26 @@ it("lets a manager assign the ticket", async () => {
     expect(screen.getByText("Assigned to Arun Kumar")).toBeOnTheScreen();
 });
 
+it("offers Assign as a manager's primary action on an unassigned ticket", async () => {
+    const phone = await renderTicketDetail(manager);
+
+    await chooseOption("Assign", resolver.name);
+
+    expect(listServerTickets(phone)).toMatchObject([
+        { assigneeId: resolver.id },
+    ]);
+});
+
+it("lets a manager start an unassigned ticket from the menu", async () => {
+    const phone = await renderTicketDetail(manager);
+
+    await pressMenuAction("Start work");
+
+    expect(listServerTickets(phone)).toMatchObject([
+        { status: "in_progress", assigneeId: null },
+    ]);
+});
+
 it("lets the assignee unassign themselves", async () => {
     const phone = await renderTicketDetail(resolver, IN_PROGRESS);
 
