@@ -1,4 +1,7 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { DAY_MS } from "../../Config/durations";
 import { formatDuration, formatRelativeDate } from "../dates";
+import { formatCount } from "../text";
 import { isUnresolved } from "./rules";
 
 export const STATUS_BADGES = {
@@ -62,7 +65,11 @@ export const formatTicketTime = (ticket, now) => {
         );
     }
     const remainingMs = Date.parse(ticket.dueAt) - now;
-    return remainingMs < 0
-        ? `${formatDuration(-remainingMs)} overdue`
-        : `Due in ${formatDuration(remainingMs)}`;
+    if (remainingMs < 0) {
+        return `${formatDuration(-remainingMs)} overdue`;
+    }
+    // `formatDuration` rounds down, so a new 3-day ticket would read "Due in 2 days".
+    return remainingMs < DAY_MS
+        ? `Due in ${formatDuration(remainingMs)}`
+        : `Due in ${formatCount(differenceInCalendarDays(ticket.dueAt, now), "day")}`;
 };
