@@ -35,6 +35,15 @@ it("shows the summary of an audit that is waiting to sync", async () => {
     ).toBeOnTheScreen();
 });
 
+it("returns to the tabs when Done is tapped after the submission", async () => {
+    await renderAnsweredRun();
+    await pressButton("Submit");
+
+    await pressButton("Done");
+
+    expect(screen.getByRole("heading", { name: /^Hello/ })).toBeOnTheScreen();
+});
+
 it("queues one outbox item when Submit is tapped twice", async () => {
     await setConnected(await renderAnsweredRun(), false);
     const button = screen.getByRole("button", { name: "Submit" });

@@ -64,7 +64,10 @@ export const useDraftActions = ({ editor, showInvalidQuestions }) => {
         const openScreen = isFixDraft(draft)
             ? navigation.popTo
             : navigation.replace;
-        openScreen("AuditSummary", { auditId: draft.id });
+        openScreen("AuditSummary", {
+            auditId: draft.id,
+            isAfterSubmission: true,
+        });
     };
 
     const deleteDraft = async () => {

@@ -16,7 +16,7 @@ const AuditNotices = ({ audit }) => {
                 <Notice
                     icon="cloud-upload-outline"
                     title="Waiting to sync"
-                    message="It's saved on this phone, and is sent as soon as you have a connection."
+                    message="It's saved on this phone, and is sent while the app is open and connected."
                     action={action}
                 />
             )}

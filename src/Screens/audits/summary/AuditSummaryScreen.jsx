@@ -20,7 +20,7 @@ import SummaryBody from "./SummaryBody";
 const TITLE = "Audit summary";
 
 const AuditSummaryScreen = ({ navigation, route }) => {
-    const { auditId, refusedItemId } = route.params;
+    const { auditId, refusedItemId, isAfterSubmission } = route.params;
     const user = useCurrentUser();
     const auditQuery = useAudit(auditId);
     const audit = auditQuery.data;
@@ -56,12 +56,17 @@ const AuditSummaryScreen = ({ navigation, route }) => {
     };
     const canFix = needsFix(audit) && audit.auditorId === user.id;
     const openReview = () => navigation.navigate("QcReview", { auditId });
-    const primaryAction = canFix
-        ? { label: "Fix and resubmit", onPress: startFix }
-        : canReviewAudit(user, audit) && {
-              label: "Review audit",
-              onPress: openReview,
-          };
+    const primaryAction = [
+        canFix && { label: "Fix and resubmit", onPress: startFix },
+        canReviewAudit(user, audit) && {
+            label: "Review audit",
+            onPress: openReview,
+        },
+        isAfterSubmission && {
+            label: "Done",
+            onPress: () => navigation.popToTop(),
+        },
+    ].find(Boolean);
     const canArchive = isManager(user) && hasModule(user, "audits");
     return (
         <Screen
