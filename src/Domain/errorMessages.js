@@ -16,7 +16,7 @@ const MESSAGES_BY_CODE = {
 
     // Any request
     unauthenticated: "Your session has ended. Sign in again.",
-    forbidden: "Your role doesn't allow this.",
+    forbidden: "Your role doesn't allow this. Ask an admin to check your access.",
     not_found: "This record no longer exists.",
     already_exists: "This has already been saved.",
     edit_conflict: "Someone else changed this first. What you entered is kept.",

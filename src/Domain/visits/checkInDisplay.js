@@ -13,7 +13,7 @@ export const describeCheckIn = checkIn => {
     return {
         title: `Outside store area (${formatMeters(checkIn.distanceM)})`,
         message: isAccurateEnough(checkIn)
-            ? `Move to within ${formatMeters(checkIn.storeRadiusM)} of the store and try again.`
+            ? `Move to within ${formatMeters(checkIn.storeRadiusM)} of the store and try again. Already there? Ask your manager to check the store's pin.`
             : "GPS accuracy is too low to confirm where you are. Move near a window or step outside, and try again.",
     };
 };

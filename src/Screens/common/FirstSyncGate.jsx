@@ -1,3 +1,4 @@
+import Notice from "../../Components/Notice";
 import ScreenScroll from "../../Components/ScreenScroll";
 import ErrorState from "../../Components/states/ErrorState";
 import Skeleton from "../../Components/states/Skeleton";
@@ -19,6 +20,12 @@ const FirstSyncGate = ({ children }) => {
     }
     return (
         <ScreenScroll>
+            {hasCompletedPull === false && !pullError && (
+                <Notice
+                    icon="cloud-download-outline"
+                    message="Getting your work ready to use offline. Keep the app open."
+                />
+            )}
             {pullError ? (
                 <ErrorState error={pullError} onRetry={requestSync} />
             ) : (

@@ -58,7 +58,9 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
                     tone={
                         ticketBacklog.overdueCount > 0 ? "warning" : "neutral"
                     }
-                    onPress={linkToTickets("Late tickets", { overdue: true })}
+                    onPress={linkToTickets("Overdue tickets", {
+                        overdue: true,
+                    })}
                 />
             </Row>
             {excludedCount > 0 && (
