@@ -96,7 +96,9 @@ const printSummaryWhenReady = async ports => {
         "\nAislemark is running. Ctrl-C stops it.",
         ...endpoints.map(({ label, url }) => formatRow(label, url)),
         `\nTest logins, all with the password ${password}`,
-        ...logins.map(({ role, email }) => formatRow(role, email)),
+        ...logins.map(({ role, email }) =>
+            formatRow(role === "qc" ? "reviewer" : role, email),
+        ),
     ];
     console.log(`${lines.join("\n")}\n`);
 };
@@ -106,6 +108,7 @@ const runDevelopmentProcesses = async () => {
     loadEnvFile();
     const python = findPython();
     const ports = await readPorts();
+    console.log("Preparing the database. The first run also seeds it.");
     const { status } = spawnSync(python, ["-m", "dev", "prepare-database"], {
         cwd: SERVER_DIRECTORY,
         stdio: "inherit",

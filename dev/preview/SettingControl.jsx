@@ -1,10 +1,10 @@
 import { SETTINGS, useDeviceSettings } from "./deviceSettings";
 
 const SettingControl = ({ name }) => {
-    const { label, options } = SETTINGS[name];
+    const { label, tooltip, options } = SETTINGS[name];
     const selectedValue = useDeviceSettings(settings => settings[name]);
     return (
-        <div className="setting">
+        <div className="setting" title={tooltip}>
             <span>{label}</span>
             <div className="segments" role="radiogroup" aria-label={label}>
                 {Object.entries(options).map(([value, optionLabel]) => (

@@ -8,10 +8,12 @@ const PERMISSION_OPTIONS = {
     blocked: "Blocked",
 };
 
-/** Each setting's label and its values with their labels. The first value is the default. */
+/** Each setting's label, optional tooltip and its values with their labels. The first value is the default. */
 export const SETTINGS = {
     network: {
         label: "Network",
+        tooltip:
+            "Refusing rejects every change and photo. Go online and retry them in the Sync center.",
         options: {
             online: "Online",
             slow: "Slow",
@@ -21,6 +23,8 @@ export const SETTINGS = {
     },
     position: {
         label: "Position",
+        tooltip:
+            "The phone moves to a store when you open its Check-in screen.",
         options: {
             atStore: "At the store",
             away: "400 m away",

@@ -2,7 +2,6 @@ import { createRoot } from "react-dom/client";
 import { palette } from "../../src/Config/theme";
 import "./base.css";
 import DesktopLayout from "./panel/DesktopLayout";
-import { createPhone } from "./phone/createPhone";
 
 Object.entries(palette).forEach(([name, color]) =>
     document.documentElement.style.setProperty(`--${name}`, color),
@@ -21,5 +20,8 @@ const root = createRoot(document.getElementById("root"));
 if (isWideWindow) {
     root.render(<DesktopLayout launchParameters={launchParameters} />);
 } else {
-    createPhone(launchParameters).then(phone => root.render(phone));
+    // A dynamic import lets the control panel render without loading the app's modules.
+    import("./phone/createPhone")
+        .then(({ createPhone }) => createPhone(launchParameters))
+        .then(phone => root.render(phone));
 }

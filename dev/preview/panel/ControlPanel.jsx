@@ -3,6 +3,7 @@ import { tones } from "../../../src/Config/theme";
 import { password, users } from "../../seed/users.json";
 import { PERMISSION_NAMES } from "../deviceSettings";
 import SettingControl from "../SettingControl";
+import Walkthrough from "./Walkthrough";
 
 const ROLES = [
     {
@@ -87,6 +88,7 @@ const ControlPanel = ({ onSignIn, onOpenUrl, onRestart }) => (
                 <code>{password}</code>.
             </p>
         </section>
+        <Walkthrough />
         {SETTING_GROUPS.map(({ title, names }) => (
             <section key={title}>
                 <h2>{title}</h2>

@@ -47,9 +47,18 @@
         font: 14px/1.5 Poppins-SemiBold;
     }
 
-    code {
+    ol {
+        padding-left: 18px;
+    }
+
+    code,
+    strong {
         color: var(--text);
         font-family: Poppins-Medium;
+        font-weight: normal;
+    }
+
+    code {
         user-select: all;
     }
 
