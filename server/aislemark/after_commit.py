@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from threading import BoundedSemaphore
 
 from flask import current_app, g
 from flask.ctx import AppContext
@@ -12,17 +13,32 @@ from aislemark.extensions import db
 
 Callback = Callable[[], None]
 
-# Threads start on first use, so each forked server process gets its own.
-executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="after-commit")
+
+class CallbackQueue:
+    """Runs callbacks on its own threads, so a backlog in one queue does not delay another."""
+
+    def __init__(self, name: str, max_pending_count: int) -> None:
+        self.name = name
+        # Threads start on first use, so each forked server process gets its own.
+        self.executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix=name)
+        self.capacity = BoundedSemaphore(max_pending_count)
+
+    def submit_callback(self, app_context: AppContext, callback: Callback) -> None:
+        """Discard `callback` if `max_pending_count` callbacks are already queued or running."""
+        if not self.capacity.acquire(blocking=False):
+            current_app.logger.warning("The %s queue is full; a callback was discarded.", self.name)
+            return
+        future = self.executor.submit(run_callback, app_context, callback)
+        future.add_done_callback(lambda _future: self.capacity.release())
 
 
-def run_after_commit(callback: Callback) -> None:
+def run_after_commit(queue: CallbackQueue, callback: Callback) -> None:
     """Call `callback` in a new application context if the current transaction commits."""
     session = db.session()
     # Without a transaction, a rollback emits no event and would keep the callback.
     if not session.in_transaction():
         session.begin()
-    session.info.setdefault("pending_callbacks", []).append(callback)
+    session.info.setdefault("pending_callbacks", []).append((queue, callback))
 
 
 def run_callback(app_context: AppContext, callback: Callback) -> None:
@@ -46,10 +62,10 @@ def dispatch_callbacks(session: Session, transaction: SessionTransaction) -> Non
     if transaction.parent is not None:
         return
     session.info.pop("pending_callbacks", None)
-    for callback in session.info.pop("committed_callbacks", []):
+    for queue, callback in session.info.pop("committed_callbacks", []):
         app_context = current_app.app_context()
         app_context.g.request_id = g.get("request_id")
         if current_app.config["REDIS_URL"]:
-            executor.submit(run_callback, app_context, callback)
+            queue.submit_callback(app_context, callback)
         else:
             run_callback(app_context, callback)

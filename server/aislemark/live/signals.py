@@ -7,13 +7,15 @@ from flask import current_app
 from sqlalchemy import Select, bindparam, select
 
 from aislemark.access.roles import Module
-from aislemark.after_commit import run_after_commit
+from aislemark.after_commit import CallbackQueue, run_after_commit
 from aislemark.auth.models import UserSession
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.users.models import User
 
 PULL_EVENT = "pull"
+# It fills while Redis is unresponsive. The next pull includes the change of a discarded signal.
+SIGNAL_QUEUE = CallbackQueue("signal", max_pending_count=1000)
 
 # A user has one room per session. Selecting the valid sessions for each event excludes the open
 # socket of a revoked session or a deactivated user, whichever process holds it.
@@ -51,7 +53,7 @@ def signal_organisation(organisation_id: UUID) -> None:
 
 def signal_sessions(session_ids: Sequence[UUID]) -> None:
     """After the commit, tell the phones of `session_ids` to pull, even if they were revoked."""
-    run_after_commit(lambda: emit_to_sessions(session_ids))
+    run_after_commit(SIGNAL_QUEUE, lambda: emit_to_sessions(session_ids))
 
 
 def signal_selected_sessions(statement: Select[UUID], **parameters: object) -> None:
@@ -61,7 +63,7 @@ def signal_selected_sessions(statement: Select[UUID], **parameters: object) -> N
         db.session.commit()
         emit_to_sessions(session_ids)
 
-    run_after_commit(emit_pull_event)
+    run_after_commit(SIGNAL_QUEUE, emit_pull_event)
 
 
 def emit_to_sessions(session_ids: Iterable[UUID]) -> None:

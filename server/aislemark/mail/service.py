@@ -4,13 +4,15 @@ from celery import shared_task
 from flask import current_app
 from kombu.exceptions import OperationalError
 
-from aislemark.after_commit import run_after_commit
+from aislemark.after_commit import CallbackQueue, run_after_commit
 from aislemark.mail.smtp import send_email
+
+EMAIL_QUEUE = CallbackQueue("email", max_pending_count=10_000)
 
 
 def queue_email(recipient: str, subject: str, body: str) -> None:
     """Send a plain-text e-mail if the current transaction commits. Never fails the write."""
-    run_after_commit(lambda: publish_email_task(recipient, subject, body))
+    run_after_commit(EMAIL_QUEUE, lambda: publish_email_task(recipient, subject, body))
 
 
 # The retries span about an hour.

@@ -18,7 +18,8 @@ from aislemark.after_commit import run_after_commit
 from aislemark.app import create_app
 from aislemark.auth.models import UserSession
 from aislemark.extensions import db
-from aislemark.mail.service import queue_email
+from aislemark.live.signals import SIGNAL_QUEUE
+from aislemark.mail.service import EMAIL_QUEUE, queue_email
 from aislemark.notifications.tasks import email_unread_alerts
 from dev.config import SERVER_DIRECTORY
 from tests.support.factories import UserFactory
@@ -62,7 +63,8 @@ def enter_redis_app(app, build_config, monkeypatch):
 
         # Leaving the block waits for the callbacks, so that none outlives the test's ports.
         with ThreadPoolExecutor() as executor:
-            monkeypatch.setattr("aislemark.after_commit.executor", executor)
+            monkeypatch.setattr(EMAIL_QUEUE, "executor", executor)
+            monkeypatch.setattr(SIGNAL_QUEUE, "executor", executor)
             yield enter_app
 
 
@@ -146,7 +148,7 @@ def test_email_is_sent_directly_while_redis_is_unavailable(
 def test_commit_returns_while_a_callback_is_blocked(closed_port, enter_redis_app):
     enter_redis_app(f"redis://127.0.0.1:{closed_port}")
     commit_returned, wait_results = Event(), SimpleQueue()
-    run_after_commit(lambda: wait_results.put(commit_returned.wait(TIMEOUT_SECONDS)))
+    run_after_commit(SIGNAL_QUEUE, lambda: wait_results.put(commit_returned.wait(TIMEOUT_SECONDS)))
 
     db.session.commit()
     commit_returned.set()
