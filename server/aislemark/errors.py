@@ -96,3 +96,7 @@ class ApiError(Exception):
         self.message = message
         self.field_errors = field_errors
         self.details = details
+
+    def __reduce__(self) -> tuple[Any, ...]:
+        """Make the error picklable, so that a child process can raise it."""
+        return ApiError, (self.error_type, self.message), vars(self)

@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 from contextlib import closing
 from dataclasses import replace
+from functools import partial
 from io import BytesIO
 from typing import Any
 from zipfile import ZipFile
@@ -16,7 +17,12 @@ from aislemark.errors import (
     VALIDATION_FAILED,
     ApiError,
 )
-from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES, MAX_IMPORT_XML_ELEMENT_COUNT
+from aislemark.limits import (
+    MAX_IMPORT_EXPANDED_BYTES,
+    MAX_IMPORT_XML_ELEMENT_COUNT,
+    MAX_WORKBOOK_CPU_SECONDS,
+)
+from aislemark.store_import.cpu_limit import call_with_cpu_limit
 from aislemark.store_import.table import (
     HEADER_SEARCH_ROW_COUNT,
     MAX_TOTAL_ROW_COUNT,
@@ -110,8 +116,7 @@ def check_archive_limits(archive: ZipFile) -> None:
             )
 
 
-def read_xlsx(content: bytes, sheet_name: str | None) -> Table:
-    """Read the sheet `sheet_name`, by default the visible one with the best header."""
+def parse_workbook(content: bytes, sheet_name: str | None) -> Table:
     try:
         with ZipFile(BytesIO(content)) as archive:
             check_archive_limits(archive)
@@ -122,3 +127,15 @@ def read_xlsx(content: bytes, sheet_name: str | None) -> Table:
     # openpyxl passes on whatever its ZIP, XML and value parsers raise for a damaged file.
     except Exception as error:
         raise ApiError(IMPORT_UNREADABLE, f"The file is not a valid workbook: {error}") from error
+
+
+def read_xlsx(content: bytes, sheet_name: str | None) -> Table:
+    """Read the sheet `sheet_name`, by default the visible one with the best header."""
+    # Size limits do not bound the parse time: the cost of an XML element depends on its type, and
+    # any number of sheets can refer to one archive member.
+    parse_content = partial(parse_workbook, content, sheet_name)
+    try:
+        return call_with_cpu_limit(parse_content, MAX_WORKBOOK_CPU_SECONDS)
+    except TimeoutError as error:
+        message = f"Parsing the workbook takes over {MAX_WORKBOOK_CPU_SECONDS} CPU seconds."
+        raise ApiError(IMPORT_WORKBOOK_TOO_LARGE, message) from error

@@ -121,3 +121,18 @@ def test_workbook_with_nested_xml_entities_returns_422(client):
     )
 
     assert_error(upload_file(client, "/store-imports", content), 422, "amplification")
+
+
+def test_workbook_within_the_size_limits_names_the_cpu_limit(client, monkeypatch):
+    monkeypatch.setattr("aislemark.store_import.xlsx_reader.MAX_WORKBOOK_CPU_SECONDS", 1)
+    content = create_edited_workbook(
+        "xl/styles.xml", lambda xml: xml.replace("</cellXfs>", "<xf/>" * 3_000_000 + "</cellXfs>")
+    )
+
+    assert_error(upload_file(client, "/store-imports", content), 422, "1 CPU seconds")
+
+
+def test_valid_workbook_is_imported(client):
+    content = create_edited_workbook(SHEET_PATH, lambda xml: xml)
+
+    assert upload_file(client, "/store-imports", content).json["newCount"] == 1

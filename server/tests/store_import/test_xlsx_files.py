@@ -7,11 +7,18 @@ from aislemark.errors import ApiError
 from aislemark.limits import MAX_IMPORT_EXPANDED_BYTES
 from aislemark.store_import.parsing import read_table
 from aislemark.store_import.table import MAX_TOTAL_ROW_COUNT
+from aislemark.store_import.xlsx_reader import parse_workbook
 from tests.support.store_imports import build_workbook, parse_file, parse_values, save_workbook
 
 HEADER = ["Code", "Latitude", "Longitude"]
 ROW = [42, 51.4779, -0.00005]
 EXPECTED_VALUES = [{"code": "42", "lat": 51.4779, "lng": -0.00005}]
+
+
+@pytest.fixture(autouse=True)
+def parse_in_process(monkeypatch):
+    """Avoid one process start per test. tests/bad_input/test_uploads.py covers `read_xlsx`."""
+    monkeypatch.setattr("aislemark.store_import.parsing.read_xlsx", parse_workbook)
 
 
 def test_numeric_cells_are_read_at_full_precision():
