@@ -52,6 +52,9 @@ def create_temporary_database() -> Iterator[str]:
     name = f"aislemark_test_{uuid4().hex}"
     create_database_if_missing(name)
     try:
+        with connect_to_server() as connection:
+            # The data is temporary, so a commit need not wait for the disk.
+            connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
         yield make_url(get_database_url()).set(database=name).render_as_string(hide_password=False)
     finally:
         drop_database(name)
