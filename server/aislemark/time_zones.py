@@ -8,6 +8,8 @@ from zoneinfo import ZoneInfo
 
 from marshmallow import ValidationError, fields
 
+from aislemark.clock import get_current_time
+
 
 @cache
 def load_time_zone_names() -> dict[str, str]:
@@ -32,3 +34,7 @@ def calculate_day_bounds(day: date, time_zone: str) -> tuple[datetime, datetime]
     starts_at = datetime.combine(day, time.min, zone)
     ends_at = datetime.combine(day + timedelta(days=1), time.min, zone)
     return starts_at.astimezone(UTC), ends_at.astimezone(UTC)
+
+
+def get_current_date(time_zone: str) -> date:
+    return get_current_time().astimezone(ZoneInfo(time_zone)).date()

@@ -5,17 +5,15 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, any_, func, or_, select
+from sqlalchemy import SQLColumnExpression, and_, any_, func, or_
 
 from aislemark.audit_history.periods import resolve_period
 from aislemark.audits.models import Audit, AuditStatus
-from aislemark.models import OrganisationRecord
+from aislemark.filters import Condition, select_ids
 from aislemark.organisations.service import read_time_zone
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
 from aislemark.users.models import User
-
-Condition = ColumnElement[bool]
 
 
 class Inclusion(StrEnum):
@@ -48,14 +46,6 @@ COLUMN_FILTERS: dict[str, Callable[[Any], Condition]] = {
         [{"categoryId": category_id, "hasApplicableAnswers": True}]
     ),
 }
-
-
-def select_ids(
-    model: type[OrganisationRecord], organisation_id: UUID, condition: Condition
-) -> Select[UUID]:
-    statement = select(model.id).where(model.organisation_id == organisation_id, condition)
-    # The enclosing statement may join `model` too.
-    return statement.correlate(None)
 
 
 def build_region_conditions(

@@ -5,12 +5,10 @@ from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from enum import StrEnum, auto
 from typing import Any
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
-from aislemark.clock import get_current_time
-from aislemark.time_zones import calculate_day_bounds
+from aislemark.time_zones import calculate_day_bounds, get_current_date
 
 
 class PeriodPreset(StrEnum):
@@ -55,7 +53,7 @@ class Period:
 
 
 def resolve_preset(preset: PeriodPreset, time_zone: str) -> Period:
-    today = get_current_time().astimezone(ZoneInfo(time_zone)).date()
+    today = get_current_date(time_zone)
     if preset == PeriodPreset.THIS_MONTH:
         return Period(today.replace(day=1), today, time_zone)
     if preset == PeriodPreset.LAST_MONTH:

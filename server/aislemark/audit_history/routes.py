@@ -4,15 +4,14 @@ from flask import Response, jsonify
 from flask_smorest import Blueprint
 
 from aislemark.access.actor import get_actor
-from aislemark.access.policy import Policy, require_policy
-from aislemark.access.roles import Module
+from aislemark.access.policy import require_policy
 from aislemark.audit_history.filters import build_audit_conditions
 from aislemark.audit_history.schemas import (
     AuditHistoryItemSchema,
     AuditHistoryPageSchema,
     AuditHistoryQuerySchema,
 )
-from aislemark.audits.access import build_read_condition
+from aislemark.audits.access import AUDIT_READ_POLICY, build_read_condition
 from aislemark.audits.models import Audit
 from aislemark.pagination import read_page
 from aislemark.sync.collection import select_schema_columns
@@ -21,7 +20,7 @@ blueprint = Blueprint("audit_history", __name__)
 
 
 @blueprint.get("/audits")
-@require_policy(Policy(modules=[Module.AUDITS, Module.QC, Module.INSIGHTS]))
+@require_policy(AUDIT_READ_POLICY)
 @blueprint.arguments(AuditHistoryQuerySchema, location="query")
 @blueprint.response(200, AuditHistoryPageSchema)
 def list_audits(query: dict[str, Any]) -> Response:

@@ -1,10 +1,14 @@
-"""Who may read an audit whole, with its answers and photos. Others see only its summary."""
+"""Who may read a complete audit, with its answers and photos. Others see only its summary."""
 
 from sqlalchemy import ColumnElement, true
 
 from aislemark.access.actor import Actor
+from aislemark.access.policy import Policy
 from aislemark.access.roles import Module
 from aislemark.audits.models import Audit
+
+AUDIT_READ_MODULES = (Module.AUDITS, Module.QC, Module.INSIGHTS)
+AUDIT_READ_POLICY = Policy(modules=AUDIT_READ_MODULES)
 
 
 def build_read_condition(actor: Actor) -> ColumnElement[bool]:

@@ -9,10 +9,6 @@ from aislemark.models import JsonObject
 AnswersByQuestionId = Mapping[str, JsonObject]
 
 
-def list_questions(categories: Iterable[JsonObject]) -> list[JsonObject]:
-    return [question for category in categories for question in category["questions"]]
-
-
 def find_answer_error(question: JsonObject, answer: JsonObject | None) -> str | None:
     if answer is None:
         return "The question has no answer."

@@ -55,10 +55,10 @@ def select_previous_audit() -> ScalarSelect[Any]:
         .limit(1)
         .correlate(Audit)
     )
-    found_audit = aliased(Audit)
+    matched_audit = aliased(Audit)
     return (
-        select(build_json_object(found_audit, PreviousAuditSchema))
-        .where(found_audit.id == previous_id.scalar_subquery())
+        select(build_json_object(matched_audit, PreviousAuditSchema))
+        .where(matched_audit.id == previous_id.scalar_subquery())
         .correlate(Audit)
         .scalar_subquery()
     )

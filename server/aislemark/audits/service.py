@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 
 from aislemark import errors
 from aislemark.access.roles import Module
-from aislemark.audits.answers import collect_photo_ids, list_questions, match_answers
+from aislemark.audits.answers import collect_photo_ids, match_answers
 from aislemark.audits.embedded_records import restamp_later_audits
 from aislemark.audits.models import Audit, AuditStatus, QcState
 from aislemark.audits.scoring import calculate_scores
@@ -21,6 +21,7 @@ from aislemark.outbox.handler import OutboxContext, Payload
 from aislemark.photos.models import PhotoOwnerType
 from aislemark.photos.service import attach_photos
 from aislemark.templates.models import Template
+from aislemark.templates.questions import list_questions
 from aislemark.visits.models import CheckIn, Visit, VisitStatus
 
 MAX_AUDIT_DURATION = timedelta(days=30)

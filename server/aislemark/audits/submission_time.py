@@ -35,8 +35,8 @@ def resolve_submission_time(
     """
     min_skew, max_skew = device_time - now, device_time - visit.starts_at
     candidate_skews = [request_skew]
-    was_clock_fixed = abs(request_skew) < abs(check_in_skew)
-    if was_clock_fixed:
+    was_clock_corrected = abs(request_skew) < abs(check_in_skew)
+    if was_clock_corrected:
         candidate_skews.append(check_in_skew)
     if abs(request_skew) <= MAX_TRANSIT_TIME or not min_skew <= request_skew <= max_skew:
         candidate_skews.append(timedelta())

@@ -50,13 +50,13 @@ def encode_rows(rows: Iterable[Iterable[object]]) -> bytes:
     return output.getvalue().encode()
 
 
-def encode_headings(export: Export, time_zone: str, *further_headings: str) -> bytes:
+def encode_headings(export: Export, time_zone: str, *extra_headings: str) -> bytes:
     headings = [
         f"{name} ({time_zone})" if isinstance(column.type, DateTime) else name
         for name, column in export.selected_columns.items()
     ]
     # Without the byte order mark, Excel decodes the file with the system's legacy code page.
-    return BOM_UTF8 + encode_rows([[*headings, *further_headings]])
+    return BOM_UTF8 + encode_rows([[*headings, *extra_headings]])
 
 
 def read_batches(export: Export) -> Iterator[Sequence[Sequence[Any]]]:

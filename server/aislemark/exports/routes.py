@@ -15,9 +15,9 @@ from aislemark.exports.statements import (
     select_audit_rows,
     select_ticket_export,
 )
-from aislemark.insights.routes import INSIGHTS_POLICY
+from aislemark.insights.access import INSIGHTS_POLICY
 from aislemark.organisations.service import read_time_zone
-from aislemark.tickets.filters import TicketFilterSchema
+from aislemark.tickets.schemas import TicketFilterSchema
 
 blueprint = Blueprint("exports", __name__, url_prefix="/exports")
 

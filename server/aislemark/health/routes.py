@@ -1,20 +1,11 @@
 from flask_smorest import Blueprint
-from marshmallow import fields
 
 from aislemark.access.policy import ANONYMOUS, require_policy
 from aislemark.extensions import limiter
+from aislemark.health.schemas import HealthSchema, ReadinessSchema
 from aislemark.health.service import check_readiness
-from aislemark.schemas import BaseSchema
 
 blueprint = Blueprint("health", __name__)
-
-
-class HealthSchema(BaseSchema):
-    service = fields.String(required=True)
-
-
-class ReadinessSchema(BaseSchema):
-    is_redis_available = fields.Boolean(required=True)
 
 
 @blueprint.get("/health")

@@ -4,10 +4,10 @@ from flask import Response, jsonify
 from flask_smorest import Blueprint
 
 from aislemark.access.actor import get_actor
-from aislemark.access.policy import Policy, require_policy
-from aislemark.access.roles import Module
+from aislemark.access.policy import require_policy
 from aislemark.audit_history.schemas import ScopeFilterSchema
 from aislemark.insights import schemas
+from aislemark.insights.access import INSIGHTS_POLICY
 from aislemark.insights.questionnaires import rank_categories, rank_questions
 from aislemark.insights.ranking import read_ranking_page
 from aislemark.insights.scope import load_scope
@@ -19,14 +19,12 @@ from aislemark.models import JsonObject
 
 blueprint = Blueprint("insights", __name__, url_prefix="/insights")
 
-INSIGHTS_POLICY = Policy(modules=[Module.INSIGHTS])
-
 
 @blueprint.get("/summary")
 @require_policy(INSIGHTS_POLICY)
 @blueprint.arguments(ScopeFilterSchema, location="query")
 @blueprint.response(200, schemas.InsightSummarySchema)
-def read_summary(query: dict[str, Any]) -> JsonObject:
+def get_summary(query: dict[str, Any]) -> JsonObject:
     """Return the totals and the score trend. Every Insights route defaults to the last 8 weeks."""
     scope = load_scope(get_actor().organisation_id, query)
     return {

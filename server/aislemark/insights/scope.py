@@ -7,13 +7,13 @@ from uuid import UUID
 
 from aislemark.audit_history.filters import (
     INCLUSION_CONDITIONS,
-    Condition,
     Inclusion,
     build_region_conditions,
     build_template_conditions,
 )
 from aislemark.audit_history.periods import Period, PeriodPreset, resolve_period, resolve_preset
 from aislemark.audits.models import Audit
+from aislemark.filters import Condition
 from aislemark.organisations.service import read_time_zone
 from aislemark.visits.models import Visit
 

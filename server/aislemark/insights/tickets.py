@@ -4,8 +4,8 @@ from datetime import timedelta
 
 from sqlalchemy import func, select
 
-from aislemark.audit_history.filters import Condition
 from aislemark.extensions import db
+from aislemark.filters import Condition
 from aislemark.insights.scope import InsightScope
 from aislemark.models import JsonObject
 from aislemark.tickets.filters import build_overdue_condition, build_ticket_conditions

@@ -5,10 +5,10 @@ from typing import Any
 
 from sqlalchemy import func, or_, select
 
-from aislemark.audit_history.filters import Condition
 from aislemark.audits.models import Audit
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
+from aislemark.filters import Condition
 from aislemark.insights.ranking import Ranking
 from aislemark.insights.scope import InsightScope
 from aislemark.models import JsonObject

@@ -1,6 +1,7 @@
 from marshmallow import fields
 
 from aislemark.notifications.models import NotificationKind, ReferenceType
+from aislemark.notifications.payloads import AlertPreferencesInputSchema
 from aislemark.pagination import PageSchema
 from aislemark.schemas import BaseSchema, Text
 from aislemark.sync.collection import RecordSchema
@@ -20,15 +21,6 @@ class NotificationSchema(RecordSchema):
 
 class NotificationPageSchema(PageSchema):
     items = fields.List(fields.Nested(NotificationSchema), required=True)
-
-
-class NotificationReadSchema(BaseSchema):
-    # "Mark all read" names the newest alert on the phone, so alerts that arrive later stay unread.
-    includes_earlier = fields.Boolean(required=True)
-
-
-class AlertPreferencesInputSchema(BaseSchema):
-    email_alerts_enabled = fields.Boolean(required=True)
 
 
 class AlertPreferencesSchema(AlertPreferencesInputSchema, RecordSchema):

@@ -1,15 +1,17 @@
-"""Creates the alerts that other features raise."""
+"""Creates notifications, marks them as read, and updates the e-mail preference."""
 
 from collections.abc import Iterable, Mapping
 from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
+from aislemark.errors import FORBIDDEN, ApiError
 from aislemark.extensions import db
 from aislemark.live.signals import signal_users
 from aislemark.notifications.models import Notification, NotificationKind, ReferenceType
+from aislemark.outbox.handler import OutboxContext, Payload
 from aislemark.sync.revisions import Write
 from aislemark.users.models import User
 
@@ -71,3 +73,30 @@ def create_personal_notifications(
         for user_id in user_ids
     )
     signal_users(user_ids)
+
+
+def mark_notifications_read(context: OutboxContext, payload: Payload) -> None:
+    notification = context.load_record(Notification, context.entity_id)
+    if notification.user_id != context.actor.id:
+        raise ApiError(FORBIDDEN, f"Notification {notification.id} belongs to another user.")
+    is_selected = (
+        Notification.created_at <= notification.created_at
+        if payload["includes_earlier"]
+        else Notification.id == notification.id
+    )
+    db.session.execute(
+        update(Notification)
+        .where(
+            Notification.user_id == context.actor.id, Notification.read_at.is_(None), is_selected
+        )
+        .values(read_at=context.write.time, **context.write.stamp)
+    )
+    signal_users([context.actor.id])
+
+
+def update_alert_preferences(context: OutboxContext, payload: Payload) -> None:
+    user = context.load_record(User, context.entity_id)
+    if user.id != context.actor.id:
+        raise ApiError(FORBIDDEN, f"entityId {user.id} is not the ID of the signed-in user.")
+    user.email_alerts_enabled = payload["email_alerts_enabled"]
+    signal_users([user.id])

@@ -4,8 +4,8 @@ from flask_smorest import Blueprint
 from aislemark.access.actor import get_actor
 from aislemark.access.policy import Policy, require_policy
 from aislemark.access.roles import MANAGER_ROLES, Module
+from aislemark.overview.queries import read_overview
 from aislemark.overview.schemas import OverviewSchema
-from aislemark.overview.service import read_overview
 
 blueprint = Blueprint("overview", __name__)
 

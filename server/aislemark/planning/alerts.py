@@ -50,7 +50,7 @@ def build_alert(changes: Sequence[PlanChange]) -> NotificationContent:
     )
 
 
-def announce_changes(context: OutboxContext, changes: Sequence[PlanChange]) -> None:
+def alert_plan_changes(context: OutboxContext, changes: Sequence[PlanChange]) -> None:
     """Send each assignee one alert, which refers to their earliest changed plan."""
     changes_by_assignee_id: defaultdict[UUID, list[PlanChange]] = defaultdict(list)
     for change in sorted(changes, key=lambda change: change.plan.date):

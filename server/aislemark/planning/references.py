@@ -1,23 +1,20 @@
 """Loads and checks the users, stores and templates that new visits refer to."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
-
 from aislemark.access.roles import Module
 from aislemark.errors import (
     ASSIGNEE_CANNOT_VISIT,
-    NOT_FOUND,
     PLANNED_STORE_INACTIVE,
     PLANNED_TEMPLATE_UNAVAILABLE,
     ApiError,
 )
 from aislemark.extensions import db
 from aislemark.organisations.models import OrganisationSettings
-from aislemark.records import RecordT
+from aislemark.records import load_records
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
 from aislemark.users.models import User
@@ -28,20 +25,6 @@ class VisitRequest(NamedTuple):
     date: date
     store_id: UUID
     template_id: UUID
-
-
-def load_records(
-    model: type[RecordT], record_ids: Iterable[UUID], organisation_id: UUID
-) -> dict[UUID, RecordT]:
-    """Return the rows by ID; raise `not_found` if one is absent or another organisation's."""
-    expected_ids = set(record_ids)
-    statement = select(model).where(
-        model.organisation_id == organisation_id, model.id.in_(expected_ids)
-    )
-    records = {record.id: record for record in db.session.scalars(statement)}
-    if missing_ids := expected_ids - records.keys():
-        raise ApiError(NOT_FOUND, f"{model.__name__} {min(missing_ids)} does not exist.")
-    return records
 
 
 class VisitReferences:

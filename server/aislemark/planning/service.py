@@ -3,10 +3,11 @@
 from datetime import timedelta
 
 from aislemark.outbox.handler import OutboxContext, Payload
-from aislemark.planning.alerts import announce_changes
+from aislemark.planning.alerts import alert_plan_changes
 from aislemark.planning.batch import PlanBatch
-from aislemark.planning.references import VisitRequest, load_records
-from aislemark.planning.schemas import SelectionAction
+from aislemark.planning.payloads import SelectionAction
+from aislemark.planning.references import VisitRequest
+from aislemark.records import load_records
 from aislemark.sync.conflicts import check_edit_conflict
 from aislemark.visits.models import BeatPlan, Visit
 
@@ -19,7 +20,7 @@ def create_plans(context: OutboxContext, payload: Payload) -> None:
         context.entity_id,
         [VisitRequest(*key, **visit) for key in plan_keys for visit in payload["visits"]],
     )
-    announce_changes(context, batch.save_changes())
+    alert_plan_changes(context, batch.save_changes())
 
 
 def update_plan(context: OutboxContext, payload: Payload) -> None:
@@ -37,7 +38,7 @@ def update_plan(context: OutboxContext, payload: Payload) -> None:
     )
     requests = [VisitRequest(*plan_key, **visit) for visit in payload["visits"]]
     batch.reorder_visits(plan_key, batch.append_visits(context.item_id, requests))
-    announce_changes(context, batch.save_changes())
+    alert_plan_changes(context, batch.save_changes())
 
 
 def build_target_request(visit: Visit, payload: Payload) -> VisitRequest:
@@ -72,4 +73,4 @@ def apply_selection(context: OutboxContext, payload: Payload) -> None:
             visit for visit in targets if source_keys[visit] != target_keys[visit]
         )
         batch.append_visits(context.entity_id, [targets[visit] for visit in moved_visits])
-    announce_changes(context, batch.save_changes())
+    alert_plan_changes(context, batch.save_changes())

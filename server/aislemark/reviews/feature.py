@@ -5,14 +5,14 @@ from aislemark.feature import Feature
 from aislemark.outbox.handler import OutboxHandler
 from aislemark.reviews import payloads, service
 
-REVIEW_POLICY = Policy(modules=[Module.QC])
+REVIEWS_POLICY = Policy(modules=[Module.QC])
 
 REVIEWS_FEATURE = Feature(
     outbox_handlers=[
         OutboxHandler(
             entity="reviewStart",
             op="update",
-            policy=REVIEW_POLICY,
+            policy=REVIEWS_POLICY,
             payload_schema=payloads.ReviewStartSchema(),
             apply_payload=service.start_review,
             collections=[AUDITS],
@@ -20,7 +20,7 @@ REVIEWS_FEATURE = Feature(
         OutboxHandler(
             entity="reviewFinish",
             op="update",
-            policy=REVIEW_POLICY,
+            policy=REVIEWS_POLICY,
             payload_schema=payloads.ReviewFinishSchema(),
             apply_payload=service.finish_review,
             collections=[AUDITS],

@@ -1,4 +1,4 @@
-"""Applies the review outbox items: the first decision and Finish."""
+"""Applies the review outbox items: `reviewStart` and `reviewFinish`."""
 
 from aislemark import errors
 from aislemark.access.roles import Module
@@ -20,7 +20,7 @@ def load_reviewable_audit(context: OutboxContext) -> Audit:
 
 
 def start_review(context: OutboxContext, payload: Payload) -> None:
-    """Ignore a superseded start: on the phone, a 409 would also fail the Finish queued after it."""
+    """Ignore a superseded start: a 409 would also fail the `reviewFinish` queued after it."""
     audit = load_reviewable_audit(context)
     if (
         audit.status == AuditStatus.SUBMITTED
@@ -71,7 +71,7 @@ def alert_auditor(context: OutboxContext, audit: Audit) -> None:
 
 
 def finish_review(context: OutboxContext, payload: Payload) -> None:
-    """The first Finish wins, whichever reviewer started the review."""
+    """Apply the first `reviewFinish` item received, whichever reviewer started the review."""
     audit = load_reviewable_audit(context)
     check_awaiting_review(audit, payload["submission_number"])
     audit.answers = apply_decisions(audit.answers, payload["decisions"])

@@ -5,8 +5,8 @@ from flask_smorest import Blueprint
 
 from aislemark.access.actor import get_actor
 from aislemark.access.policy import AUTHENTICATED, require_policy
+from aislemark.store_history.queries import read_store_histories
 from aislemark.store_history.schemas import StoreHistoryListSchema, StoreHistoryRequestSchema
-from aislemark.store_history.service import read_store_histories
 
 blueprint = Blueprint("store_history", __name__)
 

@@ -8,7 +8,7 @@ from functools import partial
 from typing import Any
 
 from aislemark.store_import.coordinates import parse_angle, parse_coordinates
-from aislemark.stores.schemas import StoreValuesSchema
+from aislemark.stores.payloads import StoreValuesSchema
 
 STORE_FIELDS = StoreValuesSchema().fields
 

@@ -29,15 +29,15 @@ def parse_angle(text: str, hemispheres: str) -> float | None:
 
 
 def parse_coordinates(text: str) -> tuple[float, float] | None:
-    """Return the latitude and longitude in `text`, or None unless it has exactly one reading."""
+    """Return the latitude and longitude in `text`, or None unless exactly one split is valid."""
     text = text.strip("()[] ")
     # "9,92" is one number with a decimal comma.
     if len(text) > MAX_TEXT_LENGTH or parse_angle(text, "NS") is not None:
         return None
-    readings = []
+    candidates = []
     for separator in re.finditer(r"[ ,;/]+", text):
         lat = parse_angle(text[: separator.start()], "NS")
         lng = parse_angle(text[separator.end() :], "EW")
         if lat is not None and lng is not None:
-            readings.append((lat, lng))
-    return readings[0] if len(readings) == 1 else None
+            candidates.append((lat, lng))
+    return candidates[0] if len(candidates) == 1 else None

@@ -25,7 +25,7 @@ SELECTABLE_ENCODINGS = [
     *("cp1250", "cp1251", "cp1253", "cp1254", "cp1255", "cp1256", "cp1257", "cp1258"),
     *("cp874", "cp932", "cp949", "cp950", "gb18030"),
 ]
-# The comma is last, so it loses a tie: it also occurs in addresses and decimal numbers.
+# The comma has the lowest precedence: it also occurs in addresses and decimal numbers.
 DELIMITERS = "\t;|,"
 DELIMITER_SAMPLE_LENGTH = 64 * 1024
 

@@ -16,7 +16,7 @@ from aislemark.store_import.schemas import (
 )
 from aislemark.store_import.service import ImportPlan, import_stores, plan_import
 from aislemark.store_import.table import SAMPLE_COUNT, Table
-from aislemark.stores.service import MANAGE_STORES
+from aislemark.stores.access import STORES_POLICY
 
 blueprint = Blueprint("store_import", __name__)
 
@@ -41,7 +41,7 @@ def summarise_plan(plan: ImportPlan) -> dict[str, Any]:
 
 
 @blueprint.post("/store-imports/preview")
-@require_policy(MANAGE_STORES)
+@require_policy(STORES_POLICY)
 @blueprint.doc(requestBody=describe_multipart_body(REQUEST_SCHEMA))
 @blueprint.response(200, StoreImportPreviewSchema)
 def preview_import() -> dict[str, Any]:
@@ -63,7 +63,7 @@ def preview_import() -> dict[str, Any]:
 
 
 @blueprint.post("/store-imports")
-@require_policy(MANAGE_STORES)
+@require_policy(STORES_POLICY)
 @blueprint.doc(requestBody=describe_multipart_body(REQUEST_SCHEMA))
 @blueprint.response(200, StoreImportResultSchema)
 def run_import() -> dict[str, Any]:

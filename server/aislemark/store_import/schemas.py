@@ -9,7 +9,7 @@ from aislemark.schemas import BaseSchema, convert_to_camel_case
 from aislemark.store_import.cells import STORE_FIELDS
 from aislemark.store_import.csv_reader import SELECTABLE_ENCODINGS
 from aislemark.store_import.rejections import RejectionCause
-from aislemark.stores.schemas import StoreValuesSchema
+from aislemark.stores.payloads import StoreValuesSchema
 
 MAX_JOINED_COLUMN_COUNT = 20
 

@@ -1,42 +1,46 @@
-from functools import partial
-
 from aislemark.access.policy import Policy
 from aislemark.access.roles import Module
 from aislemark.feature import Feature
 from aislemark.outbox.handler import OutboxHandler
-from aislemark.templates import schemas, service
+from aislemark.templates import payloads, service
 from aislemark.templates.replication import TEMPLATES
 
-create_handler = partial(
-    OutboxHandler, policy=Policy(modules=[Module.TEMPLATES]), collections=[TEMPLATES]
-)
+TEMPLATES_POLICY = Policy(modules=[Module.TEMPLATES])
 
 TEMPLATES_FEATURE = Feature(
     collections=[TEMPLATES],
     outbox_handlers=[
-        create_handler(
+        OutboxHandler(
             entity="template",
             op="create",
-            payload_schema=schemas.TemplateCreatePayloadSchema(),
+            policy=TEMPLATES_POLICY,
+            payload_schema=payloads.TemplateCreateSchema(),
             apply_payload=service.create_template,
+            collections=[TEMPLATES],
         ),
-        create_handler(
+        OutboxHandler(
             entity="template",
             op="update",
-            payload_schema=schemas.TemplateUpdatePayloadSchema(),
+            policy=TEMPLATES_POLICY,
+            payload_schema=payloads.TemplateUpdateSchema(),
             apply_payload=service.update_template,
+            collections=[TEMPLATES],
         ),
-        create_handler(
+        OutboxHandler(
             entity="templateDeletion",
             op="update",
-            payload_schema=schemas.TemplateVersionPayloadSchema(),
+            policy=TEMPLATES_POLICY,
+            payload_schema=payloads.TemplateVersionSchema(),
             apply_payload=service.delete_draft,
+            collections=[TEMPLATES],
         ),
-        create_handler(
+        OutboxHandler(
             entity="templateArchive",
             op="update",
-            payload_schema=schemas.TemplateArchivePayloadSchema(),
+            policy=TEMPLATES_POLICY,
+            payload_schema=payloads.TemplateArchiveSchema(),
             apply_payload=service.set_family_archived,
+            collections=[TEMPLATES],
         ),
     ],
 )

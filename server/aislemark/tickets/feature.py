@@ -3,32 +3,62 @@ from datetime import timedelta
 from aislemark.feature import Feature
 from aislemark.outbox.handler import OutboxHandler
 from aislemark.tickets import payloads, service
+from aislemark.tickets.access import TICKETS_POLICY
 from aislemark.tickets.replication import TICKETS
-from aislemark.tickets.routes import TICKETS_POLICY, blueprint
+from aislemark.tickets.routes import blueprint
 from aislemark.tickets.tasks import send_overdue_alerts
-
-CREATE_ENTITIES = (
-    ("ticket", payloads.TicketCreateSchema(), service.create_ticket),
-    ("ticketComment", payloads.TicketCommentSchema(), service.add_comment),
-)
-UPDATE_ENTITIES = (
-    ("ticket", payloads.TicketEditSchema(), service.edit_ticket),
-    ("ticketAssignment", payloads.TicketAssignmentSchema(), service.assign_ticket),
-    ("ticketStatus", payloads.TicketTransitionSchema(), service.change_ticket_status),
-    ("ticketArchive", payloads.TicketArchiveSchema(), service.archive_ticket),
-)
 
 TICKETS_FEATURE = Feature(
     blueprints=[blueprint],
     collections=[TICKETS],
     outbox_handlers=[
-        *(
-            OutboxHandler(entity, "create", TICKETS_POLICY, schema, apply_payload, [TICKETS])
-            for entity, schema, apply_payload in CREATE_ENTITIES
+        OutboxHandler(
+            entity="ticket",
+            op="create",
+            policy=TICKETS_POLICY,
+            payload_schema=payloads.TicketCreateSchema(),
+            apply_payload=service.create_ticket,
+            collections=[TICKETS],
         ),
-        *(
-            OutboxHandler(entity, "update", TICKETS_POLICY, schema, apply_payload, [TICKETS])
-            for entity, schema, apply_payload in UPDATE_ENTITIES
+        OutboxHandler(
+            entity="ticketComment",
+            op="create",
+            policy=TICKETS_POLICY,
+            payload_schema=payloads.TicketCommentSchema(),
+            apply_payload=service.add_comment,
+            collections=[TICKETS],
+        ),
+        OutboxHandler(
+            entity="ticket",
+            op="update",
+            policy=TICKETS_POLICY,
+            payload_schema=payloads.TicketEditSchema(),
+            apply_payload=service.edit_ticket,
+            collections=[TICKETS],
+        ),
+        OutboxHandler(
+            entity="ticketAssignment",
+            op="update",
+            policy=TICKETS_POLICY,
+            payload_schema=payloads.TicketAssignmentSchema(),
+            apply_payload=service.assign_ticket,
+            collections=[TICKETS],
+        ),
+        OutboxHandler(
+            entity="ticketStatus",
+            op="update",
+            policy=TICKETS_POLICY,
+            payload_schema=payloads.TicketTransitionSchema(),
+            apply_payload=service.change_ticket_status,
+            collections=[TICKETS],
+        ),
+        OutboxHandler(
+            entity="ticketArchive",
+            op="update",
+            policy=TICKETS_POLICY,
+            payload_schema=payloads.TicketArchiveSchema(),
+            apply_payload=service.archive_ticket,
+            collections=[TICKETS],
         ),
     ],
     periodic_tasks=[(send_overdue_alerts, timedelta(minutes=5))],

@@ -4,18 +4,14 @@ from collections.abc import Iterator, Mapping
 from typing import Any
 from uuid import UUID
 
-from marshmallow import fields, validate
-from sqlalchemy import ColumnElement, and_, func, or_, select
+from sqlalchemy import and_, func, or_
 
 from aislemark.clock import get_current_time
-from aislemark.extensions import db
-from aislemark.organisations.models import OrganisationSettings
-from aislemark.schemas import BaseSchema, CalendarDate, Text
+from aislemark.filters import Condition, select_ids
+from aislemark.organisations.service import read_time_zone
 from aislemark.stores.models import Store
-from aislemark.tickets.models import UNRESOLVED_STATUSES, Ticket, TicketPriority, TicketStatus
+from aislemark.tickets.models import UNRESOLVED_STATUSES, Ticket, TicketStatus
 from aislemark.time_zones import calculate_day_bounds
-
-Condition = ColumnElement[bool]
 
 IS_UNRESOLVED = and_(Ticket.status.in_(UNRESOLVED_STATUSES), Ticket.archived_at.is_(None))
 # These groups are work lists, so they exclude archived tickets.
@@ -30,37 +26,15 @@ DATE_RANGE_FILTERS = (
 )
 
 
-class TicketFilterSchema(BaseSchema):
-    """Date ranges are inclusive, in the organisation's time zone."""
-
-    search = Text(min_length=0)
-    status = fields.String(validate=validate.OneOf([*TicketStatus, *STATUS_GROUP_CONDITIONS]))
-    store_id = fields.UUID()
-    priority = fields.Enum(TicketPriority, by_value=True)
-    assignee_id = fields.UUID()
-    raised_by = fields.UUID()
-    audit_id = fields.UUID()
-    region = Text()
-    unassigned = fields.Boolean(metadata={"description": "Only unresolved, with no assignee."})
-    overdue = fields.Boolean(metadata={"description": "Only unresolved, after the due time."})
-    archived = fields.Boolean(metadata={"description": "When omitted, both kinds match."})
-    raised_from = CalendarDate()
-    raised_to = CalendarDate()
-    resolved_from = CalendarDate()
-    resolved_to = CalendarDate()
-
-
 def build_overdue_condition() -> Condition:
     return and_(IS_UNRESOLVED, Ticket.due_at < get_current_time())
 
 
 def build_store_condition(organisation_id: UUID, store_condition: Condition) -> Condition:
-    store_ids = select(Store.id).where(Store.organisation_id == organisation_id, store_condition)
-    # Without `correlate(None)`, a caller's join to stores would capture the subquery's table.
-    return Ticket.store_id.in_(store_ids.correlate(None))
+    return Ticket.store_id.in_(select_ids(Store, organisation_id, store_condition))
 
 
-def build_word_condition(organisation_id: UUID, word: str) -> Condition:
+def build_search_condition(organisation_id: UUID, word: str) -> Condition:
     ticket_text = func.concat("#", Ticket.number, " ", Ticket.category, " ", Ticket.description)
     store_text = func.concat(Store.name, " ", Store.code)
     return or_(
@@ -70,7 +44,7 @@ def build_word_condition(organisation_id: UUID, word: str) -> Condition:
 
 
 def build_date_conditions(organisation_id: UUID, filters: Mapping[str, Any]) -> Iterator[Condition]:
-    time_zone = db.session.get_one(OrganisationSettings, organisation_id).time_zone
+    time_zone = read_time_zone(organisation_id)
     for column, from_name, to_name in DATE_RANGE_FILTERS:
         if first_date := filters.get(from_name):
             yield column >= calculate_day_bounds(first_date, time_zone)[0]
@@ -88,7 +62,7 @@ def build_ticket_conditions(organisation_id: UUID, filters: Mapping[str, Any]) -
         if value := filters.get(name):
             conditions.append(getattr(Ticket, name) == value)
     for word in filters.get("search", "").split():
-        conditions.append(build_word_condition(organisation_id, word))
+        conditions.append(build_search_condition(organisation_id, word))
     if status := filters.get("status"):
         conditions.append(STATUS_GROUP_CONDITIONS.get(status, Ticket.status == status))
     if region := filters.get("region"):

@@ -1,4 +1,4 @@
-"""The payloads of the ticket outbox entities."""
+"""Payloads of the ticket outbox items."""
 
 from typing import Any
 

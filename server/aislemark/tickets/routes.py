@@ -5,20 +5,16 @@ from flask import Response, jsonify
 from flask_smorest import Blueprint
 
 from aislemark.access.actor import get_actor
-from aislemark.access.policy import Policy, require_policy
-from aislemark.access.roles import Module
-from aislemark.pagination import PageQuerySchema
-from aislemark.tickets.filters import TicketFilterSchema
-from aislemark.tickets.reads import read_ticket_detail, read_ticket_page
-from aislemark.tickets.schemas import TicketDetailSchema, TicketPageSchema
+from aislemark.access.policy import require_policy
+from aislemark.tickets.access import TICKETS_POLICY
+from aislemark.tickets.queries import read_ticket_detail, read_ticket_page
+from aislemark.tickets.schemas import (
+    TicketDetailSchema,
+    TicketPageSchema,
+    TicketQuerySchema,
+)
 
 blueprint = Blueprint("tickets", __name__)
-
-TICKETS_POLICY = Policy(modules=[Module.TICKETS])
-
-
-class TicketQuerySchema(TicketFilterSchema, PageQuerySchema):
-    pass
 
 
 @blueprint.get("/tickets")

@@ -1,8 +1,9 @@
 from marshmallow import fields, validate
 
-from aislemark.pagination import PageSchema
-from aislemark.schemas import BaseSchema
+from aislemark.pagination import PageQuerySchema, PageSchema
+from aislemark.schemas import BaseSchema, CalendarDate, Text
 from aislemark.sync.collection import RecordSchema
+from aislemark.tickets.filters import STATUS_GROUP_CONDITIONS
 from aislemark.tickets.models import REOPENED_STATUS, TicketEventType, TicketPriority, TicketStatus
 from aislemark.tickets.payloads import TicketChangesSchema
 
@@ -66,3 +67,27 @@ class TicketDetailSchema(TicketSchema):
 
 class TicketPageSchema(PageSchema):
     items = fields.List(fields.Nested(TicketSummarySchema), required=True)
+
+
+class TicketFilterSchema(BaseSchema):
+    """Date ranges are inclusive, in the organisation's time zone."""
+
+    search = Text(min_length=0)
+    status = fields.String(validate=validate.OneOf([*TicketStatus, *STATUS_GROUP_CONDITIONS]))
+    store_id = fields.UUID()
+    priority = fields.Enum(TicketPriority, by_value=True)
+    assignee_id = fields.UUID()
+    raised_by = fields.UUID()
+    audit_id = fields.UUID()
+    region = Text()
+    unassigned = fields.Boolean(metadata={"description": "Only unresolved, with no assignee."})
+    overdue = fields.Boolean(metadata={"description": "Only unresolved, after the due time."})
+    archived = fields.Boolean(metadata={"description": "When omitted, both kinds match."})
+    raised_from = CalendarDate()
+    raised_to = CalendarDate()
+    resolved_from = CalendarDate()
+    resolved_to = CalendarDate()
+
+
+class TicketQuerySchema(TicketFilterSchema, PageQuerySchema):
+    pass

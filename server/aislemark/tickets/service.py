@@ -1,4 +1,4 @@
-"""Applies the ticket outbox entities."""
+"""Applies the ticket outbox items."""
 
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -27,7 +27,7 @@ TRANSITION_VERBS = {
 }
 
 
-def get_next_number(organisation_id: UUID) -> int:
+def read_next_ticket_number(organisation_id: UUID) -> int:
     """The caller holds the organisation's write lock, so no other write takes the same number."""
     statement = select(func.max(Ticket.number)).where(Ticket.organisation_id == organisation_id)
     return (db.session.scalar(statement) or 0) + 1
@@ -54,7 +54,7 @@ def create_ticket(context: OutboxContext, payload: Payload) -> None:
     ticket = Ticket(
         id=context.entity_id,
         organisation_id=store.organisation_id,
-        number=get_next_number(store.organisation_id),
+        number=read_next_ticket_number(store.organisation_id),
         raised_by=context.actor.id,
         created_at=estimate_action_time(context, payload),
         **{name: value for name, value in payload.items() if name != "device_at"},

@@ -4,9 +4,10 @@ from celery import shared_task
 from sqlalchemy import and_, select
 
 from aislemark.extensions import db
+from aislemark.filters import Condition
 from aislemark.sync.revisions import begin_write
 from aislemark.tickets.alerts import alert_overdue_ticket
-from aislemark.tickets.filters import Condition, build_overdue_condition
+from aislemark.tickets.filters import build_overdue_condition
 from aislemark.tickets.models import Ticket
 
 # Bounds the time for which one transaction holds the organisation's write lock.

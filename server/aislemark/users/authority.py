@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from aislemark.access.policy import Policy
 from aislemark.access.roles import DEFAULT_MODULES, MANAGER_ROLES, Module, Role
 from aislemark.errors import (
     EMAIL_LOCKED,
@@ -11,8 +10,6 @@ from aislemark.errors import (
     MODULE_NOT_GRANTABLE,
     ApiError,
 )
-
-USER_ADMINISTRATION_POLICY = Policy(modules=[Module.USERS], roles=MANAGER_ROLES)
 
 
 @dataclass(frozen=True)

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from aislemark.access.actor import get_actor
 from aislemark.access.policy import require_policy
 from aislemark.extensions import db
-from aislemark.users.authority import USER_ADMINISTRATION_POLICY
+from aislemark.users.access import USERS_POLICY
 from aislemark.users.models import User
 from aislemark.users.schemas import UserSyncTimesSchema
 
@@ -14,7 +14,7 @@ blueprint = Blueprint("users", __name__)
 
 
 @blueprint.get("/users/sync-times")
-@require_policy(USER_ADMINISTRATION_POLICY)
+@require_policy(USERS_POLICY)
 @blueprint.response(200, UserSyncTimesSchema)
 def get_sync_times() -> dict[str, Any]:
     """Return the time of the last pull of each user who has pulled."""

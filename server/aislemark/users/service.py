@@ -22,18 +22,18 @@ from aislemark.users.models import User
 RESEND_RATE_LIMIT = "5 per hour"
 
 
-def describe_account(user: User) -> Account:
+def build_account(user: User) -> Account:
     return Account(user.email, user.role, frozenset(user.modules), user.active, user.is_invited)
 
 
-def describe_input(payload: Payload, *, active: bool, is_invited: bool) -> Account:
+def build_requested_account(payload: Payload, *, active: bool, is_invited: bool) -> Account:
     modules = frozenset(payload["modules"])
     return Account(payload["email"], payload["role"], modules, active, is_invited)
 
 
 def check_authority(context: OutboxContext, before: Account | None, after: Account) -> None:
     # `context.actor` was read before the write lock, so it can predate the editor's own demotion.
-    editor = describe_account(context.load_record(User, context.actor.id))
+    editor = build_account(context.load_record(User, context.actor.id))
     other_admins = db.session.scalars(
         select(User).where(
             User.organisation_id == context.actor.organisation_id,
@@ -41,11 +41,11 @@ def check_authority(context: OutboxContext, before: Account | None, after: Accou
             User.id != context.entity_id,
         )
     )
-    other_admin_count = sum(is_active_admin(describe_account(admin)) for admin in other_admins)
+    other_admin_count = sum(is_active_admin(build_account(admin)) for admin in other_admins)
     check_account_change(editor, before, after, other_admin_count)
 
 
-def assign_input(context: OutboxContext, user: User, payload: Payload) -> None:
+def assign_payload(context: OutboxContext, user: User, payload: Payload) -> None:
     user.name = payload["name"]
     user.email = payload["email"]
     user.role = payload["role"]
@@ -54,9 +54,9 @@ def assign_input(context: OutboxContext, user: User, payload: Payload) -> None:
 
 
 def invite_user(context: OutboxContext, payload: Payload) -> None:
-    check_authority(context, None, describe_input(payload, active=True, is_invited=True))
+    check_authority(context, None, build_requested_account(payload, active=True, is_invited=True))
     user = User(id=context.entity_id, organisation_id=context.actor.organisation_id)
-    assign_input(context, user, payload)
+    assign_payload(context, user, payload)
     db.session.add(user)
     db.session.flush()
     send_invitation(user)
@@ -66,11 +66,11 @@ def invite_user(context: OutboxContext, payload: Payload) -> None:
 def update_user(context: OutboxContext, payload: Payload) -> None:
     user = context.load_record(User, context.entity_id)
     check_edit_conflict(context, user, payload["base_updated_at"])
-    before = describe_account(user)
-    after = describe_input(payload, active=user.active, is_invited=user.is_invited)
+    before = build_account(user)
+    after = build_requested_account(payload, active=user.active, is_invited=user.is_invited)
     check_authority(context, before, after)
 
-    assign_input(context, user, payload)
+    assign_payload(context, user, payload)
     if (before.role, before.modules) != (after.role, after.modules):
         user.access_version += 1
     if before.email != after.email and user.active:
@@ -81,7 +81,7 @@ def update_user(context: OutboxContext, payload: Payload) -> None:
 def set_user_active(context: OutboxContext, payload: Payload) -> None:
     """Deactivate or restore a user. Ending access is urgent, so this never conflicts."""
     user = context.load_record(User, context.entity_id)
-    before = describe_account(user)
+    before = build_account(user)
     check_authority(context, before, replace(before, active=payload["active"]))
     if user.active == payload["active"]:
         return
@@ -102,7 +102,7 @@ def get_invitation_key() -> str:
 
 def resend_invitation(context: OutboxContext, _payload: Payload) -> None:
     user = context.load_record(User, context.entity_id)
-    account = describe_account(user)
+    account = build_account(user)
     check_authority(context, account, account)
     if not (user.active and user.is_invited):
         raise ApiError(INVALID_TRANSITION, f"User {user.id} has no open invitation.")

@@ -1,7 +1,5 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
-from aislemark.schemas import BaseSchema, Instant, Latitude, Longitude
-from aislemark.stores.models import MAX_RADIUS_M, MIN_RADIUS_M
 from aislemark.sync.collection import RecordSchema
 from aislemark.visits.models import VisitStatus
 
@@ -37,17 +35,3 @@ class CheckInSchema(RecordSchema):
     passed = fields.Boolean(required=True)
     at = fields.DateTime(required=True)
     received_at = fields.DateTime(required=True)
-
-
-class CheckInPayloadSchema(BaseSchema):
-    visit_id = fields.UUID(required=True)
-    lat = Latitude(required=True)
-    lng = Longitude(required=True)
-    accuracy_m = fields.Float(required=True, validate=validate.Range(min=0))
-    is_mocked = fields.Boolean(load_default=False)
-    store_lat = Latitude(required=True)
-    store_lng = Longitude(required=True)
-    store_radius_m = fields.Integer(
-        required=True, strict=True, validate=validate.Range(MIN_RADIUS_M, MAX_RADIUS_M)
-    )
-    at = Instant(required=True)

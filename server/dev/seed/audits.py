@@ -3,7 +3,6 @@
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
-from aislemark.audits.answers import list_questions
 from aislemark.audits.models import AWAITING_REVIEW_STATUSES, Audit, AuditStatus, QcState
 from aislemark.audits.scoring import calculate_scores
 from aislemark.extensions import db
@@ -13,6 +12,7 @@ from aislemark.photos.models import PhotoOwnerType, PhotoSource
 from aislemark.reviews.service import describe_review_outcome
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
+from aislemark.templates.questions import list_questions
 from aislemark.visits.models import CheckIn, Visit, VisitStatus
 from dev.seed.check_ins import build_check_in
 from dev.seed.context import SeedContext, derive_id

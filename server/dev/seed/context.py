@@ -6,14 +6,13 @@ from dataclasses import dataclass, field
 from datetime import date
 from typing import Any, TypeVar
 from uuid import UUID, uuid5
-from zoneinfo import ZoneInfo
 
 from aislemark.access.roles import Role
-from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.models import OrganisationRecord
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
+from aislemark.time_zones import get_current_date
 from aislemark.users.models import User
 from dev.config import REPOSITORY_DIRECTORY
 
@@ -41,7 +40,7 @@ class SeedContext:
 
     @property
     def today(self) -> date:
-        return get_current_time().astimezone(ZoneInfo(self.time_zone)).date()
+        return get_current_date(self.time_zone)
 
     def list_users(self, role: Role) -> list[User]:
         return [user for user in self.users if user.role == role and user.active]

@@ -3,12 +3,12 @@
 from datetime import datetime, timedelta
 from random import Random
 
-from aislemark.audits.answers import list_questions
 from aislemark.audits.models import AnswerValue, AuditStatus
 from aislemark.extensions import db
 from aislemark.models import JsonObject
 from aislemark.stores.models import Store
 from aislemark.templates.models import Template
+from aislemark.templates.questions import list_questions
 from aislemark.visits.models import Visit
 from dev.seed.context import HISTORY_DAY_COUNT, SeedContext, derive_id
 

@@ -19,6 +19,7 @@ from aislemark.outbox.handler import OutboxContext, Payload
 from aislemark.photos.models import PhotoOwnerType
 from aislemark.stores.models import Store
 from aislemark.sync.revisions import Write, begin_write
+from aislemark.templates.questions import list_questions
 from aislemark.tickets import service
 from aislemark.tickets.models import Ticket, TicketPriority
 from aislemark.time_zones import calculate_day_bounds
@@ -117,8 +118,7 @@ def find_question_id(context: SeedContext, text: str | None) -> UUID | None:
     question_ids = (
         UUID(question["id"])
         for template in context.templates
-        for category in template.categories
-        for question in category["questions"]
+        for question in list_questions(template.categories)
         if question["text"] == text
     )
     return next(question_ids, None)

@@ -2,8 +2,8 @@
 
 from datetime import timedelta
 
-from aislemark.audits.answers import list_questions
 from aislemark.clock import get_current_time
+from aislemark.templates.questions import list_questions
 
 
 def build_answer_input(question, **overrides):

@@ -71,7 +71,7 @@ export const createFormValues = store => ({
 /**
  * A region takes its spelling from `regions`, so that its stores stay under one filter.
  *
- * @returns {import("../../Api/schema").components["schemas"]["StoreCreatePayload"]}
+ * @returns {import("../../Api/schema").components["schemas"]["StoreCreate"]}
  */
 export const createStorePayload = (values, regions = []) => ({
     name: values.name.trim(),

@@ -1,7 +1,7 @@
 import { joinDetails } from "../text";
 import { evaluateGeofence } from "./geofence";
 
-/** @returns {import("../../Api/schema").components["schemas"]["CheckInPayload"]} */
+/** @returns {import("../../Api/schema").components["schemas"]["CheckInCreate"]} */
 export const createCheckInPayload = ({ visit, store, position, now }) => ({
     visitId: visit.id,
     lat: position.lat,

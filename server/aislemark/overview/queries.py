@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import and_, func, select
 
 from aislemark.audit_history.filters import INCLUSION_CONDITIONS, Inclusion, build_audit_conditions
 from aislemark.audit_history.periods import PeriodPreset
@@ -10,7 +10,7 @@ from aislemark.audits.models import Audit
 from aislemark.audits.schemas import AuditSummarySchema
 from aislemark.extensions import db
 from aislemark.models import JsonObject
-from aislemark.sync.collection import select_schema_columns
+from aislemark.sync.collection import fetch_json_objects, select_schema_columns
 
 MAX_REJECTED_AUDIT_COUNT = 50
 # The app opens the audit history with the same filters, so the figure matches its list.
@@ -27,10 +27,10 @@ def read_overview(organisation_id: UUID) -> JsonObject:
             *build_audit_conditions(organisation_id, MAJOR_FINDING_FILTERS)
         )
     ).one()
-    is_rejected = (Audit.organisation_id == organisation_id) & INCLUSION_CONDITIONS[
-        Inclusion.REJECTED
-    ]
-    rejected_rows = db.session.execute(
+    is_rejected = and_(
+        Audit.organisation_id == organisation_id, INCLUSION_CONDITIONS[Inclusion.REJECTED]
+    )
+    rejected_audits = fetch_json_objects(
         select_schema_columns(Audit, AuditSummarySchema)
         .where(is_rejected)
         .order_by(Audit.reviewed_at, Audit.id)
@@ -39,6 +39,6 @@ def read_overview(organisation_id: UUID) -> JsonObject:
     return {
         "majorFindingCount": finding_count,
         "majorFindingAuditCount": audit_count,
-        "oldestRejectedAudits": [dict(row) for row in rejected_rows.mappings()],
+        "oldestRejectedAudits": rejected_audits,
         "rejectedAuditCount": db.session.scalar(select(func.count()).where(is_rejected)),
     }

@@ -1,3 +1,5 @@
+"""Payloads of the planning outbox items."""
+
 from enum import StrEnum, auto
 from typing import Any
 

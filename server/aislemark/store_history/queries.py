@@ -6,6 +6,7 @@ from sqlalchemy import select, true
 
 from aislemark.access.actor import Actor
 from aislemark.access.roles import Module
+from aislemark.audits.access import AUDIT_READ_MODULES
 from aislemark.audits.models import Audit
 from aislemark.audits.schemas import AuditSummarySchema
 from aislemark.limits import MAX_HISTORY_AUDIT_COUNT
@@ -50,7 +51,7 @@ def read_store_histories(actor: Actor, store_ids: list[UUID]) -> list[JsonObject
     histories: dict[UUID, JsonObject] = {
         store_id: {"storeId": store_id, "audits": [], "tickets": []} for store_id in store_ids
     }
-    if actor.has_module(Module.AUDITS, Module.QC, Module.INSIGHTS):
+    if actor.has_module(*AUDIT_READ_MODULES):
         for audit in read_recent_audits(actor.organisation_id, store_ids):
             histories[audit["storeId"]]["audits"].append(audit)
     if actor.has_module(Module.TICKETS):

@@ -1,15 +1,12 @@
 """Stores check-in attempts, failed ones too."""
 
-from aislemark.access.policy import AUTHENTICATED
 from aislemark.access.roles import Module
 from aislemark.errors import FORBIDDEN, ApiError
 from aislemark.extensions import db
 from aislemark.live.signals import signal_module
-from aislemark.outbox.handler import OutboxContext, OutboxHandler, Payload
+from aislemark.outbox.handler import OutboxContext, Payload
 from aislemark.visits.geofence import Geofence, Position, evaluate_geofence
 from aislemark.visits.models import CheckIn, Visit, VisitStatus
-from aislemark.visits.replication import CHECK_INS, VISITS
-from aislemark.visits.schemas import CheckInPayloadSchema
 
 
 def create_check_in(context: OutboxContext, payload: Payload) -> None:
@@ -40,14 +37,3 @@ def create_check_in(context: OutboxContext, payload: Payload) -> None:
     if result.passed and visit.status == VisitStatus.PLANNED:
         visit.status = VisitStatus.CHECKED_IN
     signal_module(actor.organisation_id, Module.BEAT_PLANS)
-
-
-CREATE_CHECK_IN = OutboxHandler(
-    entity="checkIn",
-    op="create",
-    # No module is required, so a role change cannot block work finished offline.
-    policy=AUTHENTICATED,
-    payload_schema=CheckInPayloadSchema(),
-    apply_payload=create_check_in,
-    collections=[CHECK_INS, VISITS],
-)

@@ -5,8 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from aislemark.access.actor import Actor
-from aislemark.access.roles import Module
-from aislemark.audits.access import build_read_condition
+from aislemark.audits.access import AUDIT_READ_MODULES, build_read_condition
 from aislemark.audits.models import Audit
 from aislemark.errors import NOT_FOUND, ApiError
 from aislemark.extensions import db
@@ -28,7 +27,7 @@ def read_ticket_page(actor: Actor, query: Mapping[str, Any]) -> JsonObject:
 
 
 def find_readable_audit(actor: Actor, audit_id: UUID | None) -> JsonObject | None:
-    if audit_id is None or not actor.has_module(Module.AUDITS, Module.QC, Module.INSIGHTS):
+    if audit_id is None or not actor.has_module(*AUDIT_READ_MODULES):
         return None
     statement = SELECT_AUDIT.where(
         Audit.organisation_id == actor.organisation_id,
