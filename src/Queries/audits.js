@@ -1,42 +1,17 @@
 import { fetchAudit, fetchRecentAuditCount } from "../Api/audits";
 import { listAuditEntries } from "../Domain/audits/listEntries";
 import { findPreviousAudit } from "../Domain/audits/previousAudit";
-import { findBlockingItem, needsAttention } from "../Domain/outboxOrder";
 import { useCurrentUser, useSession } from "./session";
 import { useStoreHistory } from "./storeHistory";
-import { getItemPhotos } from "./sync";
+import { getSyncState } from "./sync";
 import { useLocalQuery } from "./useLocalQuery";
 import { useRecordQuery, useSnapshotQuery } from "./useServerQuery";
-
-const getSyncState = (view, auditId) => {
-    const auditItems = view.findRecords("outbox", "entityId", auditId);
-    if (auditItems.length === 0) {
-        return null;
-    }
-    const hasFailed = item =>
-        needsAttention(item, getItemPhotos(item, view)) ||
-        findBlockingItem(
-            item,
-            [auditId, ...item.dependsOn].flatMap(id =>
-                view.findRecords("outbox", "entityId", id),
-            ),
-        )?.state === "failed";
-    return auditItems.some(hasFailed) ? "failed" : "pending";
-};
 
 export const useAudit = auditId =>
     useRecordQuery({
         collection: "audits",
         id: auditId,
         fetchRecord: fetchAudit,
-    });
-
-/** `data` is "pending", "failed", or null when the audit has no queued change. */
-export const useAuditSyncState = auditId =>
-    useLocalQuery({
-        queryKey: ["audits", "syncState", auditId],
-        collections: ["outbox", "photos"],
-        read: view => getSyncState(view, auditId),
     });
 
 /** The user's drafts and audits, as `listAuditEntries` with their `store` and `templateName`. */

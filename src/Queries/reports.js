@@ -8,7 +8,8 @@ import {
     renderAuditReport,
 } from "../Domain/reports/auditReport";
 import { useServices } from "../Services/ServicesContext";
-import { useAuditSyncState, usePreviousAudit } from "./audits";
+import { usePreviousAudit } from "./audits";
+import { useRecordSyncState } from "./sync";
 import { useOrganisationSettings } from "./organisation";
 import { findStoredPhoto } from "./photos";
 import { useSession } from "./session";
@@ -72,7 +73,7 @@ export const useShareAuditReport = ({ audit, store, template }) => {
     const services = useServices();
     const session = useSession();
     const previousAudit = usePreviousAudit(audit);
-    const { data: syncState } = useAuditSyncState(audit.id);
+    const { data: syncState } = useRecordSyncState(audit.id);
     const { data: settings } = useOrganisationSettings();
     const { data: auditor } = useUserRecord(audit.auditorId);
     const { data: reviewer } = useUserRecord(audit.reviewerId);

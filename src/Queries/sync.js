@@ -102,3 +102,27 @@ export const useRecordOutboxItems = entityId =>
 export const useRetryItem = () => useSession().outbox.retryItem;
 
 export const useDiscardItem = () => useSession().outbox.discardItem;
+
+export const getSyncState = (view, entityId) => {
+    const items = view.findRecords("outbox", "entityId", entityId);
+    if (items.length === 0) {
+        return null;
+    }
+    const hasFailed = item =>
+        needsAttention(item, getItemPhotos(item, view)) ||
+        findBlockingItem(
+            item,
+            [entityId, ...item.dependsOn].flatMap(id =>
+                view.findRecords("outbox", "entityId", id),
+            ),
+        )?.state === "failed";
+    return items.some(hasFailed) ? "failed" : "pending";
+};
+
+/** `data` is "pending", "failed", or null when the record `entityId` has no outbox item. */
+export const useRecordSyncState = entityId =>
+    useLocalQuery({
+        queryKey: ["outbox", "syncState", entityId],
+        collections: ["outbox", "photos"],
+        read: view => getSyncState(view, entityId),
+    });

@@ -9,7 +9,17 @@ import {
 } from "../../Domain/tickets/display";
 import { isOverdue } from "../../Domain/tickets/rules";
 import { isEventQueued } from "../../Domain/tickets/timeline";
+import { useRecordSyncState } from "../../Queries/sync";
 import { useCurrentTime } from "../common/useCurrentTime";
+
+const SyncStateText = ({ ticketId }) => {
+    const hasFailed = useRecordSyncState(ticketId).data === "failed";
+    return (
+        <Text style={[styles.time, hasFailed && styles.error]}>
+            {hasFailed ? "Not sent" : "Waiting to sync"}
+        </Text>
+    );
+};
 
 /** The status, priority and due time of a ticket or of its summary, which has no `events`. */
 const TicketBadges = ({ ticket }) => {
@@ -22,21 +32,25 @@ const TicketBadges = ({ ticket }) => {
             {Boolean(ticket.archivedAt) && (
                 <Badge label="Archived" icon="archive-outline" />
             )}
-            <Text
-                style={[
-                    styles.time,
-                    !isQueued && isOverdue(ticket, now) && styles.overdue,
-                ]}
-            >
-                {isQueued ? "Waiting to sync" : formatTicketTime(ticket, now)}
-            </Text>
+            {isQueued ? (
+                <SyncStateText ticketId={ticket.id} />
+            ) : (
+                <Text
+                    style={[
+                        styles.time,
+                        isOverdue(ticket, now) && styles.error,
+                    ]}
+                >
+                    {formatTicketTime(ticket, now)}
+                </Text>
+            )}
         </Row>
     );
 };
 
 const styles = StyleSheet.create({
     time: { ...textStyles.caption, marginLeft: "auto" },
-    overdue: { ...textStyles.badge, color: tones.error.color },
+    error: { ...textStyles.badge, color: tones.error.color },
 });
 
 export default TicketBadges;

@@ -6,9 +6,10 @@ import ScreenFooter from "../../Components/ScreenFooter";
 import ScreenScroll from "../../Components/ScreenScroll";
 import { formatTicketName } from "../../Domain/tickets/display";
 import { useStoreRecord } from "../../Queries/stores";
-import { useRequestSync } from "../../Queries/sync";
+import { useRecordSyncState, useRequestSync } from "../../Queries/sync";
 import { useRefusedTicketItems } from "../../Queries/tickets";
 import { useUsers } from "../../Queries/users";
+import SyncStateNotice from "../sync/SyncStateNotice";
 import AssigneeSheet from "./AssigneeSheet";
 import RefusedChangeCard from "./RefusedChangeCard";
 import TicketLoader from "./TicketLoader";
@@ -20,6 +21,7 @@ const TicketDetail = ({ ticket, getUserName }) => {
     const [openSheet, setOpenSheet] = useState(null);
     const { data: store } = useStoreRecord(ticket.storeId);
     const { data: refusedItems } = useRefusedTicketItems(ticket.id);
+    const { data: syncState } = useRecordSyncState(ticket.id);
     const requestSync = useRequestSync();
     const { take, start, resolve, close, reopen, comment, ...otherActions } =
         useTicketActions(ticket, () => setOpenSheet("assignee"));
@@ -55,6 +57,10 @@ const TicketDetail = ({ ticket, getUserName }) => {
             }
         >
             <ScreenScroll onRefresh={requestSync}>
+                {/* A failed photo or dependency blocks an item that the server has not refused. */}
+                {syncState === "failed" && refusedItems?.length === 0 && (
+                    <SyncStateNotice syncState={syncState} />
+                )}
                 {refusedItems?.map(item => (
                     <RefusedChangeCard
                         key={item.id}

@@ -91,6 +91,27 @@ it("keeps the form usable when storage is full", async () => {
     expect(screen.getByRole("button", { name: "Raise ticket" })).toBeEnabled();
 });
 
+it("labels a refused ticket as not sent in the list", async () => {
+    const phone = await renderFilledForm();
+    phone.server.setMode("refusing");
+    await pressButton("Raise ticket");
+
+    await pressButton("Go back");
+
+    expect(screen.getByText("Not sent")).toBeOnTheScreen();
+});
+
+it("links a ticket whose photo was refused to the Sync center", async () => {
+    const phone = await renderFilledForm();
+    await takePhoto();
+    phone.server.setMode("refusing");
+    await pressButton("Raise ticket");
+
+    await pressButton("Open Sync center");
+
+    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+});
+
 it("sends a refused ticket after its correction", async () => {
     const phone = await renderFilledForm();
     phone.server.setMode("refusing");
