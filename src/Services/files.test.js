@@ -139,3 +139,9 @@ describe("replaceSharedFile", () => {
         expect(unlink).toHaveBeenCalledWith("/cache/shared");
     });
 });
+
+it("removes the directory of shared files", async () => {
+    await files.removeSharedFiles();
+
+    expect(unlink).toHaveBeenCalledWith("/cache/shared");
+});

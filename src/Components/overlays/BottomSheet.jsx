@@ -1,11 +1,5 @@
 import { useEffect, useState } from "react";
-import {
-    Animated,
-    Pressable,
-    StyleSheet,
-    Text,
-    View,
-} from "react-native";
+import { Animated, Pressable, StyleSheet, Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import {
     MAX_BAR_FONT_SCALE,
