@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
         minWidth: MIN_TOUCH_SIZE,
         maxWidth: 280,
         justifyContent: "center",
+        paddingVertical: space.xs,
     },
     chip: {
         flexDirection: "row",

@@ -33,7 +33,10 @@ const ChoiceButton = ({
                     color={isSelected ? palette.inverseText : color}
                 />
             )}
-            <Text style={isSelected ? styles.selectedLabel : styles.label}>
+            <Text
+                maxFontSizeMultiplier={1.5}
+                style={isSelected ? styles.selectedLabel : styles.label}
+            >
                 {label}
             </Text>
         </Touchable>
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
         alignItems: "center",
         justifyContent: "center",
         columnGap: 6,
+        paddingVertical: space.xs,
         borderWidth: 1,
         borderColor: palette.outline,
         borderRadius: radii.button,

@@ -7,7 +7,7 @@ import { useIsLargeText } from "./useIsLargeText";
 
 /**
  * A row in a card: `icon` or `leading`, the texts, `trailing` (a badge or a figure), then `accessory`
- * (an icon) or a chevron. Large text takes the space of `icon`, and moves `trailing` below the texts.
+ * (an icon) or a chevron. With large text, `icon` is omitted and `leading` and `trailing` are stacked.
  */
 const ListRow = ({
     icon,
@@ -30,12 +30,12 @@ const ListRow = ({
             onPress={onPress}
             style={[styles.row, onPress && styles.pressable]}
         >
-            {icon && !isLargeText ? (
-                <IconTile icon={icon} tone={tone} />
-            ) : (
-                leading
-            )}
+            {!isLargeText &&
+                (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
             <View style={styles.texts}>
+                {isLargeText && leading && (
+                    <View style={styles.stacked}>{leading}</View>
+                )}
                 <Text
                     numberOfLines={
                         titleLineCount && titleLineCount * (isLargeText ? 2 : 1)
@@ -48,7 +48,7 @@ const ListRow = ({
                     <Text style={textStyles.caption}>{subtitle}</Text>
                 )}
                 {Boolean(trailing) && isLargeText && (
-                    <View style={styles.stackedTrailing}>{trailing}</View>
+                    <View style={styles.stacked}>{trailing}</View>
                 )}
             </View>
             {Boolean(trailing) && !isLargeText && (
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.xs,
     },
     texts: { flex: 1 },
-    stackedTrailing: { alignItems: "flex-start", paddingTop: space.xs },
+    stacked: { alignItems: "flex-start", paddingVertical: space.xs },
     trailing: { maxWidth: "45%", alignItems: "flex-end", gap: space.xs },
 });
 

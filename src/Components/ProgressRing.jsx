@@ -37,7 +37,7 @@ const ProgressRing = ({
             </Svg>
             <View style={styles.center}>
                 <Text
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={1.1}
                     style={[styles.label, { fontSize }]}
                 >
                     {label}

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 import {
     MIN_TOUCH_SIZE,
     palette,
@@ -10,6 +10,8 @@ import {
 import { removeUnsupportedCharacters } from "../../Domain/text";
 import Icon from "../Icon";
 import FieldFrame, { inputBoxStyles } from "./FieldFrame";
+
+const MULTILINE_HEIGHT = 96;
 
 /** `onChange` receives the text. With `isPill`, `label` is the placeholder. `trailing` is an `IconButton`. */
 const TextField = ({
@@ -26,6 +28,7 @@ const TextField = ({
     ...inputProps
 }) => {
     const [isFocused, setIsFocused] = useState(false);
+    const { fontScale } = useWindowDimensions();
     return (
         <FieldFrame
             label={isPill ? undefined : label}
@@ -64,7 +67,10 @@ const TextField = ({
                     }}
                     style={[
                         styles.input,
-                        inputProps.multiline && styles.multiline,
+                        inputProps.multiline && [
+                            styles.multiline,
+                            { minHeight: MULTILINE_HEIGHT * fontScale },
+                        ],
                     ]}
                 />
                 {trailing}
@@ -87,7 +93,6 @@ const styles = StyleSheet.create({
         outlineStyle: "solid",
     },
     multiline: {
-        minHeight: 96,
         paddingVertical: space.md,
         textAlignVertical: "top",
     },

@@ -1,7 +1,13 @@
 import { StyleSheet, Text, View } from "react-native";
 import Icon from "../../Components/Icon";
 import { MINUTE_MS } from "../../Config/durations";
-import { palette, space, textStyles, tones } from "../../Config/theme";
+import {
+    MAX_BAR_FONT_SCALE,
+    palette,
+    space,
+    textStyles,
+    tones,
+} from "../../Config/theme";
 import { useSyncStatus } from "../../Queries/sync";
 
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -13,7 +19,10 @@ const BannerLine = ({ icon, message, color, backgroundColor }) => (
         style={[styles.banner, { backgroundColor }]}
     >
         <Icon name={icon} size={18} color={color} />
-        <Text maxFontSizeMultiplier={1.5} style={[styles.message, { color }]}>
+        <Text
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={[styles.message, { color }]}
+        >
             {message}
         </Text>
     </View>

@@ -33,8 +33,13 @@ const CategoryScoresCard = ({ audit, template }) => (
 
 const styles = StyleSheet.create({
     category: { gap: space.xs },
-    labels: { flexDirection: "row", alignItems: "flex-end", gap: space.md },
-    name: { ...textStyles.body, flex: 1 },
+    labels: {
+        flexDirection: "row",
+        flexWrap: "wrap",
+        justifyContent: "space-between",
+        columnGap: space.md,
+    },
+    name: { ...textStyles.body, maxWidth: "100%" },
 });
 
 export default CategoryScoresCard;

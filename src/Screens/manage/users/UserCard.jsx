@@ -34,6 +34,7 @@ const UserCard = ({ account, syncTimesByUserId }) => {
                 }
                 title={account.name}
                 titleLineCount={2}
+                hasChevron={isActive}
                 subtitle={`${ROLE_LABELS[account.role]}\n${detail}`}
                 trailing={
                     !isActive && <Badge {...ACCOUNT_STATUS_BADGES[status]} />

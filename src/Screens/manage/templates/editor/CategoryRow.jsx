@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from "react-native";
 import Icon from "../../../../Components/Icon";
 import Notice from "../../../../Components/Notice";
 import Touchable from "../../../../Components/Touchable";
+import { useIsLargeText } from "../../../../Components/useIsLargeText";
 import {
     MIN_TOUCH_SIZE,
     palette,
@@ -20,24 +21,25 @@ const CategoryRow = ({
     onToggle,
     ...controlProps
 }) => {
+    const isLargeText = useIsLargeText();
     const questionCountText = formatCount(
         row.category.questions.length,
         "question",
     );
     return (
         <>
-            <View style={styles.header}>
+            <View style={[styles.header, !isLargeText && styles.row]}>
                 <Touchable
                     aria-label={`${row.label}, ${questionCountText}`}
                     aria-expanded={!isCollapsed}
                     onPress={onToggle}
-                    style={styles.toggle}
+                    style={[styles.toggle, !isLargeText && styles.fill]}
                 >
                     <Icon
                         name={isCollapsed ? "chevron-right" : "chevron-down"}
                         color={palette.link}
                     />
-                    <View style={styles.texts}>
+                    <View style={styles.fill}>
                         <Text style={textStyles.button}>{row.label}</Text>
                         <Text style={textStyles.caption}>
                             {questionCountText}
@@ -52,14 +54,12 @@ const CategoryRow = ({
 };
 
 const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center" },
     header: {
-        flexDirection: "row",
-        alignItems: "center",
         borderRadius: radii.button,
         backgroundColor: tones.info.tint,
     },
     toggle: {
-        flex: 1,
         flexDirection: "row",
         alignItems: "center",
         gap: space.xs,
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.sm,
         paddingLeft: space.sm,
     },
-    texts: { flex: 1 },
+    fill: { flex: 1 },
 });
 
 export default CategoryRow;

@@ -10,9 +10,7 @@ const OutlineBar = ({ categories, collapsedIds, onChange }) => {
     const areAllCollapsed = categoryIds.every(id => collapsedIds.includes(id));
     return (
         <Row justifyContent="space-between">
-            <Text style={textStyles.caption}>
-                {formatTemplateSize(categories)}
-            </Text>
+            <Text style={styles.size}>{formatTemplateSize(categories)}</Text>
             {categories.length > 1 && (
                 <Button
                     variant="text"
@@ -25,6 +23,9 @@ const OutlineBar = ({ categories, collapsedIds, onChange }) => {
     );
 };
 
-const styles = StyleSheet.create({ button: { marginVertical: -space.sm } });
+const styles = StyleSheet.create({
+    size: { ...textStyles.caption, maxWidth: "100%" },
+    button: { marginVertical: -space.sm },
+});
 
 export default OutlineBar;
