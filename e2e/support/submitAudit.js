@@ -30,14 +30,18 @@ export const submitAudit = async (apiClient, organisation, visit, values) => {
             templateId: template.id,
             startedAt: visit.startsAt,
             submittedAt: visit.startsAt,
-            answers: template.categories
-                .flatMap(category => category.questions)
-                .map((question, index) => ({
-                    questionId: question.id,
-                    value: values[index],
-                    comment: null,
-                    photoIds: [],
-                })),
+            answers: await Promise.all(
+                template.categories
+                    .flatMap(category => category.questions)
+                    .map(async (question, index) => ({
+                        questionId: question.id,
+                        value: values[index],
+                        comment: null,
+                        photoIds: question.photoRequired
+                            ? [await apiClient.uploadPhoto()]
+                            : [],
+                    })),
+            ),
         },
     });
 };
