@@ -3,6 +3,7 @@ import {
     MIN_TOUCH_SIZE,
     palette,
     radii,
+    space,
     textStyles,
     tones,
 } from "../Config/theme";
