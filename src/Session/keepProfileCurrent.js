@@ -3,6 +3,8 @@ import { HOUR_MS } from "../Config/durations";
 
 const RENEWAL_INTERVAL_MS = 12 * HOUR_MS;
 
+const formatAccess = ({ role, modules }) => [role, ...modules].join();
+
 /**
  * Fetches the profile after the session's first pull, when the user's record has changed, and
  * periodically, which renews the session.
@@ -16,7 +18,12 @@ export const keepProfileCurrent = (session, { getUser, saveUser }) => {
         const isRenewalDue =
             Math.abs(Date.now() - fetchedAt) > RENEWAL_INTERVAL_MS;
         if (isRenewalDue || userRecord?.updatedAt !== user.updatedAt) {
-            await saveUser(await fetchProfile(session.client));
+            const profile = await fetchProfile(session.client);
+            await saveUser(profile);
+            if (formatAccess(profile) !== formatAccess(user)) {
+                // The cached server reads were made under the previous access rights.
+                session.queryClient.resetQueries({ queryKey: ["server"] });
+            }
             fetchedAt = Date.now();
         }
     };
