@@ -12,7 +12,7 @@ export const isConflicted = item =>
 export const dependsOnItem = (item, earlierItem) =>
     earlierItem.sequence < item.sequence &&
     (earlierItem.entityId === item.entityId ||
-        (earlierItem.op === "create" &&
+        ((earlierItem.op === "create" || earlierItem.state === "pending") &&
             item.dependsOn.includes(earlierItem.entityId)));
 
 export const findBlockingItem = (item, items) =>

@@ -56,6 +56,8 @@ export const useRecordCheckIn = () => {
             op: "create",
             entityId: createUuid(),
             payload,
+            // A user who plans their own day may have queued the visit too.
+            dependsOn: visit.batchId ? [visit.batchId, visit.beatPlanId] : [],
             references: [{ collection: "visits", id: visitId }],
         });
         return evaluateCheckIn(payload);

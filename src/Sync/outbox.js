@@ -82,7 +82,7 @@ export const createOutbox = ({
      * Resolves once the item is stored on the phone. `input` has `entity`, `op`, `entityId` and
      * `payload`, and optionally:
      *
-     * - `dependsOn`: IDs of records whose queued creates must be sent first.
+     * - `dependsOn`: IDs of records whose creates and pending updates must be sent first.
      * - `photoIds`: photos that must be uploaded first. Failed ones get new attempts.
      * - `references`: `{ collection, id }` of records to keep on the phone while the item exists.
      * - `draftId`: the draft that the item submits. It is deleted with the acknowledgement.
