@@ -1,12 +1,13 @@
 import flask_migrate
 import pytest
 
+from aislemark.access.roles import Role
 from aislemark.app import create_app
 from aislemark.auth.sessions import create_session_token
 from aislemark.extensions import db, limiter, mail
 from dev.database import create_temporary_database
 from tests.support.api_client import ApiClient, create_signed_in_client
-from tests.support.factories import commit_organisation
+from tests.support.factories import UserFactory, commit_organisation
 
 
 @pytest.fixture(scope="session")
@@ -48,6 +49,16 @@ def anonymous_client(app):
 def sign_in():
     """Return a function that creates an `ApiClient` with a new session of the given user."""
     return create_signed_in_client
+
+
+@pytest.fixture
+def auditor():
+    return UserFactory()
+
+
+@pytest.fixture
+def manager_client(sign_in):
+    return sign_in(UserFactory(role=Role.MANAGER))
 
 
 @pytest.fixture

@@ -11,17 +11,11 @@ from aislemark.organisations.models import DEFAULT_TICKET_DUE_HOURS
 from tests.support import factories
 from tests.support.audit_payloads import build_answer_input
 from tests.support.example_items import TICKET_VALUES
-from tests.support.notifications import NotificationFactory
+from tests.support.factories import NotificationFactory
 from tests.support.plans import build_visit_input, create_plan_visits
 from tests.support.reviews import build_decisions
 from tests.support.scenario import Scenario
-from tests.support.statements import record_statements
-
-
-def count_statements(send_request, *args, **kwargs):
-    with record_statements() as statements:
-        assert send_request(*args, **kwargs).status_code == 200
-    return len(statements)
+from tests.support.statements import count_statements
 
 
 def add_records(admin, scenario_count):

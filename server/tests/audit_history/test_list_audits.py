@@ -14,31 +14,26 @@ from tests.support.factories import (
 QUESTION_ID = "00000000-0000-4000-8000-000000000001"
 
 
-@pytest.fixture
-def client(sign_in):
-    return sign_in(UserFactory(role=Role.MANAGER))
-
-
 def list_ids(client, **query):
     return [item["id"] for item in client.get("/audits", query_string=query).json["items"]]
 
 
-def test_pages_are_newest_first(client):
+def test_pages_are_newest_first(manager_client):
     audits = [AuditFactory(submitted_at=datetime(2026, 3, day, tzinfo=UTC)) for day in (1, 2, 3)]
 
-    first_page = client.get("/audits?limit=2").json
+    first_page = manager_client.get("/audits?limit=2").json
 
     assert [item["id"] for item in first_page["items"]] == [str(audits[2].id), str(audits[1].id)]
-    assert list_ids(client, cursor=first_page["nextCursor"]) == [str(audits[0].id)]
+    assert list_ids(manager_client, cursor=first_page["nextCursor"]) == [str(audits[0].id)]
 
 
 @pytest.mark.parametrize("search", ["மதுரை", "007", "PRIYA", "priya 007", "50%"])
-def test_search_matches_store_name_code_and_auditor(client, search):
+def test_search_matches_store_name_code_and_auditor(manager_client, search):
     store = StoreFactory(name="மதுரை 50%", code="007")
     audit = AuditFactory(store=store, auditor=UserFactory(name="Priya Raman"))
     AuditFactory(store=StoreFactory(name="500 Quay", code="7"), auditor=UserFactory(name="Arun"))
 
-    assert list_ids(client, search=search) == [str(audit.id)]
+    assert list_ids(manager_client, search=search) == [str(audit.id)]
 
 
 @pytest.mark.parametrize(
@@ -54,17 +49,17 @@ def test_search_matches_store_name_code_and_auditor(client, search):
         ),
     ],
 )
-def test_value_filter_returns_only_matching_audits(client, values, query):
+def test_value_filter_returns_only_matching_audits(manager_client, values, query):
     audit = AuditFactory(**values)
     AuditFactory()
 
-    assert list_ids(client, **query) == [str(audit.id)]
+    assert list_ids(manager_client, **query) == [str(audit.id)]
 
 
 @pytest.mark.parametrize(
     "name", ["region", "storeId", "auditorId", "templateFamilyId", "categoryId"]
 )
-def test_relation_filter_returns_only_matching_audits(client, name):
+def test_relation_filter_returns_only_matching_audits(manager_client, name):
     template = TemplateFactory(family_id=TemplateFactory().id, version=2)
     audit = AuditFactory(template=template, store=StoreFactory(region="North"))
     AuditFactory()
@@ -76,13 +71,13 @@ def test_relation_filter_returns_only_matching_audits(client, name):
         "categoryId": template.categories[0]["id"],
     }
 
-    assert list_ids(client, **{name: values[name]}) == [str(audit.id)]
+    assert list_ids(manager_client, **{name: values[name]}) == [str(audit.id)]
 
 
-def test_archived_audit_is_listed_with_its_archive_time(client):
+def test_archived_audit_is_listed_with_its_archive_time(manager_client):
     AuditFactory(archived_at=datetime(2026, 3, 1, tzinfo=UTC))
 
-    [item] = client.get("/audits").json["items"]
+    [item] = manager_client.get("/audits").json["items"]
 
     assert item["archivedAt"] == "2026-03-01T00:00:00Z"
 
@@ -95,10 +90,10 @@ def test_auditor_lists_only_own_audits(sign_in):
     assert list_ids(sign_in(auditor)) == [str(audit.id)]
 
 
-def test_audits_of_another_organisation_are_excluded(client):
+def test_audits_of_another_organisation_are_excluded(manager_client):
     AuditFactory(organisation_id=commit_organisation())
 
-    assert list_ids(client) == []
+    assert list_ids(manager_client) == []
 
 
 def test_resolver_receives_403(sign_in):
@@ -114,7 +109,7 @@ def test_resolver_receives_403(sign_in):
         ("search=%00", "search"),
     ],
 )
-def test_invalid_filter_returns_422(client, query, field_name):
-    response = client.get(f"/audits?{query}")
+def test_invalid_filter_returns_422(manager_client, query, field_name):
+    response = manager_client.get(f"/audits?{query}")
 
     assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field_name])

@@ -2,13 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.factories import UserFactory
-
-
-@pytest.fixture
-def auditor():
-    return UserFactory()
-
 
 @pytest.fixture
 def client(sign_in, auditor):

@@ -28,12 +28,17 @@ def test_only_managers_archive(archive_audit, role, expected_status):
     assert archive_audit(AuditFactory(), role=role).status_code == expected_status
 
 
-def test_archived_audit_keeps_its_status_and_leaves_the_review_queue(archive_audit, sign_in):
+def test_archived_audit_keeps_its_status(archive_audit):
     audit = AuditFactory()
 
     archive_audit(audit)
 
     assert reload_record(audit).status == AuditStatus.SUBMITTED
+
+
+def test_archived_audit_is_not_in_the_review_queue(archive_audit, sign_in):
+    archive_audit(AuditFactory())
+
     assert sign_in(UserFactory(role=Role.QC)).pull_ids("audits") == []
 
 

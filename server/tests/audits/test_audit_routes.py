@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from aislemark.access.roles import Role
@@ -11,11 +9,8 @@ from tests.support.factories import (
     TemplateFactory,
     UserFactory,
     commit_organisation,
+    create_past_audit,
 )
-
-
-def create_audit(age_days, **values):
-    return AuditFactory(submitted_at=get_current_time() - timedelta(days=age_days), **values)
 
 
 @pytest.mark.parametrize(
@@ -47,19 +42,26 @@ def test_reviewer_pulls_the_check_in_evidence(sign_in):
 
     expected = {"distanceM": 22.5, "isMocked": True, "storeRadiusM": 150, "accuracyM": 10}
     assert record["checkIn"].items() >= expected.items()
+
+
+def test_first_audit_of_a_store_has_no_previous_audit(sign_in):
+    AuditFactory()
+
+    [record] = sign_in(UserFactory(role=Role.QC)).pull_page()["records"]["audits"]
+
     assert record["previousAudit"] is None
 
 
 def test_previous_audit_is_the_preceding_one_of_the_store_and_template_family(client, auditor):
     store, version_1 = StoreFactory(), TemplateFactory()
     version_2 = TemplateFactory(family_id=version_1.family_id, version=2)
-    create_audit(100, store=store, template=version_1)
-    expected_audit = create_audit(90, store=store, template=version_1)
-    create_audit(80, store=store, template=version_1, archived_at=get_current_time())
-    create_audit(75, store=store)
-    create_audit(70, template=version_1)
-    audit = create_audit(60, store=store, template=version_2, auditor=auditor)
-    create_audit(1, store=store, template=version_2)
+    create_past_audit(100, store=store, template=version_1)
+    expected_audit = create_past_audit(90, store=store, template=version_1)
+    create_past_audit(80, store=store, template=version_1, archived_at=get_current_time())
+    create_past_audit(75, store=store)
+    create_past_audit(70, template=version_1)
+    audit = create_past_audit(60, store=store, template=version_2, auditor=auditor)
+    create_past_audit(1, store=store, template=version_2)
 
     record = client.get(f"/audits/{audit.id}").json
 
@@ -68,10 +70,10 @@ def test_previous_audit_is_the_preceding_one_of_the_store_and_template_family(cl
 
 
 def test_recent_audit_count_excludes_old_archived_and_foreign_audits(sign_in):
-    create_audit(6)
-    create_audit(8)
-    create_audit(1, archived_at=get_current_time())
-    create_audit(1, organisation_id=commit_organisation())
+    create_past_audit(6)
+    create_past_audit(8)
+    create_past_audit(1, archived_at=get_current_time())
+    create_past_audit(1, organisation_id=commit_organisation())
 
     response = sign_in(UserFactory(role=Role.MANAGER)).get("/recent-audit-count")
 

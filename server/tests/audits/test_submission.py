@@ -21,7 +21,7 @@ from tests.support.factories import (
     reload_record,
     update_record,
 )
-from tests.support.statements import record_statements
+from tests.support.statements import count_statements
 
 
 @pytest.fixture
@@ -50,7 +50,7 @@ def submit_audit(client, payload, **options):
     return audit
 
 
-def get_refusal(client, payload, **options):
+def send_invalid_submission(client, payload, **options):
     response = client.send_item("audit", "create", payload, **options)
     return response.status_code, response.json.get("code")
 
@@ -83,36 +83,42 @@ def test_answers_are_stored_in_template_order(client, payload):
 def test_second_audit_of_a_visit_is_refused(client, payload):
     audit = submit_audit(client, payload)
 
-    assert get_refusal(client, payload) == (409, "visit_already_audited")
-    assert get_refusal(client, payload, entity_id=audit["id"]) == (409, "visit_already_audited")
+    assert send_invalid_submission(client, payload) == (409, "visit_already_audited")
+    assert send_invalid_submission(client, payload, entity_id=audit["id"]) == (
+        409,
+        "visit_already_audited",
+    )
 
 
 def test_visit_of_another_user_is_forbidden(sign_in, payload):
-    assert get_refusal(sign_in(UserFactory(role=Role.ADMIN)), payload) == (403, "forbidden")
+    assert send_invalid_submission(sign_in(UserFactory(role=Role.ADMIN)), payload) == (
+        403,
+        "forbidden",
+    )
 
 
 def test_visit_of_another_organisation_is_not_found(sign_in, payload):
     client = sign_in(UserFactory(organisation_id=commit_organisation()))
 
-    assert get_refusal(client, payload) == (404, "not_found")
+    assert send_invalid_submission(client, payload) == (404, "not_found")
 
 
 def test_failed_check_in_is_refused(client, visit, template):
     payload = build_submission(CheckInFactory(visit=visit, passed=False), template)
 
-    assert get_refusal(client, payload) == (422, "check_in_required")
+    assert send_invalid_submission(client, payload) == (422, "check_in_required")
 
 
 def test_check_in_of_another_visit_is_refused(client, auditor, payload):
     payload["checkInId"] = CheckInFactory(visit=VisitFactory(assignee=auditor)).id
 
-    assert get_refusal(client, payload) == (422, "check_in_required")
+    assert send_invalid_submission(client, payload) == (422, "check_in_required")
 
 
 def test_unpublished_template_is_not_found(client, template, payload):
     update_record(template, published=False)
 
-    assert get_refusal(client, payload) == (404, "not_found")
+    assert send_invalid_submission(client, payload) == (404, "not_found")
 
 
 @pytest.mark.parametrize(
@@ -133,14 +139,14 @@ def test_unpublished_template_is_not_found(client, template, payload):
 def test_invalid_answer_is_refused(client, payload, values, expected_code):
     payload["answers"][0] |= values
 
-    assert get_refusal(client, payload) == (422, expected_code)
+    assert send_invalid_submission(client, payload) == (422, expected_code)
 
 
 @pytest.mark.parametrize("indexes", [[], [0], [0, 0], [0, 1, 1]])
 def test_each_question_needs_exactly_one_answer(client, payload, indexes):
     payload["answers"] = [payload["answers"][index] for index in indexes]
 
-    assert get_refusal(client, payload) == (422, "invalid_answers")
+    assert send_invalid_submission(client, payload) == (422, "invalid_answers")
 
 
 def test_missing_required_photo_names_the_question(client, visit):
@@ -255,9 +261,7 @@ def count_submission_statements(client, auditor, upload_photo, question_count):
     answers = [build_answer_input(item, photoIds=[upload_photo()]) for item in questions]
     check_in = CheckInFactory(visit=VisitFactory(assignee=auditor, template=template))
     payload = build_submission(check_in, template, answers=answers)
-    with record_statements() as statements:
-        submit_audit(client, payload)
-    return len(statements)
+    return count_statements(client.send_item, "audit", "create", payload)
 
 
 def test_statement_count_is_independent_of_the_answer_count(client, auditor, upload_photo):

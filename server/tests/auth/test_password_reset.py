@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from functools import partial
 
@@ -15,6 +14,7 @@ from tests.support.accounts import (
     request_code,
     reset_password,
 )
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import PASSWORD, UserFactory
 
 
@@ -55,8 +55,9 @@ def test_reset_replaces_every_session_with_a_new_one(sign_in, anonymous_client, 
 def test_concurrent_resets_use_the_code_once(app, user, code):
     clients = [app.test_client() for _ in range(3)]
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(partial(reset_password, email=user.email, code=code), clients)
+    responses = send_concurrently(
+        [partial(reset_password, client, user.email, code) for client in clients]
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 401, 401]
 

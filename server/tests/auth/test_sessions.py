@@ -3,27 +3,24 @@ from datetime import timedelta
 import pytest
 
 from aislemark.clock import get_current_time
-from tests.support.factories import PASSWORD, UserFactory, update_record
+from tests.support.accounts import post_credentials
+from tests.support.factories import UserFactory, update_record
 
 
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
-
-
-def fail_logins(client, email, attempt_count):
+def post_wrong_passwords(client, email, attempt_count):
     for _ in range(attempt_count):
-        post_login(client, email, "wrong password")
+        post_credentials(client, email, "wrong password")
 
 
 def test_login_returns_profile_with_modules(anonymous_client):
-    response = post_login(anonymous_client, UserFactory().email)
+    response = post_credentials(anonymous_client, UserFactory().email)
 
     assert response.json["user"]["modules"] == ["visits", "audits", "tickets"]
 
 
 def test_login_token_authenticates_requests(anonymous_client):
     user = UserFactory()
-    token = post_login(anonymous_client, user.email).json["token"]
+    token = post_credentials(anonymous_client, user.email).json["token"]
 
     response = anonymous_client.get("/me", headers={"Authorization": f"Bearer {token}"})
 
@@ -31,35 +28,35 @@ def test_login_token_authenticates_requests(anonymous_client):
 
 
 def test_login_ignores_email_case_and_surrounding_spaces(anonymous_client):
-    response = post_login(anonymous_client, f"  {UserFactory().email.upper()} ")
+    response = post_credentials(anonymous_client, f"  {UserFactory().email.upper()} ")
 
     assert response.status_code == 200
 
 
 def test_login_with_wrong_password_returns_401(anonymous_client):
-    response = post_login(anonymous_client, UserFactory().email, "wrong password")
+    response = post_credentials(anonymous_client, UserFactory().email, "wrong password")
 
     assert (response.status_code, response.json["code"]) == (401, "invalid_credentials")
 
 
 @pytest.mark.parametrize("user_values", [{"active": False}, {"password_hash": None}])
 def test_login_of_unusable_account_matches_unknown_account(anonymous_client, user_values):
-    response = post_login(anonymous_client, UserFactory(**user_values).email)
+    response = post_credentials(anonymous_client, UserFactory(**user_values).email)
 
-    assert response.json == post_login(anonymous_client, "unknown@example.com").json
+    assert response.json == post_credentials(anonymous_client, "unknown@example.com").json
 
 
 def test_login_after_ten_failures_returns_429(anonymous_client):
     user = UserFactory()
-    fail_logins(anonymous_client, user.email, 10)
+    post_wrong_passwords(anonymous_client, user.email, 10)
 
-    assert post_login(anonymous_client, user.email).status_code == 429
+    assert post_credentials(anonymous_client, user.email).status_code == 429
 
 
 def test_failures_of_one_account_do_not_block_another_at_the_same_address(anonymous_client):
-    fail_logins(anonymous_client, UserFactory().email, 20)
+    post_wrong_passwords(anonymous_client, UserFactory().email, 20)
 
-    assert post_login(anonymous_client, UserFactory().email).status_code == 200
+    assert post_credentials(anonymous_client, UserFactory().email).status_code == 200
 
 
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])

@@ -7,14 +7,14 @@ from hypothesis import strategies as st
 
 from aislemark.schemas import MAX_YEAR, MIN_YEAR
 
-QUICK_EXAMPLE_COUNT = 5
+DEFAULT_EXAMPLE_COUNT = 5
 
 settings.register_profile(
     "api",
     database=None,
     deadline=None,
     derandomize="FUZZ_EXAMPLE_COUNT" not in os.environ,
-    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", QUICK_EXAMPLE_COUNT)),
+    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", DEFAULT_EXAMPLE_COUNT)),
     suppress_health_check=[HealthCheck.too_slow, HealthCheck.filter_too_much],
 )
 settings.load_profile("api")

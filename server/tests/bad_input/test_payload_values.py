@@ -56,7 +56,7 @@ def test_error_for_long_text_names_the_limit(item_type, path):
 
 @pytest.mark.parametrize("value", ["NaN", "-Infinity", -1e308, -(2**63)])
 @pytest.mark.parametrize(("item_type", "path"), STORED_NUMBER_FIELDS)
-def test_non_finite_or_huge_number_returns_422(item_type, path, value):
+def test_non_finite_or_out_of_range_number_returns_422(item_type, path, value):
     assert send_value(item_type, path, value).status_code == 422
 
 

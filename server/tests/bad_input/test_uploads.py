@@ -56,7 +56,7 @@ def assert_error(response, expected_status, expected_text):
 
 
 @pytest.mark.parametrize("edge_px", [limits.MAX_PHOTO_UPLOAD_EDGE_PX + 1, 65_500])
-def test_small_jpeg_with_huge_dimensions_names_the_limit(client, edge_px):
+def test_small_jpeg_with_oversized_dimensions_names_the_limit(client, edge_px):
     response = client.upload_photo(uuid4(), create_jpeg_with_declared_edge(edge_px))
 
     assert_error(response, 422, f"{limits.MAX_PHOTO_UPLOAD_EDGE_PX} px")

@@ -17,7 +17,7 @@ from tests.support.seed import delete_organisations, read_distinct_values
 
 
 @pytest.fixture(scope="module", autouse=True)
-def context(app):
+def context(app, freeze_clock):
     with app.app_context():
         delete_organisations()
         return load_seed()

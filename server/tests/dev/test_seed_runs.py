@@ -1,8 +1,7 @@
 """Runs of the seed at other times and on existing data, with a short history for speed."""
 
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from unittest.mock import patch
-from zoneinfo import ZoneInfo
 
 import pytest
 import time_machine
@@ -13,7 +12,6 @@ from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.visits.models import Visit, VisitStatus
 from dev.seed.load import load_seed
-from dev.seed.organisation import get_machine_time_zone
 from tests.support.factories import reload_record, update_record
 from tests.support.seed import delete_organisations, read_distinct_values
 
@@ -32,11 +30,6 @@ def load_short_seed_days_later(day_count):
         load_short_seed()
 
 
-def travel_to_local_time(local_time):
-    zone = ZoneInfo(get_machine_time_zone())
-    return time_machine.travel(datetime.combine(get_current_time(), local_time, zone).timestamp())
-
-
 def count_rows_by_table():
     return {
         table.name: db.session.scalar(select(func.count()).select_from(table))
@@ -48,9 +41,9 @@ def read_audited_dates():
     return read_distinct_values(Visit.date, Visit.id == Audit.visit_id)
 
 
-@pytest.mark.parametrize("local_time", [time(0, 1), time(6)], ids=str)
-def test_seed_leaves_future_work_undone(local_time):
-    with travel_to_local_time(local_time):
+@pytest.mark.parametrize("seed_time", ["2026-03-11T00:01+05:30", "2026-03-11T06:00+05:30"])
+def test_seed_has_no_event_in_the_future(seed_time):
+    with time_machine.travel(seed_time, tick=False):
         context = load_short_seed()
         now, today = get_current_time(), context.today
 

@@ -1,20 +1,20 @@
 from datetime import timedelta
 from uuid import uuid4
 
-import factory
 import pytest
 
 from aislemark.access.roles import Role
 from aislemark.clock import get_current_time
 from aislemark.evidence.schemas import AuditEvidenceSchema
 from aislemark.extensions import db
-from aislemark.photos.models import Photo, PhotoOwnerType, PhotoSource
+from aislemark.photos.models import PhotoOwnerType, PhotoSource
 from aislemark.visits.models import CheckIn
 from tests.support.audit_payloads import build_submission
+from tests.support.check_ins import build_check_in_payload
 from tests.support.factories import (
     AuditFactory,
     CheckInFactory,
-    RecordFactory,
+    PhotoFactory,
     StoreFactory,
     TemplateFactory,
     UserFactory,
@@ -22,26 +22,9 @@ from tests.support.factories import (
     commit_organisation,
 )
 from tests.support.reviews import build_decisions, finish_review
-from tests.support.statements import record_statements
+from tests.support.statements import count_statements
 
 KM_PER_LATITUDE_DEGREE = 111.195
-
-
-class PhotoFactory(RecordFactory):
-    class Meta:
-        model = Photo
-
-    class Params:
-        audit = factory.SubFactory(AuditFactory)
-
-    organisation_id = factory.SelfAttribute("audit.organisation_id")
-    uploaded_by = factory.SelfAttribute("audit.auditor_id")
-    owner_type = PhotoOwnerType.ANSWER
-    owner_id = factory.SelfAttribute("audit.id")
-    width = height = byte_count = 64
-    content_hash = factory.LazyFunction(lambda: uuid4().hex)
-    source = PhotoSource.CAMERA
-    taken_at = received_at = factory.LazyFunction(get_current_time)
 
 
 @pytest.fixture
@@ -71,22 +54,12 @@ def create_audit_after_travel(distance_km, minutes, **previous_values):
 
 def send_check_in(client, visit, at):
     check_in_id = uuid4()
-    payload = {
-        "visitId": visit.id,
-        "lat": StoreFactory.lat,
-        "lng": StoreFactory.lng,
-        "accuracyM": 12,
-        "isMocked": False,
-        "storeLat": StoreFactory.lat,
-        "storeLng": StoreFactory.lng,
-        "storeRadiusM": 150,
-        "at": at,
-    }
+    payload = build_check_in_payload(visit, at=at)
     client.send_item("checkIn", "create", payload, entity_id=check_in_id)
     return db.session.get_one(CheckIn, check_in_id)
 
 
-def test_honest_audit_synced_two_days_later_has_no_flag(client, sign_in):
+def test_valid_audit_synced_two_days_later_has_no_flag(client, sign_in):
     auditor, template, audit_id, photo_id = UserFactory(), TemplateFactory(), uuid4(), uuid4()
     auditor_client = sign_in(auditor)
     start_time = get_current_time().replace(hour=10) - timedelta(days=2)
@@ -193,7 +166,7 @@ def test_auditor_never_receives_the_flags_of_their_own_audit(sign_in, role):
     assert sign_in(auditor).pull_ids("auditEvidence") == []
 
 
-def test_flags_leave_the_phone_when_the_review_is_finished(client):
+def test_finished_review_removes_the_flags_from_the_pull(client):
     audit = AuditFactory()
     cursor = client.pull_page()["cursor"]
 
@@ -202,18 +175,12 @@ def test_flags_leave_the_phone_when_the_review_is_finished(client):
     assert client.pull_page(cursor)["removedIds"]["auditEvidence"] == [str(audit.id)]
 
 
-def count_pull_statements(client):
-    with record_statements() as statements:
-        client.pull_page()
-    return len(statements)
-
-
 def test_statement_count_does_not_grow_with_the_queue(client):
     PhotoFactory()
     # The first pull also stores the sync time.
     client.pull_page()
-    expected_count = count_pull_statements(client)
+    expected_count = count_statements(client.get, "/sync")
 
     PhotoFactory.create_batch(3)
 
-    assert count_pull_statements(client) == expected_count
+    assert count_statements(client.get, "/sync") == expected_count

@@ -1,8 +1,5 @@
 import pytest
 
-from aislemark.access.roles import Role
-from tests.support.factories import UserFactory
-
 
 @pytest.fixture(autouse=True)
 def freeze_clock(time_machine):
@@ -10,14 +7,9 @@ def freeze_clock(time_machine):
 
 
 @pytest.fixture
-def client(sign_in):
-    return sign_in(UserFactory(role=Role.MANAGER))
-
-
-@pytest.fixture
-def get_insight(client):
+def get_insight(manager_client):
     """Return a function that reads `/insights/<name>` as a manager."""
-    return lambda name, **query: client.get(f"/insights/{name}", query_string=query).json
+    return lambda name, **query: manager_client.get(f"/insights/{name}", query_string=query).json
 
 
 @pytest.fixture

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import uuid4
 
 from aislemark.clock import get_current_time
@@ -8,11 +7,8 @@ from tests.support.factories import (
     TemplateFactory,
     build_category,
     build_question,
+    create_past_audit,
 )
-
-
-def create_past_audit(age_days, **values):
-    return AuditFactory(submitted_at=get_current_time() - timedelta(days=age_days), **values)
 
 
 def create_scored_audit(template, category_pcts, **values):

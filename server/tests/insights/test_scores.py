@@ -60,8 +60,8 @@ def test_average_rounds_half_up_and_reports_each_excluded_audit_once(get_insight
         ("not_applicable", {100}),
     ],
 )
-def test_history_lists_the_audits_behind_each_count(client, inclusion, expected_scores):
-    items = client.get(f"/audits?inclusion={inclusion}").json["items"]
+def test_history_lists_the_audits_behind_each_count(manager_client, inclusion, expected_scores):
+    items = manager_client.get(f"/audits?inclusion={inclusion}").json["items"]
 
     assert {item["scorePct"] for item in items} == expected_scores
 

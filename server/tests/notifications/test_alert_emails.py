@@ -10,8 +10,14 @@ from aislemark.extensions import db
 from aislemark.notifications.models import Notification, ReferenceType
 from aislemark.notifications.tasks import email_unread_alerts
 from aislemark.organisations.models import Organisation
-from tests.support.factories import BeatPlanFactory, UserFactory, reload_record, update_record
-from tests.support.notifications import NotificationFactory, alert_users
+from tests.support.factories import (
+    BeatPlanFactory,
+    NotificationFactory,
+    UserFactory,
+    reload_record,
+    update_record,
+)
+from tests.support.notifications import alert_users
 
 
 @pytest.mark.parametrize(

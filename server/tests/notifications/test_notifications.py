@@ -5,8 +5,14 @@ import pytest
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.notifications.models import ReferenceType
-from tests.support.factories import BeatPlanFactory, UserFactory, commit_organisation, reload_record
-from tests.support.notifications import NotificationFactory, alert_users
+from tests.support.factories import (
+    BeatPlanFactory,
+    NotificationFactory,
+    UserFactory,
+    commit_organisation,
+    reload_record,
+)
+from tests.support.notifications import alert_users
 
 
 def list_titles(client, **query):

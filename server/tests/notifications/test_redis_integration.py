@@ -22,8 +22,8 @@ from aislemark.live.signals import SIGNAL_QUEUE
 from aislemark.mail.service import EMAIL_QUEUE, queue_email
 from aislemark.notifications.tasks import email_unread_alerts
 from dev.config import SERVER_DIRECTORY
-from tests.support.factories import UserFactory
-from tests.support.notifications import NotificationFactory, alert_users
+from tests.support.factories import NotificationFactory, UserFactory
+from tests.support.notifications import alert_users
 
 REDIS_URL = os.environ.get("REDIS_URL")
 TIMEOUT_SECONDS = 30

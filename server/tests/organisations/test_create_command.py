@@ -25,11 +25,16 @@ def test_first_admin_signs_in(app, anonymous_client):
     assert post_credentials(anonymous_client, email, NEW_PASSWORD).json["user"]["role"] == "admin"
 
 
-def test_short_password_is_requested_again_and_no_password_is_shown(app):
+def test_short_password_is_requested_again(app):
     result = run_command(app, create_email(), passwords=["tiny", NEW_PASSWORD, NEW_PASSWORD])
 
     assert result.exit_code == 0
     assert result.output.count("Admin password") == 2
+
+
+def test_output_has_no_password(app):
+    result = run_command(app, create_email(), passwords=["tiny", NEW_PASSWORD, NEW_PASSWORD])
+
     assert "tiny" not in result.output
     assert NEW_PASSWORD not in result.output
 

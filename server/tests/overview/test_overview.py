@@ -8,34 +8,29 @@ from aislemark.clock import get_current_time
 from tests.support.factories import AuditFactory, UserFactory, commit_organisation
 
 
-@pytest.fixture
-def client(sign_in):
-    return sign_in(UserFactory(role=Role.MANAGER))
-
-
 def create_rejected_audit(age_days, **values):
     reviewed_at = get_current_time() - timedelta(days=age_days)
     return AuditFactory(status=AuditStatus.REJECTED, reviewed_at=reviewed_at, **values)
 
 
-def test_major_findings_cover_the_last_7_days_of_the_organisation(client):
+def test_major_findings_cover_the_last_7_days_of_the_organisation(manager_client):
     AuditFactory(major_fails=2)
     AuditFactory(major_fails=1)
     AuditFactory(major_fails=0)
     AuditFactory(major_fails=4, submitted_at=get_current_time() - timedelta(days=9))
     AuditFactory(major_fails=8, organisation_id=commit_organisation())
 
-    overview = client.get("/overview").json
+    overview = manager_client.get("/overview").json
 
     assert (overview["majorFindingCount"], overview["majorFindingAuditCount"]) == (3, 2)
 
 
-def test_unarchived_rejected_audits_are_listed_oldest_first(client):
+def test_unarchived_rejected_audits_are_listed_oldest_first(manager_client):
     newer, older = create_rejected_audit(1), create_rejected_audit(40)
     create_rejected_audit(50, archived_at=get_current_time())
     create_rejected_audit(50, organisation_id=commit_organisation())
 
-    overview = client.get("/overview").json
+    overview = manager_client.get("/overview").json
 
     assert overview["rejectedAuditCount"] == 2
     assert [audit["id"] for audit in overview["oldestRejectedAudits"]] == [

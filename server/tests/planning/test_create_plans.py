@@ -39,19 +39,19 @@ def test_derived_ids_match_the_shared_vector(vector):
     assert (str(plan_id), str(visit_id)) == (vector["beatPlanId"], vector["visitId"])
 
 
-def test_repeated_plan_has_the_visits_in_order_on_each_date(client, auditor):
+def test_repeated_plan_has_the_visits_in_order_on_each_date(manager_client, auditor):
     stores = StoreFactory.create_batch(3)
 
-    client.send_item("beatPlan", "create", build_payload(auditor, stores, day_count=2))
+    manager_client.send_item("beatPlan", "create", build_payload(auditor, stores, day_count=2))
 
     assert read_planned_store_ids(auditor, MONDAY) == [store.id for store in stores]
     assert read_planned_store_ids(auditor, TUESDAY) == [store.id for store in stores]
 
 
-def test_acknowledgement_has_the_derived_ids(client, auditor):
+def test_acknowledgement_has_the_derived_ids(manager_client, auditor):
     store, template, batch_id = StoreFactory(), TemplateFactory(), uuid4()
 
-    response = client.send_item(
+    response = manager_client.send_item(
         "beatPlan", "create", build_payload(auditor, [store], template), entity_id=batch_id
     )
 
@@ -68,46 +68,50 @@ def test_acknowledgement_has_the_derived_ids(client, auditor):
         (84, ("New beat plans", "84 visits on 84 days from Mon 8 Jan to Sun 1 Apr")),
     ],
 )
-def test_assignee_gets_one_alert(client, auditor, day_count, expected_alert):
-    client.send_item("beatPlan", "create", build_payload(auditor, day_count=day_count))
+def test_assignee_gets_one_alert(manager_client, auditor, day_count, expected_alert):
+    manager_client.send_item("beatPlan", "create", build_payload(auditor, day_count=day_count))
 
     assert read_alert_texts(auditor) == [expected_alert]
 
 
-def test_other_managers_are_signalled(client, connect_socket):
+def test_other_managers_are_signalled(manager_client, connect_socket):
     payload = build_payload()
     socket = connect_socket(UserFactory(role=Role.MANAGER))
 
-    client.send_item("beatPlan", "create", payload)
+    manager_client.send_item("beatPlan", "create", payload)
 
     assert len(socket.get_received()) == 1
 
 
-def test_visit_bounds_follow_the_time_zone_of_the_store(client):
+def test_visit_bounds_follow_the_time_zone_of_the_store(manager_client):
     payload = build_payload(stores=[StoreFactory(time_zone="Pacific/Auckland")])
 
-    [visit] = client.send_item("beatPlan", "create", payload).json["records"]["visits"]
+    [visit] = manager_client.send_item("beatPlan", "create", payload).json["records"]["visits"]
 
     assert datetime.fromisoformat(visit["startsAt"]).isoformat() == "2091-01-07T11:00:00+00:00"
     assert datetime.fromisoformat(visit["endsAt"]).isoformat() == "2091-01-08T11:00:00+00:00"
 
 
-def test_planned_date_gets_only_the_visits_that_it_lacks(client, auditor):
+def test_planned_date_gets_only_the_visits_that_it_lacks(manager_client, auditor):
     first, second, third = StoreFactory.create_batch(3)
     template = TemplateFactory()
-    client.send_item("beatPlan", "create", build_payload(auditor, [first, second], template))
+    manager_client.send_item(
+        "beatPlan", "create", build_payload(auditor, [first, second], template)
+    )
     next_version = TemplateFactory(family_id=template.id, version=2)
 
-    client.send_item("beatPlan", "create", build_payload(auditor, [third, first], next_version))
+    manager_client.send_item(
+        "beatPlan", "create", build_payload(auditor, [third, first], next_version)
+    )
 
     assert read_planned_store_ids(auditor) == [first.id, second.id, third.id]
 
 
-def test_plan_beyond_100_visits_is_refused_on_every_date(client, auditor):
+def test_plan_beyond_100_visits_is_refused_on_every_date(manager_client, auditor):
     create_plan_visits(auditor, 1, TUESDAY)
     payload = build_payload(auditor, StoreFactory.create_batch(100), day_count=2)
 
-    response = client.send_item("beatPlan", "create", payload)
+    response = manager_client.send_item("beatPlan", "create", payload)
 
     assert (response.status_code, response.json["code"]) == (422, "plan_visit_limit")
     assert read_planned_store_ids(auditor, MONDAY) == []
@@ -129,8 +133,8 @@ def test_plan_beyond_100_visits_is_refused_on_every_date(client, auditor):
         (lambda: {"day_count": 85}, "validation_failed"),
     ],
 )
-def test_invalid_plan_is_refused(client, build_arguments, expected_code):
-    response = client.send_item("beatPlan", "create", build_payload(**build_arguments()))
+def test_invalid_plan_is_refused(manager_client, build_arguments, expected_code):
+    response = manager_client.send_item("beatPlan", "create", build_payload(**build_arguments()))
 
     assert response.json["code"] == expected_code
 
@@ -141,14 +145,14 @@ def test_user_without_the_module_cannot_plan(sign_in, auditor):
     assert response.status_code == 403
 
 
-def test_statement_count_is_independent_of_the_visit_count(client):
+def test_statement_count_is_independent_of_the_visit_count(manager_client):
     small_payload = build_payload()
     large_payload = build_payload(stores=StoreFactory.create_batch(20), day_count=84)
 
     with record_statements() as small_statements:
-        client.send_item("beatPlan", "create", small_payload)
+        manager_client.send_item("beatPlan", "create", small_payload)
     with record_statements() as large_statements:
-        response = client.send_item("beatPlan", "create", large_payload)
+        response = manager_client.send_item("beatPlan", "create", large_payload)
 
     assert len(response.json["records"]["visits"]) == 1680
     assert len(large_statements) == len(small_statements)

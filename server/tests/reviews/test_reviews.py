@@ -17,11 +17,6 @@ from tests.support.reviews import REASON, build_decisions, finish_review, start_
 
 
 @pytest.fixture
-def auditor():
-    return UserFactory()
-
-
-@pytest.fixture
 def audit(auditor):
     return AuditFactory(auditor=auditor, store__name="Station Road")
 
@@ -185,7 +180,7 @@ def test_concurrent_starts_agree_on_one_reviewer(client, other_client, audit):
     assert reviewer_ids == {str(reload_record(audit).reviewer_id)}
 
 
-def test_one_of_two_concurrent_finishes_wins(client, other_client, sign_in, auditor, audit):
+def test_one_of_two_concurrent_finishes_is_applied(client, other_client, sign_in, auditor, audit):
     approvals = build_decisions(audit, "approved", "approved")
     rejections = build_decisions(audit, "rejected", "rejected")
 

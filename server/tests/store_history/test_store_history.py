@@ -14,7 +14,7 @@ from tests.support.factories import (
     UserFactory,
     commit_organisation,
 )
-from tests.support.statements import record_statements
+from tests.support.statements import count_statements
 
 
 def fetch_histories(client, *stores):
@@ -99,9 +99,7 @@ def test_store_count_outside_limit_returns_422(sign_in, store_count):
 
 def count_request_statements(client, store_count):
     body = {"storeIds": [create_store_with_history().id for _ in range(store_count)]}
-    with record_statements() as statements:
-        client.post("/store-history", json=body)
-    return len(statements)
+    return count_statements(client.post, "/store-history", json=body)
 
 
 def test_statement_count_does_not_grow_with_store_count(sign_in):

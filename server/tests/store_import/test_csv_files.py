@@ -36,7 +36,7 @@ EQUIVALENT_FILES = {
 
 
 @pytest.mark.parametrize("variant", EQUIVALENT_FILES)
-def test_variant_gives_the_values_of_the_clean_file(variant):
+def test_variant_gives_the_values_of_the_canonical_file(variant):
     assert parse_values(build_csv(*EQUIVALENT_FILES[variant])) == EXPECTED_VALUES
 
 
@@ -85,7 +85,7 @@ def test_address_lines_in_one_cell_are_joined():
     assert parse_values(content)[0]["address_text"] == "2 Elm St, Amherst"
 
 
-def test_file_at_the_row_limit_is_read_whole():
+def test_file_at_the_row_limit_is_read_completely():
     table = read_table(build_csv("Title", HEADER, *["1"] * MAX_IMPORT_ROW_COUNT))
 
     assert len(table.rows) == MAX_IMPORT_ROW_COUNT

@@ -3,6 +3,8 @@
 import re
 from uuid import uuid4
 
+from tests.support.factories import PASSWORD
+
 NEW_PASSWORD = "a new long password"
 
 
@@ -10,11 +12,13 @@ def create_email():
     return f"{uuid4()}@example.com"
 
 
+def build_user_values():
+    return {"name": "Meena", "email": create_email(), "role": "auditor", "modules": ["visits"]}
+
+
 def invite_user(client, *, entity_id=None, item_id=None, **overrides):
-    payload = {"name": "Meena", "email": create_email(), "role": "auditor", "modules": ["visits"]}
-    return client.send_item(
-        "user", "create", payload | overrides, entity_id=entity_id, item_id=item_id
-    )
+    payload = build_user_values() | overrides
+    return client.send_item("user", "create", payload, entity_id=entity_id, item_id=item_id)
 
 
 def edit_user(client, user, **changes):
@@ -45,5 +49,5 @@ def reset_password(client, email, code, new_password=NEW_PASSWORD):
     return client.post("/auth/password-reset", json=body)
 
 
-def post_credentials(client, email, password):
+def post_credentials(client, email, password=PASSWORD):
     return client.post("/auth/login", json={"email": email, "password": password})

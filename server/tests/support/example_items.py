@@ -8,15 +8,15 @@ from marshmallow import fields
 
 from aislemark.clock import get_current_time
 from aislemark.features import OUTBOX_HANDLERS
-from tests.support.accounts import create_email
+from tests.support.accounts import build_user_values
 from tests.support.api_client import build_outbox_item
 from tests.support.audit_payloads import build_answer_input, build_submission
+from tests.support.check_ins import build_check_in_payload
 from tests.support.factories import build_question
 from tests.support.plans import MONDAY, build_visit_input
 
 HANDLERS_BY_ITEM_TYPE = {"/".join(key): handler for key, handler in OUTBOX_HANDLERS.items()}
 POSITION = {"lat": 9.9252, "lng": 78.1198}
-GEOFENCE = {"storeLat": 9.9252, "storeLng": 78.1198, "storeRadiusM": 150}
 TICKET_VALUES = {"category": "Safety", "priority": "high", "description": "The exit is blocked."}
 
 
@@ -27,10 +27,6 @@ def build_answers(scenario):
 def build_template_values():
     category = {"id": uuid4(), "name": "General", "questions": [build_question(id=uuid4())]}
     return {"name": "Food safety", "published": True, "categories": [category]}
-
-
-def build_user_values():
-    return {"name": "Meena", "email": create_email(), "role": "auditor", "modules": ["visits"]}
 
 
 def build_create(**payload):
@@ -67,9 +63,7 @@ ITEM_BUILDERS = {
         visits=[build_visit_input(scenario.colleague_visit)],
         removedVisitIds=[scenario.colleague_visit.id],
     ),
-    "checkIn/create": lambda scenario: build_create(
-        visitId=scenario.visit.id, accuracyM=10, at=get_current_time(), **POSITION, **GEOFENCE
-    ),
+    "checkIn/create": lambda scenario: build_create(**build_check_in_payload(scenario.visit)),
     "notification/update": lambda scenario: (scenario.notification.id, {"includesEarlier": True}),
     "organisationSettings/update": lambda scenario: build_edit(
         scenario.user.organisation_id,

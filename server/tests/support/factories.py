@@ -10,14 +10,18 @@ from aislemark.access.roles import DEFAULT_MODULES, Role
 from aislemark.audits.models import Audit
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
+from aislemark.notifications.models import Notification, NotificationKind, ReferenceType
 from aislemark.organisations.service import create_organisation
+from aislemark.photos.models import Photo, PhotoOwnerType, PhotoSource
 from aislemark.stores.models import Store
 from aislemark.sync.revisions import begin_write
 from aislemark.templates.models import Template
+from aislemark.templates.questions import list_questions
 from aislemark.tickets.models import Ticket, TicketPriority
 from aislemark.time_zones import calculate_day_bounds
 from aislemark.users.models import User
 from aislemark.visits.models import BeatPlan, CheckIn, Visit, VisitStatus
+from tests.support.audit_payloads import build_answer_input
 
 PASSWORD = "correct horse battery"
 # One iteration keeps the tests fast.
@@ -61,16 +65,7 @@ def build_category(*questions, name="General"):
 
 
 def build_answer(question, **overrides):
-    return {
-        "questionId": question["id"],
-        "value": "yes",
-        "comment": None,
-        "photoIds": [],
-        "qcState": "pending",
-        "qcReason": None,
-        "history": [],
-        **overrides,
-    }
+    return build_answer_input(question, qcState="pending", qcReason=None, history=[]) | overrides
 
 
 def declare_related(factory_class, **defaults):
@@ -224,8 +219,7 @@ class AuditFactory(RecordFactory):
 
     @factory.lazy_attribute
     def answers(self):
-        categories = self.template.categories
-        return [build_answer(question) for item in categories for question in item["questions"]]
+        return [build_answer(question) for question in list_questions(self.template.categories)]
 
     @factory.lazy_attribute
     def category_scores(self):
@@ -251,3 +245,41 @@ class TicketFactory(RecordFactory):
     description = "Two lights are out above aisle 4."
     created_at = factory.LazyFunction(get_current_time)
     due_at = factory.LazyAttribute(lambda ticket: ticket.created_at + timedelta(days=3))
+
+
+class PhotoFactory(RecordFactory):
+    class Meta:
+        model = Photo
+
+    class Params:
+        audit = factory.SubFactory(AuditFactory)
+
+    organisation_id = factory.SelfAttribute("audit.organisation_id")
+    uploaded_by = factory.SelfAttribute("audit.auditor_id")
+    owner_type = PhotoOwnerType.ANSWER
+    owner_id = factory.SelfAttribute("audit.id")
+    width = height = byte_count = 64
+    content_hash = factory.LazyFunction(lambda: uuid4().hex)
+    source = PhotoSource.CAMERA
+    taken_at = received_at = factory.LazyFunction(get_current_time)
+
+
+class NotificationFactory(RecordFactory):
+    class Meta:
+        model = Notification
+
+    class Params:
+        user = declare_related(UserFactory)
+        is_email_due = factory.Trait(email_due_at=factory.LazyFunction(get_current_time))
+
+    user_id = factory.SelfAttribute("user.id")
+    kind = NotificationKind.TICKET
+    ref_type = ReferenceType.TICKET
+    ref_id = factory.LazyFunction(uuid4)
+    title = factory.Sequence(lambda index: f"Ticket #{index} resolved")
+    body = "Replaced both lights."
+    created_at = factory.LazyFunction(get_current_time)
+
+
+def create_past_audit(age_days, **values):
+    return AuditFactory(submitted_at=get_current_time() - timedelta(days=age_days), **values)

@@ -1,29 +1,8 @@
 from uuid import uuid4
 
-import factory
-
-from aislemark.clock import get_current_time
-from aislemark.notifications.models import Notification, NotificationKind, ReferenceType
+from aislemark.notifications.models import NotificationKind, ReferenceType
 from aislemark.notifications.service import create_notifications
 from aislemark.sync.revisions import begin_write
-from tests.support.factories import RecordFactory, UserFactory, declare_related
-
-
-class NotificationFactory(RecordFactory):
-    class Meta:
-        model = Notification
-
-    class Params:
-        user = declare_related(UserFactory)
-        is_email_due = factory.Trait(email_due_at=factory.LazyFunction(get_current_time))
-
-    user_id = factory.SelfAttribute("user.id")
-    kind = NotificationKind.TICKET
-    ref_type = ReferenceType.TICKET
-    ref_id = factory.LazyFunction(uuid4)
-    title = factory.Sequence(lambda index: f"Ticket #{index} resolved")
-    body = "Replaced both lights."
-    created_at = factory.LazyFunction(get_current_time)
 
 
 def alert_users(*users, **overrides):

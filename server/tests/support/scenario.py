@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 from aislemark.audits.models import AuditStatus
 from tests.support import factories
 from tests.support.api_client import create_signed_in_client
-from tests.support.notifications import NotificationFactory
+from tests.support.factories import NotificationFactory
 
 
 def declare_record(factory_class, get_values=lambda _scenario: {}):

@@ -20,3 +20,9 @@ def record_statements():
         yield statements
     finally:
         event.remove(db.engine, "before_execute", record_statement)
+
+
+def count_statements(send_request, *args, **kwargs):
+    with record_statements() as statements:
+        assert send_request(*args, **kwargs).status_code == 200
+    return len(statements)

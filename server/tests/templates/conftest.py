@@ -5,10 +5,5 @@ from tests.support.factories import UserFactory
 
 
 @pytest.fixture
-def client(sign_in):
-    return sign_in(UserFactory(role=Role.MANAGER))
-
-
-@pytest.fixture
 def other_client(sign_in):
     return sign_in(UserFactory(role=Role.ADMIN))

@@ -29,22 +29,22 @@ def test_publish_problems_equal_the_apps(vector):
     assert list(map(list, find_publish_problems(vector["categories"]))) == vector["problems"]
 
 
-def test_draft_may_have_an_empty_category(client):
-    assert send_create(client, categories=[build_category()]).status_code == 200
+def test_draft_may_have_an_empty_category(manager_client):
+    assert send_create(manager_client, categories=[build_category()]).status_code == 200
 
 
-def test_publish_names_the_empty_category(client):
+def test_publish_names_the_empty_category(manager_client):
     category = build_category()
 
-    response = send_create(client, categories=[category], published=True)
+    response = send_create(manager_client, categories=[category], published=True)
 
     assert response.json["fieldErrors"] == {"categories": [f"empty_category {category['id']}"]}
 
 
-def test_template_at_both_limits_is_stored_unchanged(client):
+def test_template_at_both_limits_is_stored_unchanged(manager_client):
     categories = build_categories(50, 10)
 
-    [template] = get_templates(send_create(client, categories=categories, published=True))
+    [template] = get_templates(send_create(manager_client, categories=categories, published=True))
 
     assert template["categories"] == categories
 
@@ -57,8 +57,8 @@ def test_template_at_both_limits_is_stored_unchanged(client):
         (build_categories(1, 1) * 2, "Category and question IDs must be unique."),
     ],
 )
-def test_invalid_categories_are_refused(client, categories, expected_message):
-    response = send_create(client, categories=categories)
+def test_invalid_categories_are_refused(manager_client, categories, expected_message):
+    response = send_create(manager_client, categories=categories)
 
     assert response.json["fieldErrors"] == {"categories": [expected_message]}
 
@@ -75,7 +75,7 @@ def test_invalid_categories_are_refused(client, categories, expected_message):
         {"severity": "critical"},
     ],
 )
-def test_invalid_question_returns_422(client, values):
-    response = send_create(client, categories=[build_category(build_question(**values))])
+def test_invalid_question_returns_422(manager_client, values):
+    response = send_create(manager_client, categories=[build_category(build_question(**values))])
 
     assert response.status_code == 422

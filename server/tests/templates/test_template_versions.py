@@ -28,14 +28,18 @@ def test_auditor_pulls_no_draft(sign_in, draft):
     assert sign_in(UserFactory()).pull_ids("templates") == [str(draft.family_id)]
 
 
-def test_publishing_sends_the_version_to_auditors(client, sign_in, draft):
-    send_update(client, draft, published=True)
+def test_publishing_sends_the_version_to_auditors(manager_client, sign_in, draft):
+    send_update(manager_client, draft, published=True)
 
     assert str(draft.id) in sign_in(UserFactory()).pull_ids("templates")
 
 
-def test_new_version_keeps_question_ids_and_the_published_version(client, published_template):
-    response = send_update(client, published_template, categories=published_template.categories)
+def test_new_version_keeps_question_ids_and_the_published_version(
+    manager_client, published_template
+):
+    response = send_update(
+        manager_client, published_template, categories=published_template.categories
+    )
 
     assert {
         template["version"]: (template["name"], template["categories"])
@@ -46,81 +50,83 @@ def test_new_version_keeps_question_ids_and_the_published_version(client, publis
     }
 
 
-def test_published_version_cannot_be_changed(client, published_template):
-    response = send_update(client, published_template, templateId=published_template.id)
+def test_published_version_cannot_be_changed(manager_client, published_template):
+    response = send_update(manager_client, published_template, templateId=published_template.id)
 
     assert response.json["code"] == "template_published"
 
 
-def test_published_version_cannot_be_deleted(client, published_template):
-    assert send_deletion(client, published_template).json["code"] == "template_published"
+def test_published_version_cannot_be_deleted(manager_client, published_template):
+    assert send_deletion(manager_client, published_template).json["code"] == "template_published"
 
 
-def test_new_version_cannot_take_the_id_of_another_template(client, published_template):
-    response = send_update(client, published_template, templateId=TemplateFactory().id)
+def test_new_version_cannot_take_the_id_of_another_template(manager_client, published_template):
+    response = send_update(manager_client, published_template, templateId=TemplateFactory().id)
 
     assert response.json["code"] == "already_exists"
 
 
 @pytest.mark.parametrize("published", [False, True])
 def test_second_user_to_start_a_version_conflicts(
-    client, other_client, published_template, published
+    manager_client, other_client, published_template, published
 ):
     send_update(other_client, published_template, published=published)
 
-    assert send_update(client, published_template).json["code"] == "edit_conflict"
+    assert send_update(manager_client, published_template).json["code"] == "edit_conflict"
 
 
-def test_same_user_cannot_start_a_second_draft(client, published_template):
-    send_update(client, published_template)
+def test_same_user_cannot_start_a_second_draft(manager_client, published_template):
+    send_update(manager_client, published_template)
 
-    assert send_update(client, published_template).json["code"] == "edit_conflict"
+    assert send_update(manager_client, published_template).json["code"] == "edit_conflict"
 
 
 @pytest.mark.parametrize("send_change", [send_update, send_deletion])
-def test_change_to_an_outdated_draft_conflicts(client, other_client, draft, send_change):
+def test_change_to_an_outdated_draft_conflicts(manager_client, other_client, draft, send_change):
     send_update(other_client, draft)
 
-    assert send_change(client, draft).json["code"] == "edit_conflict"
+    assert send_change(manager_client, draft).json["code"] == "edit_conflict"
 
 
-def test_own_consecutive_updates_do_not_conflict(client, draft):
-    send_update(client, draft)
+def test_own_consecutive_updates_do_not_conflict(manager_client, draft):
+    send_update(manager_client, draft)
 
-    assert send_update(client, draft, published=True).status_code == 200
-
-
-def test_deleted_draft_leaves_the_pull(client, draft):
-    send_deletion(client, draft)
-
-    assert client.pull_ids("templates") == [str(draft.family_id)]
+    assert send_update(manager_client, draft, published=True).status_code == 200
 
 
-def test_deleted_draft_cannot_be_updated(client, draft):
-    send_deletion(client, draft)
+def test_deleted_draft_is_not_pulled(manager_client, draft):
+    send_deletion(manager_client, draft)
 
-    assert send_update(client, draft).json["code"] == "template_draft_deleted"
+    assert manager_client.pull_ids("templates") == [str(draft.family_id)]
 
 
-def test_version_number_of_a_deleted_draft_is_reused(client, published_template, draft):
-    send_deletion(client, draft)
+def test_deleted_draft_cannot_be_updated(manager_client, draft):
+    send_deletion(manager_client, draft)
 
-    response = send_update(client, published_template)
+    assert send_update(manager_client, draft).json["code"] == "template_draft_deleted"
+
+
+def test_version_number_of_a_deleted_draft_is_reused(manager_client, published_template, draft):
+    send_deletion(manager_client, draft)
+
+    response = send_update(manager_client, published_template)
 
     assert {template["version"] for template in get_templates(response)} == {1, 2}
 
 
-def test_create_replaces_a_deleted_first_version(client):
+def test_create_replaces_a_deleted_first_version(manager_client):
     first_draft = TemplateFactory(published=False)
-    send_deletion(client, first_draft)
+    send_deletion(manager_client, first_draft)
 
-    response = client.send_item("template", "create", build_payload(), entity_id=first_draft.id)
+    response = manager_client.send_item(
+        "template", "create", build_payload(), entity_id=first_draft.id
+    )
 
     assert [template["name"] for template in get_templates(response)] == ["Food safety"]
 
 
-def test_create_does_not_replace_a_published_version(client, published_template):
-    response = client.send_item(
+def test_create_does_not_replace_a_published_version(manager_client, published_template):
+    response = manager_client.send_item(
         "template", "create", build_payload(), entity_id=published_template.id
     )
 
@@ -128,27 +134,29 @@ def test_create_does_not_replace_a_published_version(client, published_template)
 
 
 @pytest.mark.parametrize("archived", [True, False])
-def test_archive_and_restore_change_every_version(client, draft, archived):
-    send_archive(client, draft, archived=not archived)
+def test_archive_and_restore_change_every_version(manager_client, draft, archived):
+    send_archive(manager_client, draft, archived=not archived)
 
-    response = send_archive(client, draft, archived=archived)
+    response = send_archive(manager_client, draft, archived=archived)
 
     assert [bool(template["archivedAt"]) for template in get_templates(response)] == [archived] * 2
 
 
-def test_new_version_of_an_archived_family_is_archived(client, other_client, published_template):
+def test_new_version_of_an_archived_family_is_archived(
+    manager_client, other_client, published_template
+):
     send_archive(other_client, published_template)
 
-    response = send_update(client, published_template, published=True)
+    response = send_update(manager_client, published_template, published=True)
 
     assert [bool(template["archivedAt"]) for template in get_templates(response)] == [True, True]
 
 
 @parametrize_changes
-def test_change_signals_other_phones(client, connect_socket, draft, send_change):
+def test_change_signals_other_phones(manager_client, connect_socket, draft, send_change):
     socket = connect_socket(UserFactory())
 
-    send_change(client, draft)
+    send_change(manager_client, draft)
 
     assert len(socket.get_received()) == 1
 
@@ -159,7 +167,7 @@ def test_change_needs_the_templates_module(sign_in, draft, send_change):
 
 
 @parametrize_changes
-def test_change_to_another_organisation_returns_404(client, send_change):
+def test_change_to_another_organisation_returns_404(manager_client, send_change):
     foreign_draft = TemplateFactory(organisation_id=commit_organisation(), published=False)
 
-    assert send_change(client, foreign_draft).status_code == 404
+    assert send_change(manager_client, foreign_draft).status_code == 404

@@ -26,11 +26,6 @@ def resolver():
     return UserFactory(role=Role.RESOLVER)
 
 
-@pytest.fixture
-def manager_client(sign_in):
-    return sign_in(UserFactory(role=Role.MANAGER))
-
-
 def test_one_of_two_concurrent_resolvers_takes_the_ticket(sign_in):
     ticket = TicketFactory()
     resolvers = UserFactory.create_batch(2, role=Role.RESOLVER)
@@ -79,7 +74,7 @@ def test_resolve_after_reassignment_returns_conflict_before_ownership(
     assert (response.status_code, response.json["code"]) == (409, "edit_conflict")
 
 
-def test_conflict_returns_the_winning_record(sign_in, resolver, manager_client):
+def test_conflict_returns_the_current_record(sign_in, resolver, manager_client):
     ticket = TicketFactory(status="in_progress", assignee_id=resolver.id)
     change_status(manager_client, ticket, "resolve", text="First note.")
 

@@ -20,17 +20,10 @@ from tests.support.tickets import (
     update_ticket,
 )
 
-TOLERANCE = timedelta(minutes=1)
-
 
 @pytest.fixture
 def client(sign_in):
     return sign_in(UserFactory())
-
-
-@pytest.fixture
-def manager_client(sign_in):
-    return sign_in(UserFactory(role=Role.MANAGER))
 
 
 def test_numbers_are_sequential_within_the_organisation(client):
@@ -113,7 +106,8 @@ def test_unknown_photo_saves_no_ticket(client):
     assert client.pull_ids("tickets") == []
 
 
-def test_event_keeps_device_time_and_corrects_it_by_the_clock_skew(client):
+def test_event_keeps_device_time_and_corrects_it_by_the_clock_skew(client, time_machine):
+    time_machine.move_to("2026-03-11T12:00Z", tick=False)
     current_time = get_current_time()
     sent_at = current_time + timedelta(days=3)
     device_at = sent_at - timedelta(hours=5)
@@ -122,8 +116,8 @@ def test_event_keeps_device_time_and_corrects_it_by_the_clock_skew(client):
 
     [event] = get_saved_ticket(response)["events"]
     assert datetime.fromisoformat(event["deviceAt"]) == device_at
-    assert abs(datetime.fromisoformat(event["receivedAt"]) - current_time) < TOLERANCE
-    assert abs(datetime.fromisoformat(event["at"]) - current_time + timedelta(hours=5)) < TOLERANCE
+    assert datetime.fromisoformat(event["receivedAt"]) == current_time
+    assert datetime.fromisoformat(event["at"]) == current_time - timedelta(hours=5)
 
 
 @pytest.mark.parametrize("year", [1970, 2999])

@@ -1,10 +1,10 @@
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
 
 from aislemark.access.roles import Role
 from tests.support.accounts import edit_user, post_credentials, set_user_active
+from tests.support.concurrency import send_concurrently
 from tests.support.factories import PASSWORD, UserFactory, commit_organisation, reload_record
 
 
@@ -104,10 +104,12 @@ def test_last_admin_who_can_administer_is_protected(sign_in, other_admin_values)
 @pytest.mark.parametrize("order_targets", [list, reversed], ids=["themselves", "each other"])
 def test_two_admins_demoting_concurrently_leave_one_admin(sign_in, order_targets):
     admins = UserFactory.create_batch(2, role=Role.ADMIN)
-    clients = [sign_in(admin) for admin in admins]
+    requests = [
+        partial(edit_user, sign_in(editor), target, role="manager")
+        for editor, target in zip(admins, order_targets(admins), strict=True)
+    ]
 
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(partial(edit_user, role="manager"), clients, order_targets(admins)))
+    send_concurrently(requests)
 
     assert sorted(reload_record(admin).role for admin in admins) == ["admin", "manager"]
 

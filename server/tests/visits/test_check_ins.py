@@ -8,6 +8,7 @@ from aislemark.access.roles import Role
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.visits.models import CheckIn, VisitStatus
+from tests.support.check_ins import build_check_in_payload
 from tests.support.factories import (
     StoreFactory,
     UserFactory,
@@ -20,31 +21,12 @@ LATITUDE_400_M_AWAY = StoreFactory.lat + 0.003597286
 
 
 @pytest.fixture
-def auditor():
-    return UserFactory()
-
-
-@pytest.fixture
 def visit(auditor):
     return VisitFactory(assignee=auditor)
 
 
-def build_payload(visit, **overrides):
-    return {
-        "visitId": visit.id,
-        "lat": StoreFactory.lat,
-        "lng": StoreFactory.lng,
-        "accuracyM": 12,
-        "storeLat": StoreFactory.lat,
-        "storeLng": StoreFactory.lng,
-        "storeRadiusM": 150,
-        "at": get_current_time(),
-        **overrides,
-    }
-
-
 def send_check_in(client, visit, **overrides):
-    return client.send_item("checkIn", "create", build_payload(visit, **overrides))
+    return client.send_item("checkIn", "create", build_check_in_payload(visit, **overrides))
 
 
 def test_passed_check_in_marks_visit_checked_in(sign_in, auditor, visit):
@@ -130,7 +112,7 @@ def test_check_in_keeps_device_time_and_receipt_time(sign_in, auditor, visit):
     check_in_id = uuid4()
     server_time = datetime.now(UTC).replace(microsecond=0)
     device_time = server_time + timedelta(days=3)
-    payload = build_payload(visit, at=device_time)
+    payload = build_check_in_payload(visit, at=device_time)
 
     with time_machine.travel(server_time, tick=False):
         sign_in(auditor).send_item(
