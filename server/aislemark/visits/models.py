@@ -64,7 +64,7 @@ class CheckIn(ReplicatedRecord):
         Index(None, "user_id", "visit_date"),
     )
 
-    visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"), index=True)
+    visit_id: Mapped[UUID] = mapped_column(ForeignKey("visits.id"))
     visit_date: Mapped[dt.date]
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -307,7 +307,7 @@ def upgrade() -> None:
         sa.Column("question_text", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("overdue_alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("overdue_notified_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
@@ -333,7 +333,7 @@ def upgrade() -> None:
         "tickets",
         ["due_at"],
         unique=False,
-        postgresql_where=sa.text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
+        postgresql_where=sa.text("overdue_notified_at IS NULL AND resolved_at IS NULL"),
     )
     op.create_index(
         "ix_tickets_ended_at",
@@ -461,7 +461,6 @@ def upgrade() -> None:
         ["user_id", "visit_date"],
         unique=False,
     )
-    op.create_index(op.f("ix_check_ins_visit_id"), "check_ins", ["visit_id"], unique=False)
     op.create_table(
         "audits",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -558,7 +557,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audits_organisation_id_submitted_at"), table_name="audits")
     op.drop_index(op.f("ix_audits_auditor_id_submitted_at"), table_name="audits")
     op.drop_table("audits")
-    op.drop_index(op.f("ix_check_ins_visit_id"), table_name="check_ins")
     op.drop_index(op.f("ix_check_ins_user_id_visit_date"), table_name="check_ins")
     op.drop_index("ix_check_ins_revision", table_name="check_ins")
     op.drop_index(op.f("ix_check_ins_organisation_id_visit_date"), table_name="check_ins")
@@ -580,7 +578,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_tickets_awaiting_overdue_alert",
         table_name="tickets",
-        postgresql_where=sa.text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
+        postgresql_where=sa.text("overdue_notified_at IS NULL AND resolved_at IS NULL"),
     )
     op.drop_index(op.f("ix_tickets_audit_id"), table_name="tickets")
     op.drop_table("tickets")
