@@ -18,5 +18,5 @@ class Feature:
     blueprints: Sequence[Blueprint] = ()
     collections: Sequence[Collection] = ()
     outbox_handlers: Sequence[OutboxHandler] = ()
-    periodic_tasks: "Sequence[tuple[Task[[], Any], timedelta]]" = ()
+    periodic_tasks: Sequence[tuple[Task[[], Any], timedelta]] = ()
     commands: Sequence[Command] = ()

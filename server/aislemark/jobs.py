@@ -11,7 +11,7 @@ from aislemark.features import FEATURES
 def create_celery(app: Flask) -> Celery:
     """Return a Celery application for `app`. Without `REDIS_URL`, tasks run eagerly."""
 
-    class AppContextTask(Task):  # type: ignore[type-arg]
+    class AppContextTask(Task[..., Any]):
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
                 return self.run(*args, **kwargs)

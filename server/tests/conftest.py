@@ -1,3 +1,5 @@
+import gc
+
 import flask_migrate
 import pytest
 
@@ -8,6 +10,11 @@ from aislemark.extensions import db, limiter, mail
 from dev.database import create_temporary_database
 from tests.support.api_client import ApiClient, create_signed_in_client
 from tests.support.factories import UserFactory, commit_organisation
+
+
+def pytest_collection_finish():
+    # Excludes the imported modules and the collected tests from every later garbage collection.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")

@@ -1,10 +1,10 @@
-"""The text of the e-mail that lists a user's unread alerts."""
+"""The text of the e-mail that lists a user's unread notifications."""
 
 from collections.abc import Sequence
 
 from aislemark.notifications.models import Notification, ReferenceType
 
-MAX_LISTED_ALERT_COUNT = 20
+MAX_LISTED_NOTIFICATION_COUNT = 20
 
 
 def format_link(notification: Notification) -> str:
@@ -26,9 +26,9 @@ def format_digest_body(user_name: str, notifications: Sequence[Notification]) ->
     paragraphs = [f"Hello {user_name},", "Here is what you have missed in Aislemark."]
     paragraphs += [
         f"{notification.title}\n{notification.body}\n{format_link(notification)}"
-        for notification in notifications[:MAX_LISTED_ALERT_COUNT]
+        for notification in notifications[:MAX_LISTED_NOTIFICATION_COUNT]
     ]
-    if (omitted_count := len(notifications) - MAX_LISTED_ALERT_COUNT) > 0:
+    if (omitted_count := len(notifications) - MAX_LISTED_NOTIFICATION_COUNT) > 0:
         paragraphs.append(f"And {omitted_count} more: aislemark://notifications")
     paragraphs.append('To stop these e-mails, switch off "E-mail unread alerts" in Account.')
     return "\n\n".join(paragraphs)

@@ -5,7 +5,7 @@ from aislemark.feature import Feature
 from aislemark.notifications import payloads, service
 from aislemark.notifications.replication import ALERT_PREFERENCES, NOTIFICATIONS
 from aislemark.notifications.routes import blueprint
-from aislemark.notifications.tasks import email_unread_alerts
+from aislemark.notifications.tasks import email_unread_notifications
 from aislemark.outbox.handler import OutboxHandler
 
 NOTIFICATIONS_FEATURE = Feature(
@@ -29,5 +29,5 @@ NOTIFICATIONS_FEATURE = Feature(
             collections=[ALERT_PREFERENCES],
         ),
     ],
-    periodic_tasks=[(email_unread_alerts, timedelta(minutes=1))],
+    periodic_tasks=[(email_unread_notifications, timedelta(minutes=1))],
 )

@@ -38,7 +38,7 @@ class Notification(ReplicatedRecord):
     body: Mapped[str]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
-    # None when no e-mail is pending: the alert sends none, or the task has processed it.
+    # None when no e-mail is pending: the notification sends none, or the task has processed it.
     email_due_at: Mapped[datetime | None]
     # Lets the app open the day of a plan that is no longer on the phone.
     plan_date: Mapped[date | None] = column_property(

@@ -6,7 +6,7 @@ from aislemark.schemas import BaseSchema
 
 
 class NotificationReadSchema(BaseSchema):
-    # "Mark all read" names the newest alert on the phone, so alerts that arrive later stay unread.
+    # "Mark all read" names the newest notification on the phone, so later ones stay unread.
     includes_earlier = fields.Boolean(required=True)
 
 

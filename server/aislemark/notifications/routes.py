@@ -21,7 +21,7 @@ blueprint = Blueprint("notifications", __name__)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, NotificationPageSchema)
 def list_notifications(query: dict[str, Any]) -> Response:
-    """Return the user's alerts of the last 30 days, newest first."""
+    """Return the user's notifications of the last 30 days, newest first."""
     statement = NOTIFICATIONS.select_statement.where(NOTIFICATION_SCOPE).params(
         actor_id=get_actor().id
     )

@@ -38,7 +38,7 @@ def create_notifications(
     body: str,
     sends_email: bool = True,
 ) -> None:
-    """Send each user in `recipient_ids` the same alert; see `create_personal_notifications`."""
+    """Call `create_personal_notifications` with the same content for all of `recipient_ids`."""
     content = NotificationContent(kind, ref_type, ref_id, title, body)
     contents = {user_id: content for user_id in recipient_ids if user_id is not None}
     create_personal_notifications(write, contents, actor_id=actor_id, sends_email=sends_email)
@@ -51,9 +51,9 @@ def create_personal_notifications(
     actor_id: UUID | None,
     sends_email: bool = True,
 ) -> None:
-    """Alert each active user in `contents_by_user_id`, except `actor_id`, and signal their phones.
+    """Notify each active user in `contents_by_user_id`, except `actor_id`, and signal them.
 
-    With `sends_email`, an alert that is still unread after `EMAIL_DELAY` is also e-mailed.
+    With `sends_email`, a notification that is still unread after `EMAIL_DELAY` is also e-mailed.
     """
     user_ids = db.session.scalars(
         select(User.id).where(

@@ -1,4 +1,4 @@
-"""E-mails the alerts that are still unread when their e-mail is due."""
+"""E-mails the notifications that are still unread when their e-mail is due."""
 
 from collections.abc import Sequence
 from smtplib import SMTPDataError, SMTPRecipientsRefused
@@ -20,18 +20,18 @@ MIN_PERMANENT_SMTP_CODE = 500
 
 
 @shared_task
-def email_unread_alerts() -> None:
+def email_unread_notifications() -> None:
     """Send one e-mail per user. An SMTP outage ends the run, and the next run resumes."""
     is_due = Notification.email_due_at <= get_current_time()
     for user_id in db.session.scalars(select(Notification.user_id).where(is_due).distinct()).all():
-        process_due_alerts(user_id, is_due)
+        process_due_notifications(user_id, is_due)
         db.session.commit()
 
 
-def process_due_alerts(user_id: UUID, is_due: ColumnElement[bool]) -> None:
+def process_due_notifications(user_id: UUID, is_due: ColumnElement[bool]) -> None:
     # The lock keeps overlapping runs from sending twice. It is advisory because row locks would
     # make "mark read", and with it the organisation's other writes, wait for the SMTP server.
-    lock_key = func.hashtextextended(f"alert-email:{user_id}", 0)
+    lock_key = func.hashtextextended(f"notification-email:{user_id}", 0)
     if not db.session.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
         return
     conditions = (Notification.user_id == user_id, is_due)
@@ -58,5 +58,7 @@ def send_digest(user_id: UUID, notifications: Sequence[Notification]) -> bool:
         smtp_code = error.smtp_code
     else:
         return True
-    current_app.logger.warning("SMTP code %d for the alert e-mail of user %s.", smtp_code, user_id)
+    current_app.logger.warning(
+        "SMTP code %d for the notification e-mail of user %s.", smtp_code, user_id
+    )
     return smtp_code >= MIN_PERMANENT_SMTP_CODE

@@ -3,8 +3,8 @@
 from datetime import timedelta
 
 from aislemark.outbox.handler import OutboxContext, Payload
-from aislemark.planning.alerts import alert_plan_changes
 from aislemark.planning.batch import PlanBatch
+from aislemark.planning.notifications import notify_of_plan_changes
 from aislemark.planning.payloads import SelectionAction
 from aislemark.planning.references import VisitRequest
 from aislemark.records import load_records
@@ -20,13 +20,13 @@ def create_plans(context: OutboxContext, payload: Payload) -> None:
         context.entity_id,
         [VisitRequest(*key, **visit) for key in plan_keys for visit in payload["visits"]],
     )
-    alert_plan_changes(context, batch.save_changes())
+    notify_of_plan_changes(context, batch.save_changes())
 
 
 def update_plan(context: OutboxContext, payload: Payload) -> None:
     """Cancel `removed_visit_ids`, add the missing `visits` and adopt their order.
 
-    Deleting a plan is an update that removes every visit. The row stays, as alerts refer to it.
+    Deleting a plan is an update that removes every visit. Notifications still refer to its row.
     """
     plan = context.load_record(BeatPlan, context.entity_id)
     check_edit_conflict(context, plan, payload["base_updated_at"])
@@ -38,7 +38,7 @@ def update_plan(context: OutboxContext, payload: Payload) -> None:
     )
     requests = [VisitRequest(*plan_key, **visit) for visit in payload["visits"]]
     batch.reorder_visits(plan_key, batch.append_visits(context.item_id, requests))
-    alert_plan_changes(context, batch.save_changes())
+    notify_of_plan_changes(context, batch.save_changes())
 
 
 def build_target_request(visit: Visit, payload: Payload) -> VisitRequest:
@@ -73,4 +73,4 @@ def apply_selection(context: OutboxContext, payload: Payload) -> None:
             visit for visit in targets if source_keys[visit] != target_keys[visit]
         )
         batch.append_visits(context.entity_id, [targets[visit] for visit in moved_visits])
-    alert_plan_changes(context, batch.save_changes())
+    notify_of_plan_changes(context, batch.save_changes())

@@ -45,7 +45,7 @@ def check_awaiting_review(audit: Audit, submission_number: int) -> None:
 
 
 def describe_review_outcome(audit: Audit, store_name: str, reviewer_name: str) -> tuple[str, str]:
-    """Return the title and the body of the auditor's alert."""
+    """Return the title and the body of the auditor's notification."""
     if rejected_count := count_answers(audit.answers, QcState.REJECTED):
         title = "Audit rejected"
         detail = f"{rejected_count} {'answer' if rejected_count == 1 else 'answers'} to fix"
@@ -55,7 +55,7 @@ def describe_review_outcome(audit: Audit, store_name: str, reviewer_name: str) -
     return title, f"{store_name} · {detail}"
 
 
-def alert_auditor(context: OutboxContext, audit: Audit) -> None:
+def notify_auditor(context: OutboxContext, audit: Audit) -> None:
     store = context.load_record(Store, audit.store_id)
     title, body = describe_review_outcome(audit, store.name, context.actor.name)
     create_notifications(
@@ -78,5 +78,5 @@ def finish_review(context: OutboxContext, payload: Payload) -> None:
     audit.status = determine_outcome(audit.answers)
     audit.reviewer_id = context.actor.id
     audit.reviewed_at = context.write.time
-    alert_auditor(context, audit)
+    notify_auditor(context, audit)
     signal_module(audit.organisation_id, Module.QC)

@@ -6,7 +6,7 @@ from aislemark.tickets import payloads, service
 from aislemark.tickets.access import TICKETS_POLICY
 from aislemark.tickets.replication import TICKETS
 from aislemark.tickets.routes import blueprint
-from aislemark.tickets.tasks import send_overdue_alerts
+from aislemark.tickets.tasks import send_overdue_notifications
 
 TICKETS_FEATURE = Feature(
     blueprints=[blueprint],
@@ -61,5 +61,5 @@ TICKETS_FEATURE = Feature(
             collections=[TICKETS],
         ),
     ],
-    periodic_tasks=[(send_overdue_alerts, timedelta(minutes=5))],
+    periodic_tasks=[(send_overdue_notifications, timedelta(minutes=5))],
 )

@@ -46,7 +46,7 @@ class Ticket(EditableRecord):
         Index(
             "ix_tickets_awaiting_overdue_alert",
             "due_at",
-            postgresql_where=text("overdue_alerted_at IS NULL AND resolved_at IS NULL"),
+            postgresql_where=text("overdue_notified_at IS NULL AND resolved_at IS NULL"),
         ),
     )
 
@@ -69,7 +69,7 @@ class Ticket(EditableRecord):
 
     created_at: Mapped[datetime]
     due_at: Mapped[datetime]
-    overdue_alerted_at: Mapped[datetime | None]
+    overdue_notified_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
     closed_at: Mapped[datetime | None]
     archived_at: Mapped[datetime | None]

@@ -13,9 +13,13 @@ from aislemark.organisations.models import OrganisationSettings
 from aislemark.outbox.handler import OutboxContext, Payload
 from aislemark.stores.models import Store
 from aislemark.sync.conflicts import check_edit_conflict, mark_record_edited
-from aislemark.tickets.alerts import alert_assignment, alert_change, alert_new_ticket
 from aislemark.tickets.events import estimate_action_time, record_event
 from aislemark.tickets.models import REOPENED_STATUS, Ticket, TicketEventType, TicketStatus
+from aislemark.tickets.notifications import (
+    notify_of_assignment,
+    notify_of_change,
+    notify_of_new_ticket,
+)
 from aislemark.tickets.rules import TARGET_STATUSES, TicketAction, check_action
 from aislemark.users.models import User
 
@@ -63,7 +67,7 @@ def create_ticket(context: OutboxContext, payload: Payload) -> None:
     db.session.add(ticket)
     db.session.flush()
     record_event(context, payload, ticket, TicketEventType.STATUS, to_status=TicketStatus.OPEN)
-    alert_new_ticket(context, ticket)
+    notify_of_new_ticket(context, ticket)
 
 
 def edit_ticket(context: OutboxContext, payload: Payload) -> None:
@@ -78,7 +82,7 @@ def edit_ticket(context: OutboxContext, payload: Payload) -> None:
     if "priority" in changes:
         ticket.due_at = calculate_due_time(ticket)
     record_event(context, payload, ticket, TicketEventType.EDIT, changes=changes)
-    alert_change(context, ticket, "edited")
+    notify_of_change(context, ticket, "edited")
 
 
 def get_assignment_action(actor: Actor, assignee_id: UUID | None) -> TicketAction:
@@ -110,7 +114,7 @@ def assign_ticket(context: OutboxContext, payload: Payload) -> None:
     ticket.assignee_id = assignee_id
     mark_record_edited(context, ticket)
     record_event(context, payload, ticket, TicketEventType.ASSIGNMENT)
-    alert_assignment(context, ticket, assignee, previous_assignee_id)
+    notify_of_assignment(context, ticket, assignee, previous_assignee_id)
 
 
 def change_ticket_status(context: OutboxContext, payload: Payload) -> None:
@@ -135,7 +139,7 @@ def change_ticket_status(context: OutboxContext, payload: Payload) -> None:
     elif action == TicketAction.CLOSE:
         ticket.closed_at = action_time
     mark_record_edited(context, ticket)
-    alert_change(context, ticket, TRANSITION_VERBS[action], payload["text"])
+    notify_of_change(context, ticket, TRANSITION_VERBS[action], payload["text"])
 
 
 def archive_ticket(context: OutboxContext, payload: Payload) -> None:
@@ -143,10 +147,10 @@ def archive_ticket(context: OutboxContext, payload: Payload) -> None:
     ticket.archived_at = context.write.time
     ticket.archive_reason = payload["text"]
     record_event(context, payload, ticket, TicketEventType.ARCHIVE)
-    alert_change(context, ticket, "archived", payload["text"])
+    notify_of_change(context, ticket, "archived", payload["text"])
 
 
 def add_comment(context: OutboxContext, payload: Payload) -> None:
     ticket = context.load_record(Ticket, payload["ticket_id"])
     record_event(context, payload, ticket, TicketEventType.COMMENT)
-    alert_change(context, ticket, "commented on", payload["text"])
+    notify_of_change(context, ticket, "commented on", payload["text"])

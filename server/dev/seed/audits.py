@@ -20,7 +20,7 @@ from dev.seed.photos import create_photo
 
 RESUBMISSION_DELAY = timedelta(hours=9)
 ARCHIVE_DELAY = timedelta(days=1)
-MAX_APPROVAL_ALERT_AGE = timedelta(days=2)
+MAX_APPROVAL_NOTIFICATION_AGE = timedelta(days=2)
 
 
 def get_qc_state(answer: JsonObject, status: AuditStatus, submission_number: int) -> QcState:
@@ -41,7 +41,7 @@ class VisitRecordBuilder:
     records: list[OrganisationRecord] = field(default_factory=list)
 
     def build_records(self) -> list[OrganisationRecord]:
-        """Set the status of `visit`, and return its unsaved check-ins, photos, audit and alert."""
+        """Set the status of `visit`, and return its unsaved related records."""
         for attempt in self.outcome["failedCheckIns"]:
             self.add_check_in(attempt)
         if self.outcome["hasAudit"]:
@@ -140,7 +140,7 @@ class VisitRecordBuilder:
             return
         audit.reviewed_at = self.reviewed_at
         is_approved = audit.status == AuditStatus.APPROVED
-        if is_approved and self.now - self.reviewed_at > MAX_APPROVAL_ALERT_AGE:
+        if is_approved and self.now - self.reviewed_at > MAX_APPROVAL_NOTIFICATION_AGE:
             return
         store = db.session.get_one(Store, audit.store_id)
         title, body = describe_review_outcome(audit, store.name, reviewer.name)

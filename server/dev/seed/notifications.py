@@ -5,13 +5,13 @@ from sqlalchemy import func, select
 from aislemark.clock import get_current_time
 from aislemark.extensions import db
 from aislemark.notifications.models import Notification, NotificationKind, ReferenceType
-from aislemark.planning.alerts import format_plan_date, format_visit_count
+from aislemark.planning.notifications import format_plan_date, format_visit_count
 from aislemark.visits.models import BeatPlan, Visit
 from dev.seed.context import SeedContext
 
 
 def seed_plan_notifications(context: SeedContext) -> None:
-    """Alert each assignee to tomorrow's plan."""
+    """Notify each assignee of tomorrow's plan."""
     statement = (
         select(BeatPlan, func.count())
         .join(Visit)

@@ -35,7 +35,7 @@ STEP_SERVICES = {
     "comment": service.add_comment,
     "archive": service.archive_ticket,
 }
-UNREAD_ALERT_AGE = timedelta(days=1)
+UNREAD_NOTIFICATION_AGE = timedelta(days=1)
 
 
 @dataclass(frozen=True)
@@ -180,7 +180,7 @@ def seed_tickets(context: SeedContext) -> None:
     for index, description in enumerate(descriptions):
         ticket_ids.append(derive_id(context.id_namespace, Ticket, str(index)))
         TicketReplay(context, write, ticket_ids[-1]).add_ticket(description)
-    is_read = Notification.created_at < write.time - UNREAD_ALERT_AGE
+    is_read = Notification.created_at < write.time - UNREAD_NOTIFICATION_AGE
     db.session.execute(
         update(Notification)
         .where(Notification.ref_id.in_(ticket_ids))

@@ -132,7 +132,7 @@ def test_store_history_has_only_the_records_of_the_modules(modules, expected_cou
     assert (len(history["audits"]), len(history["tickets"])) == expected_counts
 
 
-def test_ticket_alert_does_not_reach_a_manager_without_the_module():
+def test_ticket_notification_does_not_reach_a_manager_without_the_module():
     manager, raiser = Scenario(role="manager", modules=["audits"]), Scenario()
 
     raiser.client.post("/outbox", json=build_item("ticket/create", raiser))

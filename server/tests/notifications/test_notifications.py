@@ -12,7 +12,7 @@ from tests.support.factories import (
     commit_organisation,
     reload_record,
 )
-from tests.support.notifications import alert_users
+from tests.support.notifications import notify_users
 
 
 def list_titles(client, **query):
@@ -31,28 +31,28 @@ def disable_email_alerts(client, user):
     return client.send_item("alertPreferences", "update", payload, entity_id=user.id)
 
 
-def test_repeated_recipient_gets_one_alert_and_one_signal(sign_in, connect_socket):
+def test_repeated_recipient_gets_one_notification_and_one_signal(sign_in, connect_socket):
     user = UserFactory()
     socket = connect_socket(user)
 
-    alert_users(user, user)
+    notify_users(user, user)
     db.session.commit()
 
     assert list_titles(sign_in(user)) == ["Ticket #7 resolved"]
     assert len(socket.get_received()) == 1
 
 
-def test_actor_inactive_user_and_other_organisation_are_not_alerted():
+def test_actor_inactive_user_and_other_organisation_are_not_notified():
     recipient, actor = UserFactory.create_batch(2)
     inactive_user = UserFactory(active=False)
     external_user = UserFactory(organisation_id=commit_organisation())
 
-    alert_users(recipient, actor, inactive_user, external_user, actor_id=actor.id)
+    notify_users(recipient, actor, inactive_user, external_user, actor_id=actor.id)
 
     assert [notification.user_id for notification in db.session.new] == [recipient.id]
 
 
-def test_list_has_only_own_alerts_of_the_last_30_days(sign_in):
+def test_list_has_only_own_notifications_of_the_last_30_days(sign_in):
     user = UserFactory()
     NotificationFactory(user=user, title="Recent")
     NotificationFactory(user=user, created_at=get_current_time() - timedelta(days=31))
@@ -72,7 +72,7 @@ def test_list_pages_from_newest_to_oldest(sign_in):
     assert list_titles(client, cursor=cursor) == [oldest.title]
 
 
-def test_assignment_alert_has_the_date_of_its_plan(sign_in):
+def test_assignment_notification_has_the_date_of_its_plan(sign_in):
     user = UserFactory()
     plan = BeatPlanFactory(assignee=user)
     NotificationFactory(user=user, ref_type=ReferenceType.BEAT_PLAN, ref_id=plan.id)
@@ -87,7 +87,9 @@ def test_assignment_alert_has_the_date_of_its_plan(sign_in):
     ("includes_earlier", "expected_read_states"),
     [(False, [False, True, False]), (True, [True, True, False])],
 )
-def test_mark_read_leaves_later_alerts_unread(sign_in, includes_earlier, expected_read_states):
+def test_mark_read_leaves_later_notifications_unread(
+    sign_in, includes_earlier, expected_read_states
+):
     user = UserFactory()
     notifications = NotificationFactory.create_batch(3, user=user)
 
@@ -96,7 +98,7 @@ def test_mark_read_leaves_later_alerts_unread(sign_in, includes_earlier, expecte
     assert [bool(reload_record(item).read_at) for item in notifications] == expected_read_states
 
 
-def test_mark_all_read_leaves_other_users_alerts_unread(sign_in):
+def test_mark_all_read_leaves_other_users_notifications_unread(sign_in):
     user = UserFactory()
     other_notification = NotificationFactory()
 
@@ -117,7 +119,7 @@ def test_read_state_reaches_the_users_other_phone(sign_in, connect_socket):
     assert other_client.pull_ids("notifications", cursor) == [str(notification.id)]
 
 
-def test_mark_read_of_another_users_alert_returns_403(sign_in):
+def test_mark_read_of_another_users_notification_returns_403(sign_in):
     assert mark_read(sign_in(UserFactory()), NotificationFactory()).status_code == 403
 
 

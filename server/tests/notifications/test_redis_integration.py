@@ -20,10 +20,10 @@ from aislemark.auth.models import UserSession
 from aislemark.extensions import db
 from aislemark.live.signals import SIGNAL_QUEUE
 from aislemark.mail.service import EMAIL_QUEUE, queue_email
-from aislemark.notifications.tasks import email_unread_alerts
+from aislemark.notifications.tasks import email_unread_notifications
 from dev.config import SERVER_DIRECTORY
 from tests.support.factories import NotificationFactory, UserFactory
-from tests.support.notifications import alert_users
+from tests.support.notifications import notify_users
 
 REDIS_URL = os.environ.get("REDIS_URL")
 TIMEOUT_SECONDS = 30
@@ -87,14 +87,14 @@ def worker_key_prefix(build_config):
 
 
 @requires_redis
-def test_worker_sends_queued_and_unread_alert_emails(
+def test_worker_sends_queued_and_unread_notification_emails(
     worker_key_prefix, enter_redis_app, smtp_server, sent_emails
 ):
     NotificationFactory(title="Audit approved", is_email_due=True)
     celery = enter_redis_app(REDIS_URL).extensions["celery"]
     celery.conf.broker_transport_options["global_keyprefix"] = worker_key_prefix
 
-    celery.send_task(celery.conf.beat_schedule[email_unread_alerts.name]["task"])
+    celery.send_task(celery.conf.beat_schedule[email_unread_notifications.name]["task"])
     queue_email("asha@example.com", "Welcome", "Hello")
     db.session.commit()
 
@@ -114,7 +114,7 @@ def test_signal_is_published_to_the_message_queue(enter_redis_app, sign_in):
     with Redis.from_url(REDIS_URL) as redis, redis.pubsub() as subscription:
         subscription.subscribe(client_manager.channel)
         assert subscription.get_message(timeout=TIMEOUT_SECONDS)["type"] == "subscribe"
-        alert_users(user)
+        notify_users(user)
         db.session.commit()
         message = json.loads(subscription.get_message(timeout=TIMEOUT_SECONDS)["data"])
 
@@ -160,7 +160,7 @@ def test_write_succeeds_while_smtp_is_unavailable(unavailable_port, set_smtp_por
     user = UserFactory()
     set_smtp_port(unavailable_port, timeout_seconds=0.01)
 
-    alert_users(user)
+    notify_users(user)
     queue_email(user.email, "Welcome", "Hello")
     db.session.commit()
 

@@ -11,7 +11,7 @@ from tests.support.plans import (
     MONDAY,
     TUESDAY,
     create_plan_visits,
-    read_alert_texts,
+    read_notification_texts,
     read_planned_store_ids,
 )
 from tests.support.statements import record_statements
@@ -62,16 +62,16 @@ def test_acknowledgement_has_the_derived_ids(manager_client, auditor):
 
 
 @pytest.mark.parametrize(
-    ("day_count", "expected_alert"),
+    ("day_count", "expected_notification"),
     [
         (1, ("New beat plan", "1 visit on Mon 8 Jan")),
         (84, ("New beat plans", "84 visits on 84 days from Mon 8 Jan to Sun 1 Apr")),
     ],
 )
-def test_assignee_gets_one_alert(manager_client, auditor, day_count, expected_alert):
+def test_assignee_gets_one_notification(manager_client, auditor, day_count, expected_notification):
     manager_client.send_item("beatPlan", "create", build_payload(auditor, day_count=day_count))
 
-    assert read_alert_texts(auditor) == [expected_alert]
+    assert read_notification_texts(auditor) == [expected_notification]
 
 
 def test_other_managers_are_signalled(manager_client, connect_socket):

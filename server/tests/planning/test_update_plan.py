@@ -14,7 +14,7 @@ from tests.support.plans import (
     MONDAY,
     build_visit_input,
     create_plan_visits,
-    read_alert_texts,
+    read_notification_texts,
     read_planned_store_ids,
 )
 
@@ -40,7 +40,7 @@ def test_update_adds_removes_and_reorders_visits(manager_client, auditor):
     )
 
     assert read_planned_store_ids(auditor) == [third.store_id, added["storeId"], first.store_id]
-    assert read_alert_texts(auditor) == [
+    assert read_notification_texts(auditor) == [
         ("Beat plan changed", "1 visit added and 1 visit cancelled on Mon 8 Jan")
     ]
 
@@ -60,13 +60,13 @@ def test_changed_template_replaces_the_visit(manager_client, auditor):
     assert [record["templateId"] for record in changes["records"]["visits"]] == [str(template.id)]
 
 
-def test_unchanged_plan_alerts_nobody(manager_client, auditor):
+def test_unchanged_plan_notifies_nobody(manager_client, auditor):
     [visit] = create_plan_visits(auditor, 1)
 
     response = send_update(manager_client, visit.beat_plan_id, [build_visit_input(visit)])
 
     assert response.status_code == 200
-    assert read_alert_texts(auditor) == []
+    assert read_notification_texts(auditor) == []
 
 
 def test_visit_that_the_edit_does_not_mention_stays_last(manager_client, auditor):
@@ -85,12 +85,14 @@ def test_existing_visit_of_an_inactive_store_does_not_block_an_edit(manager_clie
     assert response.status_code == 200
 
 
-def test_deleted_plan_alerts_its_assignee(manager_client, auditor):
+def test_deleted_plan_notifies_its_assignee(manager_client, auditor):
     visits = create_plan_visits(auditor, 2)
 
     send_update(manager_client, visits[0].beat_plan_id, removed_visits=visits)
 
-    assert read_alert_texts(auditor) == [("Beat plan cancelled", "2 visits cancelled on Mon 8 Jan")]
+    assert read_notification_texts(auditor) == [
+        ("Beat plan cancelled", "2 visits cancelled on Mon 8 Jan")
+    ]
 
 
 def test_deleted_plan_keeps_a_visit_in_progress(manager_client, auditor):

@@ -9,7 +9,7 @@ from tests.support.plans import (
     MONDAY,
     TUESDAY,
     create_plan_visits,
-    read_alert_texts,
+    read_notification_texts,
     read_planned_store_ids,
 )
 from tests.support.statements import count_statements
@@ -39,14 +39,18 @@ def test_reassigned_visits_follow_those_of_the_new_assignee(manager_client, audi
     assert read_planned_store_ids(colleague) == [existing.store_id, first.store_id, second.store_id]
 
 
-def test_reassignment_alerts_both_auditors_once(manager_client, auditor):
+def test_reassignment_notifies_both_auditors_once(manager_client, auditor):
     colleague = UserFactory()
     visits = create_plan_visits(auditor, 1, MONDAY) + create_plan_visits(auditor, 1, TUESDAY)
 
     send_selection(manager_client, "reassign", visits, assigneeId=colleague.id)
 
-    assert [alert.title for alert in read_alert_texts(auditor)] == ["Beat plans cancelled"]
-    assert [alert.title for alert in read_alert_texts(colleague)] == ["New beat plans"]
+    assert [notification.title for notification in read_notification_texts(auditor)] == [
+        "Beat plans cancelled"
+    ]
+    assert [notification.title for notification in read_notification_texts(colleague)] == [
+        "New beat plans"
+    ]
 
 
 def test_visits_of_a_deactivated_auditor_can_be_reassigned(manager_client, auditor):

@@ -140,17 +140,17 @@ def test_audit_of_another_organisation_returns_404(client):
         (["rejected", "rejected"], "Audit rejected", "Station Road · 2 answers to fix"),
     ],
 )
-def test_finish_alerts_the_auditor(
+def test_finish_notifies_the_auditor(
     client, sign_in, auditor, audit, qc_states, expected_title, expected_body
 ):
     finish_review(client, audit.id, build_decisions(audit, *qc_states))
 
-    [alert] = sign_in(auditor).pull_page()["records"]["notifications"]
-    assert (alert["title"], alert["body"]) == (expected_title, expected_body)
-    assert (alert["kind"], alert["refId"]) == ("approval", str(audit.id))
+    [notification] = sign_in(auditor).pull_page()["records"]["notifications"]
+    assert (notification["title"], notification["body"]) == (expected_title, expected_body)
+    assert (notification["kind"], notification["refId"]) == ("approval", str(audit.id))
 
 
-def test_replayed_finish_succeeds_without_a_second_alert(client, sign_in, auditor, audit):
+def test_replayed_finish_succeeds_without_a_second_notification(client, sign_in, auditor, audit):
     decisions, item_id = build_decisions(audit, "rejected"), uuid4()
     finish_review(client, audit.id, decisions, item_id=item_id)
 

@@ -5,7 +5,7 @@ from aislemark.notifications.service import create_notifications
 from aislemark.sync.revisions import begin_write
 
 
-def alert_users(*users, **overrides):
+def notify_users(*users, **overrides):
     """Call `create_notifications` for `users`, in a write that the caller commits."""
     arguments = {
         "actor_id": None,

@@ -33,6 +33,6 @@ def read_planned_store_ids(assignee, day=MONDAY):
     ).all()
 
 
-def read_alert_texts(user):
+def read_notification_texts(user):
     statement = select(Notification.title, Notification.body).where(Notification.user_id == user.id)
     return db.session.execute(statement).all()

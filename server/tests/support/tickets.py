@@ -44,10 +44,10 @@ def get_saved_ticket(response):
     return ticket
 
 
-def list_alerts(organisation_id):
+def list_notifications(organisation_id):
     statement = select(Notification).where(Notification.organisation_id == organisation_id)
     return db.session.scalars(statement).all()
 
 
-def list_alerted_ids(organisation_id):
-    return sorted(alert.user_id for alert in list_alerts(organisation_id))
+def list_notified_ids(organisation_id):
+    return sorted(notification.user_id for notification in list_notifications(organisation_id))

@@ -11,7 +11,7 @@ from tests.support.tickets import (
     assign_ticket,
     change_status,
     get_saved_ticket,
-    list_alerted_ids,
+    list_notified_ids,
     raise_ticket,
     update_ticket,
 )
@@ -41,7 +41,7 @@ def test_one_of_two_concurrent_resolvers_takes_the_ticket(sign_in):
 
 
 @pytest.mark.parametrize("send_requests", [send_consecutively, send_concurrently])
-def test_item_sent_20_times_leaves_one_ticket_event_and_alert(
+def test_item_sent_20_times_leaves_one_ticket_event_and_notification(
     sign_in, organisation_id, resolver, send_requests
 ):
     client = sign_in(UserFactory())
@@ -52,7 +52,7 @@ def test_item_sent_20_times_leaves_one_ticket_event_and_alert(
     [ticket] = client.pull_page()["records"]["tickets"]
     assert {response.status_code for response in responses} == {200}
     assert [event["id"] for event in ticket["events"]] == [str(item["item_id"])]
-    assert list_alerted_ids(organisation_id) == [resolver.id]
+    assert list_notified_ids(organisation_id) == [resolver.id]
 
 
 def test_concurrent_tickets_get_consecutive_numbers(sign_in):

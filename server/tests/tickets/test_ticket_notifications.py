@@ -4,14 +4,14 @@ import pytest
 
 from aislemark.access.roles import Module, Role
 from aislemark.clock import get_current_time
-from aislemark.tickets.tasks import send_overdue_alerts
+from aislemark.tickets.tasks import send_overdue_notifications
 from tests.support.factories import StoreFactory, TicketFactory, UserFactory
 from tests.support.tickets import (
     add_comment,
     assign_ticket,
     change_status,
-    list_alerted_ids,
-    list_alerts,
+    list_notifications,
+    list_notified_ids,
     raise_ticket,
     update_ticket,
 )
@@ -33,19 +33,19 @@ def list_ids(users, *roles):
     return sorted(users[role].id for role in roles)
 
 
-def test_new_ticket_alerts_managers_and_resolvers(sign_in, organisation_id, users):
+def test_new_ticket_notifies_managers_and_resolvers(sign_in, organisation_id, users):
     raise_ticket(sign_in(users[Role.AUDITOR]), StoreFactory())
 
     expected_ids = list_ids(users, Role.MANAGER, Role.ADMIN, Role.RESOLVER)
-    assert list_alerted_ids(organisation_id) == expected_ids
+    assert list_notified_ids(organisation_id) == expected_ids
 
 
-def test_manager_without_the_tickets_module_is_not_alerted(sign_in, organisation_id):
+def test_manager_without_the_tickets_module_is_not_notified(sign_in, organisation_id):
     UserFactory(role=Role.MANAGER, modules=[Module.INSIGHTS])
 
     raise_ticket(sign_in(UserFactory()), StoreFactory())
 
-    assert list_alerts(organisation_id) == []
+    assert list_notifications(organisation_id) == []
 
 
 @pytest.mark.parametrize(("priority", "is_emailed"), [("high", True), ("medium", False)])
@@ -56,8 +56,8 @@ def test_new_ticket_is_emailed_only_at_high_priority(
 
     raise_ticket(sign_in(UserFactory()), StoreFactory(), priority=priority)
 
-    [alert] = list_alerts(organisation_id)
-    assert (alert.email_due_at is not None) == is_emailed
+    [notification] = list_notifications(organisation_id)
+    assert (notification.email_due_at is not None) == is_emailed
 
 
 @pytest.mark.parametrize(
@@ -69,31 +69,36 @@ def test_new_ticket_is_emailed_only_at_high_priority(
         ("ticketArchive", {"text": "Raised twice."}),
     ],
 )
-def test_change_alerts_raiser_and_assignee(sign_in, organisation_id, users, ticket, entity, values):
+def test_change_notifies_raiser_and_assignee(
+    sign_in, organisation_id, users, ticket, entity, values
+):
     update_ticket(sign_in(users[Role.MANAGER]), ticket, entity, **values)
 
-    assert list_alerted_ids(organisation_id) == list_ids(users, Role.AUDITOR, Role.RESOLVER)
+    assert list_notified_ids(organisation_id) == list_ids(users, Role.AUDITOR, Role.RESOLVER)
 
 
-def test_comment_does_not_alert_its_author(sign_in, organisation_id, users, ticket):
+def test_comment_does_not_notification_its_author(sign_in, organisation_id, users, ticket):
     add_comment(sign_in(users[Role.AUDITOR]), ticket)
 
-    assert list_alerted_ids(organisation_id) == list_ids(users, Role.RESOLVER)
+    assert list_notified_ids(organisation_id) == list_ids(users, Role.RESOLVER)
 
 
-def test_reassignment_alerts_raiser_and_both_assignees(sign_in, organisation_id, users, ticket):
+def test_reassignment_notifies_raiser_and_both_assignees(sign_in, organisation_id, users, ticket):
     new_assignee = UserFactory(role=Role.RESOLVER)
 
     assign_ticket(sign_in(users[Role.MANAGER]), ticket, new_assignee)
 
-    assert {alert.user_id: alert.kind for alert in list_alerts(organisation_id)} == {
+    assert {
+        notification.user_id: notification.kind
+        for notification in list_notifications(organisation_id)
+    } == {
         users[Role.AUDITOR].id: "ticket",
         users[Role.RESOLVER].id: "ticket",
         new_assignee.id: "assignment",
     }
 
 
-def test_change_signals_a_user_who_gets_no_alert(sign_in, connect_socket, users, ticket):
+def test_change_signals_a_user_who_gets_no_notification(sign_in, connect_socket, users, ticket):
     socket = connect_socket(users[Role.ADMIN])
 
     change_status(sign_in(users[Role.RESOLVER]), ticket, "start")
@@ -101,14 +106,14 @@ def test_change_signals_a_user_who_gets_no_alert(sign_in, connect_socket, users,
     assert [event["name"] for event in socket.get_received()] == ["pull"]
 
 
-def test_overdue_ticket_alerts_assignee_and_managers_once(organisation_id, users):
+def test_overdue_ticket_notifies_assignee_and_managers_once(organisation_id, users):
     TicketFactory(assignee_id=users[Role.RESOLVER].id, due_at=LAST_WEEK)
 
-    send_overdue_alerts.run()
-    send_overdue_alerts.run()
+    send_overdue_notifications.run()
+    send_overdue_notifications.run()
 
     expected_ids = list_ids(users, Role.MANAGER, Role.ADMIN, Role.RESOLVER)
-    assert list_alerted_ids(organisation_id) == expected_ids
+    assert list_notified_ids(organisation_id) == expected_ids
 
 
 @pytest.mark.parametrize(
@@ -121,9 +126,9 @@ def test_overdue_ticket_alerts_assignee_and_managers_once(organisation_id, users
     ids=["not due", "resolved", "archived"],
 )
 @pytest.mark.usefixtures("users")
-def test_ticket_that_is_not_overdue_raises_no_alert(organisation_id, values):
+def test_ticket_that_is_not_overdue_creates_no_notification(organisation_id, values):
     TicketFactory(**values)
 
-    send_overdue_alerts.run()
+    send_overdue_notifications.run()
 
-    assert list_alerts(organisation_id) == []
+    assert list_notifications(organisation_id) == []

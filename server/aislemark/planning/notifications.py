@@ -22,7 +22,7 @@ def format_visit_count(visit_count: int) -> str:
 
 
 def describe_changes(changes: Sequence[PlanChange]) -> tuple[str, str]:
-    """Return the title and body of the alert for one assignee's `changes`, in date order."""
+    """Return the title and body of the notification for one assignee's `changes`, in date order."""
     added_count = sum(change.added_count for change in changes)
     cancelled_count = sum(change.cancelled_count for change in changes)
     visit_count = sum(len(change.visits) for change in changes)
@@ -43,21 +43,21 @@ def describe_changes(changes: Sequence[PlanChange]) -> tuple[str, str]:
     return title, f"{summary or 'New order of visits'} {period}"
 
 
-def build_alert(changes: Sequence[PlanChange]) -> NotificationContent:
+def build_notification(changes: Sequence[PlanChange]) -> NotificationContent:
     title, body = describe_changes(changes)
     return NotificationContent(
         NotificationKind.ASSIGNMENT, ReferenceType.BEAT_PLAN, changes[0].plan.id, title, body
     )
 
 
-def alert_plan_changes(context: OutboxContext, changes: Sequence[PlanChange]) -> None:
-    """Send each assignee one alert, which refers to their earliest changed plan."""
+def notify_of_plan_changes(context: OutboxContext, changes: Sequence[PlanChange]) -> None:
+    """Send each assignee one notification, which refers to their earliest changed plan."""
     changes_by_assignee_id: defaultdict[UUID, list[PlanChange]] = defaultdict(list)
     for change in sorted(changes, key=lambda change: change.plan.date):
         changes_by_assignee_id[change.plan.assignee_id].append(change)
-    alerts = {
-        assignee_id: build_alert(assignee_changes)
+    notifications = {
+        assignee_id: build_notification(assignee_changes)
         for assignee_id, assignee_changes in changes_by_assignee_id.items()
     }
-    create_personal_notifications(context.write, alerts, actor_id=context.actor.id)
+    create_personal_notifications(context.write, notifications, actor_id=context.actor.id)
     signal_module(context.actor.organisation_id, Module.BEAT_PLANS)

@@ -16,7 +16,7 @@ from aislemark.tickets.models import Ticket, TicketPriority
 from aislemark.users.models import User
 
 
-def send_alert(
+def send_notification(
     write: Write,
     ticket: Ticket,
     title: str,
@@ -48,8 +48,8 @@ def send_alert(
     )
 
 
-def alert_new_ticket(context: OutboxContext, ticket: Ticket) -> None:
-    send_alert(
+def notify_of_new_ticket(context: OutboxContext, ticket: Ticket) -> None:
+    send_notification(
         context.write,
         ticket,
         f"New {ticket.priority}-priority ticket #{ticket.number}",
@@ -59,10 +59,10 @@ def alert_new_ticket(context: OutboxContext, ticket: Ticket) -> None:
     )
 
 
-def alert_change(
+def notify_of_change(
     context: OutboxContext, ticket: Ticket, verb: str, text: str | None = None
 ) -> None:
-    send_alert(
+    send_notification(
         context.write,
         ticket,
         f"{context.actor.name} {verb} ticket #{ticket.number}",
@@ -72,11 +72,11 @@ def alert_change(
     )
 
 
-def alert_assignment(
+def notify_of_assignment(
     context: OutboxContext, ticket: Ticket, assignee: User | None, previous_assignee_id: UUID | None
 ) -> None:
     outcome = f"assigned to {assignee.name}" if assignee else "unassigned"
-    send_alert(
+    send_notification(
         context.write,
         ticket,
         f"Ticket #{ticket.number} is now {outcome}",
@@ -84,7 +84,7 @@ def alert_assignment(
         user_ids={ticket.raised_by, previous_assignee_id} - {ticket.assignee_id},
     )
     if assignee:
-        send_alert(
+        send_notification(
             context.write,
             ticket,
             f"Ticket #{ticket.number} is assigned to you",
@@ -94,8 +94,8 @@ def alert_assignment(
         )
 
 
-def alert_overdue_ticket(write: Write, ticket: Ticket) -> None:
-    send_alert(
+def notify_of_overdue_ticket(write: Write, ticket: Ticket) -> None:
+    send_notification(
         write,
         ticket,
         f"Ticket #{ticket.number} is overdue",
