@@ -13,8 +13,9 @@ from tests.support.factories import UserFactory, commit_organisation
 
 
 def pytest_collection_finish():
-    # Excludes the imported modules and the collected tests from every later garbage collection.
+    # With the default settings, garbage collection takes about a tenth of the CPU time.
     gc.freeze()
+    gc.set_threshold(50_000)
 
 
 @pytest.fixture(scope="session")

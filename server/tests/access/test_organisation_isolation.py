@@ -1,3 +1,5 @@
+from operator import itemgetter
+
 import pytest
 from marshmallow import fields
 
@@ -50,6 +52,12 @@ def scenario():
 @pytest.fixture
 def foreign_scenario():
     return create_foreign_scenario(**ADMIN)
+
+
+def pull_sorted_records(client):
+    """The order of the records within a page depends on the query plan."""
+    collections = client.pull_page()["records"]
+    return {name: sorted(records, key=itemgetter("id")) for name, records in collections.items()}
 
 
 @pytest.mark.parametrize("route", PATH_PARAMETER_BUILDERS)
@@ -133,12 +141,12 @@ def test_foreign_id_in_a_payload_does_not_reach_the_record(
 ):
     item = build_item(item_type, scenario)
     set_value(item, path, get_value(build_item(item_type, foreign_scenario), path))
-    expected_records = foreign_scenario.client.pull_page()["records"]
+    expected_records = pull_sorted_records(foreign_scenario.client)
 
     response = scenario.client.post("/outbox", json=item)
 
     assert response.status_code == STATUSES_BY_ID_FIELD.get((item_type, path), 404)
-    assert foreign_scenario.client.pull_page()["records"] == expected_records
+    assert pull_sorted_records(foreign_scenario.client) == expected_records
 
 
 def test_ticket_does_not_expose_the_foreign_audit_that_it_references(scenario, foreign_scenario):

@@ -107,7 +107,7 @@ def test_unknown_photo_saves_no_ticket(client):
 
 
 def test_event_keeps_device_time_and_corrects_it_by_the_clock_skew(client, time_machine):
-    time_machine.move_to("2026-03-11T12:00Z", tick=False)
+    time_machine.move_to(get_current_time(), tick=False)
     current_time = get_current_time()
     sent_at = current_time + timedelta(days=3)
     device_at = sent_at - timedelta(hours=5)
