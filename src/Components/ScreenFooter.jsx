@@ -15,8 +15,8 @@ const FooterButton = ({ style, ...buttonProps }) => (
     />
 );
 
-/** `primary` and `secondary` are `Button` props. `hint` says why an action is disabled. */
-const ScreenFooter = ({ primary, secondary, hint }) => (
+/** `primary`, `secondary` and the `link` above them are `Button` props. `hint` says why an action is disabled. */
+const ScreenFooter = ({ primary, secondary, link, hint }) => (
     <View style={styles.footer}>
         {Boolean(hint) && (
             <Text
@@ -26,6 +26,7 @@ const ScreenFooter = ({ primary, secondary, hint }) => (
                 {hint}
             </Text>
         )}
+        {link && <FooterButton variant="text" style={styles.link} {...link} />}
         <View style={styles.buttons}>
             {secondary && (
                 <FooterButton
@@ -48,6 +49,7 @@ const styles = StyleSheet.create({
         borderTopColor: palette.divider,
     },
     hint: { ...textStyles.caption, textAlign: "center" },
+    link: { marginTop: -space.md, marginBottom: -space.sm },
     // Buttons whose labels do not fit side by side are stacked.
     buttons: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
     button: { maxWidth: "100%", paddingHorizontal: space.sm },

@@ -68,17 +68,34 @@ it("opens and highlights the first incomplete question when Submit is blocked", 
     expect(listServerAudits(phone)).toEqual([]);
 });
 
-it("offers Submit on an earlier page once its last error is corrected", async () => {
-    const phone = await renderAuditRun({ templates: [twoPageTemplate] });
-    await answerQuestion(1, "Yes");
-    await pressButton("Next: Checkout");
-    await answerQuestion(3, "Yes");
-    await pressButton("Submit");
+describe("after the last error is corrected on an earlier page", () => {
+    const correctLastError = async () => {
+        const phone = await renderAuditRun({ templates: [twoPageTemplate] });
+        await answerQuestion(1, "Yes");
+        await pressButton("Next: Checkout");
+        await answerQuestion(3, "Yes");
+        await pressButton("Submit");
+        await answerQuestion(2, "Yes");
+        return phone;
+    };
 
-    await answerQuestion(2, "Yes");
-    await pressButton("Submit");
+    it("does not replace Next with Submit", async () => {
+        await correctLastError();
 
-    expect(listServerAudits(phone)).toHaveLength(1);
+        expect(
+            screen.getByRole("button", { name: "Next: Checkout" }),
+        ).toBeEnabled();
+        expect(screen.queryByRole("button", { name: "Submit" })).toBeNull();
+    });
+
+    it("links to the page that has Submit", async () => {
+        const phone = await correctLastError();
+
+        await pressButton(/Go to the last page/);
+        await pressButton("Submit");
+
+        expect(listServerAudits(phone)).toHaveLength(1);
+    });
 });
 
 it("hides the score bar and offers Done while the keyboard is open", async () => {

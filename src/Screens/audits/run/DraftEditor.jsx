@@ -64,7 +64,7 @@ const DraftEditor = ({ editor, records, correction }) => {
             pages={pages}
             pageIndex={pageIndex}
             submitLabel={isFixDraft(initialDraft) ? "Resubmit" : "Submit"}
-            canSubmitEarly={areErrorsCorrected}
+            showsLastPageLink={areErrorsCorrected}
             onOpenPage={openPage}
             onSubmit={submitAudit}
         />

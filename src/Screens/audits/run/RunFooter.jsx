@@ -8,12 +8,12 @@ const MAX_PAGE_NAME_LENGTH = 24;
 const formatNextLabel = ({ name }) =>
     name.length > MAX_PAGE_NAME_LENGTH ? "Next page" : `Next: ${name}`;
 
-/** With `canSubmitEarly`, every page offers Submit, so a corrected answer needs no paging to the end. */
+/** `showsLastPageLink` adds a link to the last page, the only one whose primary button submits. */
 const RunFooter = ({
     pages,
     pageIndex,
     submitLabel,
-    canSubmitEarly,
+    showsLastPageLink,
     onOpenPage,
     onSubmit,
 }) => {
@@ -27,20 +27,29 @@ const RunFooter = ({
         );
     }
     const nextPage = pages[pageIndex + 1];
-    const primary =
-        nextPage && !canSubmitEarly
-            ? {
-                  label: formatNextLabel(nextPage),
-                  trailingIcon: "arrow-right",
-                  onPress: () => onOpenPage(pageIndex + 1),
-              }
-            : { label: submitLabel, onPress: onSubmit };
-    const back = {
+    const primaryButton = nextPage
+        ? {
+              label: formatNextLabel(nextPage),
+              trailingIcon: "arrow-right",
+              onPress: () => onOpenPage(pageIndex + 1),
+          }
+        : { label: submitLabel, onPress: onSubmit };
+    const backButton = {
         label: "Back",
         style: styles.back,
         onPress: () => onOpenPage(pageIndex - 1),
     };
-    return <ScreenFooter secondary={pageIndex > 0 && back} primary={primary} />;
+    const lastPageLink = {
+        label: "All complete. Go to the last page",
+        onPress: () => onOpenPage(pages.length - 1),
+    };
+    return (
+        <ScreenFooter
+            link={showsLastPageLink && nextPage && lastPageLink}
+            secondary={pageIndex > 0 && backButton}
+            primary={primaryButton}
+        />
+    );
 };
 
 const styles = StyleSheet.create({
