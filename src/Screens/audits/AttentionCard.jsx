@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
 import RowGroup from "../../Components/RowGroup";
+import { sortBy } from "../../Domain/arrays";
 import { isRejectedAnswer } from "../../Domain/audits/draft";
 import { isPendingEntry } from "../../Domain/audits/listEntries";
 import { formatCount, formatNumber, joinDetails } from "../../Domain/text";
@@ -35,18 +36,22 @@ const describeEntry = ({ audit, syncState, progress }) => {
 /** Home's list of the audits that wait for their auditor. */
 const AttentionCard = () => {
     const navigation = useNavigation();
-    const entries = useOwnAuditEntries().data?.filter(isPendingEntry) ?? [];
+    const { data: ownEntries = [] } = useOwnAuditEntries();
+    // Drafts sort last, so that `MAX_ROW_COUNT` hides them before a rejected or unsent audit.
+    const entries = sortBy(ownEntries.filter(isPendingEntry), entry =>
+        entry.audit ? 0 : 1,
+    );
     if (entries.length === 0) {
         return null;
     }
-    const viewAll = {
+    const seeAllAction = {
         label: `See all ${formatNumber(entries.length)}`,
         onPress: () => navigation.navigate("Audits", { filter: "pending" }),
     };
     return (
         <Card
             title="Needs your attention"
-            action={entries.length > MAX_ROW_COUNT && viewAll}
+            action={entries.length > MAX_ROW_COUNT && seeAllAction}
         >
             <RowGroup>
                 {entries.slice(0, MAX_ROW_COUNT).map(entry => (

@@ -3,6 +3,7 @@ import { hasModule } from "../../Domain/access";
 import AttentionCard from "../audits/AttentionCard";
 import ReviewQueueSection from "../review/queue/ReviewQueueSection";
 import MyTicketsSection from "../tickets/MyTicketsSection";
+import OtherVisitsCard from "../visits/OtherVisitsCard";
 import TodayVisitsCard from "../visits/TodayVisitsCard";
 import InaccessibleDraftNotices from "./InaccessibleDraftNotices";
 import WorkTilesCard from "./WorkTilesCard";
@@ -18,6 +19,18 @@ const HOME_SECTIONS = [
     {
         key: "todayVisits",
         Section: TodayVisitsCard,
+        modules: ["visits"],
+        leadingRoles: ["auditor"],
+    },
+    {
+        key: "attention",
+        Section: AttentionCard,
+        modules: ["audits"],
+        leadingRoles: ["auditor"],
+    },
+    {
+        key: "otherVisits",
+        Section: OtherVisitsCard,
         modules: ["visits"],
         leadingRoles: ["auditor"],
     },
@@ -51,7 +64,6 @@ const HOME_SECTIONS = [
         leadingRoles: ["manager", "admin"],
     },
     { key: "workTiles", Section: WorkTilesCard },
-    { key: "attention", Section: AttentionCard, modules: ["audits"] },
     { key: "inaccessibleDrafts", Section: InaccessibleDraftNotices },
 ];
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, Text } from "react-native";
+import { Text } from "react-native";
 import Button from "../../Components/Button";
 import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
@@ -7,25 +7,18 @@ import ProgressHeading from "../../Components/ProgressHeading";
 import RowGroup from "../../Components/RowGroup";
 import ErrorState from "../../Components/states/ErrorState";
 import Skeleton from "../../Components/states/Skeleton";
-import { space, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { sortBy } from "../../Domain/arrays";
 import { formatRelativeDate } from "../../Domain/dates";
 import { formatCount, joinDetails } from "../../Domain/text";
 import { formatStoreDistance } from "../../Domain/visits/distanceDisplay";
-import {
-    findNextVisit,
-    isVisitUnfinished,
-} from "../../Domain/visits/visitDetails";
+import { findNextVisit } from "../../Domain/visits/visitDetails";
 import { isVisitToday, isVisitUpcoming } from "../../Domain/visits/visitStatus";
 import { useOwnVisits } from "../../Queries/visits";
 import { useCurrentTime } from "../common/useCurrentTime";
 import { useCurrentPosition } from "./useCurrentPosition";
 import { useOpenVisit } from "./useOpenVisit";
 import { useVisitAction } from "./useVisitAction";
-import VisitRow from "./VisitRow";
-
-// A plan has up to 100 visits, and Home's other cards must stay within reach.
-const MAX_ROW_COUNT = 5;
 
 const DayProgress = ({ visits, onViewPlan }) => {
     const auditedCount = visits.filter(
@@ -47,7 +40,8 @@ const DayProgress = ({ visits, onViewPlan }) => {
     );
 };
 
-const NextStop = ({ visit, now, position }) => {
+const NextStop = ({ visit, now }) => {
+    const position = useCurrentPosition();
     const openVisit = useOpenVisit();
     const { step, button, hint } = useVisitAction(visit, now);
     const distance = formatStoreDistance(position, visit.store);
@@ -74,40 +68,16 @@ const NextStop = ({ visit, now, position }) => {
 
 const DayVisits = ({ visits, now }) => {
     const navigation = useNavigation();
-    const openVisit = useOpenVisit();
-    const position = useCurrentPosition();
-    const openPlan = () => navigation.navigate("Plan", { date: undefined });
-
     const nextVisit = findNextVisit(visits, now);
-    const otherVisits = sortBy(
-        visits.filter(visit => visit !== nextVisit),
-        visit => (isVisitUnfinished(visit, now) ? 0 : 1),
-    );
-    const hiddenCount = otherVisits.length - MAX_ROW_COUNT;
-
     return (
         <RowGroup>
-            <DayProgress visits={visits} onViewPlan={openPlan} />
-            {nextVisit && (
-                <NextStop visit={nextVisit} now={now} position={position} />
-            )}
-            {otherVisits.slice(0, MAX_ROW_COUNT).map(visit => (
-                <VisitRow
-                    key={visit.id}
-                    visit={visit}
-                    now={now}
-                    position={position}
-                    onPress={() => openVisit(visit)}
-                />
-            ))}
-            {hiddenCount > 0 && (
-                <Button
-                    variant="text"
-                    label={formatCount(hiddenCount, "more visit")}
-                    onPress={openPlan}
-                    style={styles.moreButton}
-                />
-            )}
+            <DayProgress
+                visits={visits}
+                onViewPlan={() =>
+                    navigation.navigate("Plan", { date: undefined })
+                }
+            />
+            {nextVisit && <NextStop visit={nextVisit} now={now} />}
         </RowGroup>
     );
 };
@@ -160,9 +130,5 @@ const TodayVisitsCard = () => {
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    moreButton: { marginVertical: -space.md },
-});
 
 export default TodayVisitsCard;
