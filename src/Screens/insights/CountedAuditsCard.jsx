@@ -65,7 +65,7 @@ const CountedAuditsCard = ({ scores, scope }) => {
                     ),
                 )}
                 <Text style={textStyles.caption}>
-                    {`The period is ${formatDateRange(scope)}, in your organisation's time zone. Late tickets and the backlog are as of now. Ticket figures cover every questionnaire.`}
+                    {`The period is ${formatDateRange(scope)}, in your organisation's time zone. Overdue tickets and the backlog are as of now. Ticket figures cover every questionnaire.`}
                 </Text>
             </RowGroup>
         </Card>

@@ -53,7 +53,7 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
                     })}
                 />
                 <MetricTile
-                    label="Late tickets"
+                    label="Overdue tickets"
                     value={formatNumber(ticketBacklog.overdueCount)}
                     tone={
                         ticketBacklog.overdueCount > 0 ? "warning" : "neutral"
