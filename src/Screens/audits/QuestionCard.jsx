@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { Text } from "react-native";
 import Badge from "../../Components/Badge";
 import Button from "../../Components/Button";
@@ -20,7 +20,7 @@ import RepeatFindingNotice from "./RepeatFindingNotice";
 /**
  * Edits the answer to `question`, from `listQuestions`. `onChange(questionId, getValues)` merges
  * `getValues(currentAnswer)` into it. The card keeps state, so in a recycling list it needs a `key`.
- * `onPhotoImport` is called as an import begins, and returns the function to call as it ends.
+ * `onPhotoImportStart` is the `onImportStart` of `usePhotoPicker`.
  * `onAddPhoto` replaces the photo picker.
  */
 const QuestionCard = ({
@@ -30,7 +30,7 @@ const QuestionCard = ({
     error,
     previousAudit,
     photoOwner,
-    onPhotoImport,
+    onPhotoImportStart,
     onAddPhoto,
     onCommentFocus,
     actions,
@@ -39,15 +39,12 @@ const QuestionCard = ({
     const picker = usePhotoPicker({
         owner: photoOwner,
         limit: question.maxPhotos - answer.photoIds.length,
+        onImportStart: onPhotoImportStart,
         onPhotoAdded: photoId =>
             onChange(question.id, ({ photoIds }) => ({
                 photoIds: [...photoIds, photoId],
             })),
     });
-    useEffect(
-        () => (picker.isAdding ? onPhotoImport?.() : undefined),
-        [picker.isAdding, onPhotoImport],
-    );
 
     const openPicker = onAddPhoto ?? picker.openPicker;
     const removePhoto = photoId =>

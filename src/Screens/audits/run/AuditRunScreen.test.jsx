@@ -159,6 +159,23 @@ it("does not submit while a photo is being imported", async () => {
     expect(listServerAudits(phone)).toEqual([]);
 });
 
+it("does not submit while a photo on an earlier page is being imported", async () => {
+    const phone = await renderAuditRun({ templates: [twoPageTemplate] });
+    jest.spyOn(phone.services.imageResizer, "resizeImage").mockReturnValue(
+        new Promise(() => {}),
+    );
+    await answerQuestion(1, "Yes");
+    await answerQuestion(2, "Yes");
+    await addPhoto(1);
+    await pressButton("Next: Checkout");
+    await answerQuestion(3, "Yes");
+
+    await pressButton("Submit");
+
+    expect(screen.getByText(/A photo is still being saved/)).toBeOnTheScreen();
+    expect(listServerAudits(phone)).toEqual([]);
+});
+
 it("adds gallery photos up to the question's limit", async () => {
     const phone = await renderAuditRun();
     phone.services.imagePicker.setNextResult({ photoCount: 5 });

@@ -27,7 +27,7 @@ const DraftQuestionCard = ({
             error={showsErrors && validateAnswer(question, answer, photoErrors)}
             previousAudit={previousAudit}
             photoOwner={{ collection: "audits", id: draft.id }}
-            onPhotoImport={beginPhotoImport}
+            onPhotoImportStart={beginPhotoImport}
             onCommentFocus={onCommentFocus}
             actions={
                 answer.value === "no" && (

@@ -25,16 +25,22 @@ const SOURCES = [
 
 /**
  * Adds up to `limit` photos to `owner`, a `{ collection, id }`, awaiting `onPhotoAdded(photoId)` for
- * each. Returns `openPicker`, `isAdding`, and the `sheet` element for the caller to render.
+ * each. `onImportStart()` returns a function that is called when the import ends, even after an unmount.
+ * Returns `openPicker`, `isAdding`, and the `sheet` element for the caller to render.
  */
-export const usePhotoPicker = ({ owner, limit, onPhotoAdded }) => {
+export const usePhotoPicker = ({
+    owner,
+    limit,
+    onImportStart,
+    onPhotoAdded,
+}) => {
     const { permissions } = useServices();
     const capturePhotos = useCapturePhotos();
     const requestConfirmation = useConfirm();
     const [isOpen, setIsOpen] = useState(false);
     const [isAdding, setIsAdding] = useState(false);
 
-    const explainDenial = async ({ deniedTitle, deniedMessage }) => {
+    const showPermissionPrompt = async ({ deniedTitle, deniedMessage }) => {
         const request = {
             title: deniedTitle,
             message: deniedMessage,
@@ -47,6 +53,7 @@ export const usePhotoPicker = ({ owner, limit, onPhotoAdded }) => {
     };
 
     const addPhotos = async option => {
+        const endImport = onImportStart?.();
         setIsAdding(true);
         try {
             await capturePhotos({
@@ -59,9 +66,10 @@ export const usePhotoPicker = ({ owner, limit, onPhotoAdded }) => {
             if (error.code !== "permission") {
                 throw error;
             }
-            await explainDenial(option);
+            await showPermissionPrompt(option);
         } finally {
             setIsAdding(false);
+            endImport?.();
         }
     };
 
