@@ -21,6 +21,29 @@ const PlanFormScreen = ({ route }) => {
             </Screen>
         );
     }
+    const renderForm = edit => {
+        if (edit.isNew) {
+            return (
+                <NewPlanForm
+                    edit={edit}
+                    view={viewQuery.data}
+                    defaults={defaults}
+                />
+            );
+        }
+        // `edit` keeps its record when a pull removes the plan, but `planQuery.data` becomes null.
+        return planQuery.data ? (
+            <EditPlanForm
+                edit={edit}
+                view={viewQuery.data}
+                plan={planQuery.data}
+            />
+        ) : (
+            <Screen title={title}>
+                <QueryView query={planQuery} />
+            </Screen>
+        );
+    };
     return (
         <RecordEditor
             title={title}
@@ -28,21 +51,7 @@ const PlanFormScreen = ({ route }) => {
             collection="beatPlans"
             recordId={planId}
         >
-            {edit =>
-                edit.isNew ? (
-                    <NewPlanForm
-                        edit={edit}
-                        view={viewQuery.data}
-                        defaults={defaults}
-                    />
-                ) : (
-                    <EditPlanForm
-                        edit={edit}
-                        view={viewQuery.data}
-                        plan={planQuery.data}
-                    />
-                )
-            }
+            {renderForm}
         </RecordEditor>
     );
 };

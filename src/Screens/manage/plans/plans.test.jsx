@@ -4,6 +4,7 @@ import {
     pressButton,
     pressElement,
     renderSignedInApp,
+    resumeApp,
     setConnected,
 } from "../../../../dev/testing/renderApp";
 import { sortBy } from "../../../Domain/arrays";
@@ -129,6 +130,23 @@ describe("editing a plan", () => {
         expect(
             listServerVisits(phone, auditor).map(visit => visit.templateId),
         ).toEqual(records.templates.map(({ id }) => id));
+    });
+
+    it("says that the plan is unavailable when a pull removes it", async () => {
+        const { phone, records } = await openPlanDay(["planned"]);
+        await openEditForm();
+        phone.server.database.writeChanges({
+            removedIds: {
+                beatPlans: [records.beatPlans[0].id],
+                visits: [records.visits[0].id],
+            },
+        });
+
+        await resumeApp(phone);
+
+        expect(
+            screen.getByRole("heading", { name: "No longer available" }),
+        ).toBeVisible();
     });
 
     it("keeps the input when another manager edited first", async () => {
