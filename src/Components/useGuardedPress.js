@@ -3,7 +3,7 @@ import { useShowError } from "./overlays/SnackbarProvider";
 
 /**
  * Returns `[handlePress, isPending]`. While the promise of `onPress` is pending, further presses are
- * ignored; a rejection is shown in the snackbar.
+ * ignored; an error is shown in the snackbar.
  */
 export const useGuardedPress = onPress => {
     const showError = useShowError();
@@ -15,15 +15,19 @@ export const useGuardedPress = onPress => {
         if (isPendingRef.current) {
             return;
         }
-        const result = onPress();
-        if (typeof result?.then !== "function") {
-            return;
+        try {
+            const result = onPress();
+            if (typeof result?.then === "function") {
+                isPendingRef.current = true;
+                setIsPending(true);
+                await result;
+            }
+        } catch (error) {
+            showError(error);
+        } finally {
+            isPendingRef.current = false;
+            setIsPending(false);
         }
-        isPendingRef.current = true;
-        setIsPending(true);
-        await result.catch(showError);
-        isPendingRef.current = false;
-        setIsPending(false);
     };
 
     return [handlePress, isPending];

@@ -5,9 +5,13 @@ import { useShowError } from "./SnackbarProvider";
 /** A menu of `actions`, each `{ icon, label, description?, tone?, onPress }`. */
 const ActionSheet = ({ title, actions, onClose }) => {
     const showError = useShowError();
-    const runAction = action => {
+    const runAction = async action => {
         onClose();
-        Promise.resolve(action.onPress()).catch(showError);
+        try {
+            await action.onPress();
+        } catch (error) {
+            showError(error);
+        }
     };
     return (
         <BottomSheet title={title} onClose={onClose}>
