@@ -72,10 +72,12 @@ def build_search_condition(organisation_id: UUID, word: str) -> Condition:
     store_matches = or_(
         Store.name.icontains(word, autoescape=True), Store.code.icontains(word, autoescape=True)
     )
-    auditor_matches = User.name.icontains(word, autoescape=True)
-    return or_(
-        Audit.store_id.in_(select_ids(Store, organisation_id, store_matches)),
-        Audit.auditor_id.in_(select_ids(User, organisation_id, auditor_matches)),
+    store_ids = select_ids(Store, organisation_id, store_matches)
+    auditor_ids = select_ids(User, organisation_id, User.name.icontains(word, autoescape=True))
+    return and_(
+        # Evaluated once, so that a word without a match does not scan every audit.
+        or_(store_ids.exists(), auditor_ids.exists()),
+        or_(Audit.store_id.in_(store_ids), Audit.auditor_id.in_(auditor_ids)),
     )
 
 
