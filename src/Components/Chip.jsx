@@ -27,7 +27,11 @@ const Chip = ({
         >
             <View style={[styles.chip, isSelected && styles.selected]}>
                 {icon && <Icon name={icon} size={16} color={color} />}
-                <Text numberOfLines={1} style={[styles.label, { color }]}>
+                <Text
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.5}
+                    style={[styles.label, { color }]}
+                >
                     {label}
                 </Text>
                 {trailingIcon && (

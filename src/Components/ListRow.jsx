@@ -7,7 +7,7 @@ import { useIsLargeText } from "./useIsLargeText";
 
 /**
  * A row in a card: `icon` or `leading`, the texts, `trailing` (a badge or a figure), then `accessory`
- * (an icon) or a chevron. With large text, `icon` is omitted and `leading` and `trailing` are stacked.
+ * (an icon) or a chevron. With large text, `leading` and `trailing` stack, and decoration is omitted.
  */
 const ListRow = ({
     icon,
@@ -55,7 +55,7 @@ const ListRow = ({
                 <View style={styles.trailing}>{trailing}</View>
             )}
             {accessory}
-            {hasChevron && (
+            {hasChevron && !isLargeText && (
                 <Icon name="chevron-right" color={palette.outlineStrong} />
             )}
         </Container>

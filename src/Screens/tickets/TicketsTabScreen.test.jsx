@@ -94,3 +94,15 @@ it("lists the unassigned tickets from a resolver's Home while offline", async ()
 
     expect(listShownNumbers()).toEqual([1, 2, 5]);
 });
+
+it("lists only a resolver's own overdue tickets from the Overdue tile", async () => {
+    const dueAt = "2020-01-01T00:00:00Z";
+    await renderTicketApp(resolver, [
+        buildStoreTicket({ number: 1, dueAt, assigneeId: resolver.id }),
+        buildStoreTicket({ number: 2, dueAt }),
+    ]);
+
+    await pressButton("Overdue: 1");
+
+    expect(listShownNumbers()).toEqual([1]);
+});

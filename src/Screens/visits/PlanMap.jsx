@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Notice from "../../Components/Notice";
 import ScreenScroll from "../../Components/ScreenScroll";
 import EmptyState from "../../Components/states/EmptyState";
@@ -39,12 +39,14 @@ const PlanMap = ({ visits, now, onShowList }) => {
     return (
         <View style={styles.container}>
             {loadState === "failed" && (
-                <Notice
-                    tone="warning"
-                    title="Couldn't load the map"
-                    message="The list works without signal."
-                    action={{ label: "Retry", onPress: reloadMap }}
-                />
+                <ScrollView style={styles.notice}>
+                    <Notice
+                        tone="warning"
+                        title="Couldn't load the map"
+                        message="The list works without signal."
+                        action={{ label: "Retry", onPress: reloadMap }}
+                    />
+                </ScrollView>
             )}
             <View style={styles.map}>
                 <StoreMap
@@ -63,6 +65,7 @@ const PlanMap = ({ visits, now, onShowList }) => {
 
 const styles = StyleSheet.create({
     container: { flex: 1, gap: space.md },
+    notice: { flexGrow: 0 },
     map: {
         flex: 1,
         overflow: "hidden",

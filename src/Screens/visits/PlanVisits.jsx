@@ -4,7 +4,7 @@ import Card from "../../Components/Card";
 import ChipGroup from "../../Components/ChipGroup";
 import RecordList from "../../Components/RecordList";
 import Row from "../../Components/Row";
-import { space, textStyles } from "../../Config/theme";
+import { MAX_BAR_FONT_SCALE, space, textStyles } from "../../Config/theme";
 import { formatCount } from "../../Domain/text";
 import { useRequestSync } from "../../Queries/sync";
 import PlanMap from "./PlanMap";
@@ -32,6 +32,7 @@ const PlanVisits = ({ visits, now, emptyState }) => {
                     <Text
                         role="heading"
                         aria-level={2}
+                        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                         style={textStyles.heading}
                     >
                         {formatCount(visits.length, "visit")}
