@@ -9,7 +9,7 @@ from aislemark.errors import ApiError
 from aislemark.limits import MAX_IMPORT_BYTES
 from aislemark.schemas import normalise_email
 from aislemark.store_import.cells import STORE_FIELDS
-from aislemark.store_import.csv_reader import SELECTABLE_ENCODINGS
+from aislemark.store_import.csv_reader import FALLBACK_ENCODING, SELECTABLE_ENCODINGS
 from aislemark.store_import.headers import ColumnMapping
 from aislemark.store_import.parsing import parse_rows, read_table, resolve_mapping
 from aislemark.store_import.rejections import RejectionCause
@@ -103,7 +103,12 @@ def print_preview(plan: ImportPlan) -> None:
     help="Override a field's column. Repeat a field to join columns; omit HEADER to skip it.",
 )
 @click.option("--dry-run", is_flag=True, help="Stop after the preview.")
-@click.option("--yes", "is_confirmed", is_flag=True, help="Import without a confirmation prompt.")
+@click.option(
+    "--yes",
+    "is_confirmed",
+    is_flag=True,
+    help="Import without a prompt. A CSV file that is neither UTF-8 nor UTF-16 needs --encoding.",
+)
 @with_appcontext
 def import_stores_command(
     file: BinaryIO,
@@ -120,6 +125,12 @@ def import_stores_command(
         table = read_table(file.read(MAX_IMPORT_BYTES + 1), sheet_name, encoding)
     except ApiError as error:
         raise click.ClickException(error.message) from error
+    if is_confirmed and not dry_run and encoding is None and table.encoding == FALLBACK_ENCODING:
+        raise click.ClickException(
+            "The file is neither valid UTF-8 nor UTF-16, so its encoding is ambiguous. Nothing was "
+            f"imported. Pass --encoding (Western European Excel writes {FALLBACK_ENCODING}), "
+            "or omit --yes to check the text in the preview."
+        )
     mapping = resolve_mapping(table, parse_column_options(table, column_options))
     print_mapping(table, mapping)
     if not mapping["code"]:

@@ -17,8 +17,10 @@ from aislemark.store_import.table import (
     score_header,
 )
 
+# Nearly every byte sequence is valid in it, so a match does not identify the file's encoding.
+FALLBACK_ENCODING = "cp1252"
 # Unrestricted, the library reads most short Windows-1252 files as another code page.
-DETECTED_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+DETECTED_ENCODINGS = ["utf_8", "utf_16", FALLBACK_ENCODING]
 # Covers every Windows code page, in which Excel saves a CSV file by default.
 SELECTABLE_ENCODINGS = [
     *DETECTED_ENCODINGS,

@@ -6,6 +6,7 @@ from tests.support.store_imports import build_csv, read_stores
 
 CONTENT = build_csv("Code,Lat,Lng", "A1,9.9,78.1")
 UNKNOWN_HEADER_CONTENT = CONTENT.replace(b"Code", b"SAP key")
+CYRILLIC_TEXT = "Code,Name,Lat,Lng\nA1,Мир,9.9,78.1"
 
 
 @pytest.fixture
@@ -44,9 +45,39 @@ def test_rejected_row_is_printed_and_fails_the_command(run_command):
     [([], "cp1252 gives ['Ìèð']"), (["--encoding", "cp1251"], "cp1251 gives ['Мир']")],
 )
 def test_preview_prints_the_encoding_with_a_sample(run_command, options, expected_text):
-    content = "Code,Name,Lat,Lng\nA1,Мир,9.9,78.1".encode("cp1251")
+    content = CYRILLIC_TEXT.encode("cp1251")
 
     assert expected_text in run_command(content, "--dry-run", *options).stderr
+
+
+def test_yes_option_refuses_an_ambiguous_encoding(run_command, organisation_id):
+    result = run_command(CYRILLIC_TEXT.encode("cp1251"), "--yes")
+
+    assert result.exit_code == 1
+    assert "neither valid UTF-8 nor UTF-16" in result.stderr
+    assert "Pass --encoding" in result.stderr
+    assert read_stores(organisation_id, Store.id) == []
+
+
+@pytest.mark.parametrize(
+    ("encoding", "options"),
+    [("utf_8", []), ("utf_8_sig", []), ("utf_16", []), ("cp1251", ["--encoding", "cp1251"])],
+)
+def test_yes_option_imports_a_known_encoding(run_command, organisation_id, encoding, options):
+    run_command(CYRILLIC_TEXT.encode(encoding), "--yes", *options)
+
+    assert read_stores(organisation_id, Store.name) == [("Мир",)]
+
+
+@pytest.mark.parametrize(
+    ("options", "answer"), [([], "y"), (["--yes", "--encoding", "cp1252"], None)]
+)
+def test_cp1252_is_imported_when_confirmed_or_explicit(
+    run_command, organisation_id, options, answer
+):
+    run_command("Code,Name,Lat,Lng\nA1,Café,9.9,78.1".encode("cp1252"), *options, answer=answer)
+
+    assert read_stores(organisation_id, Store.name) == [("Café",)]
 
 
 def test_column_option_maps_an_unknown_header(run_command, organisation_id):
