@@ -1,3 +1,4 @@
+import { v4 as createUuid } from "uuid";
 import { fetchAuditHistory } from "../../src/Api/auditHistory";
 import { fetchAudit } from "../../src/Api/audits";
 import { fetchStoreHistories } from "../../src/Api/storeHistory";
@@ -11,6 +12,7 @@ import {
     sendItem,
     submitAudit,
 } from "../support/contractScenario";
+import { pullRecords } from "../support/pullRecords";
 
 describe.each(BACKEND_NAMES)("on %s", backendName => {
     let scenario;
@@ -93,6 +95,54 @@ describe.each(BACKEND_NAMES)("on %s", backendName => {
                 answers: payload.answers.slice(1),
             }),
         ).rejects.toMatchObject({ status: 422, code: "invalid_answers" });
+    });
+
+    it("refuses an audit whose template is of another family than its visit's", async () => {
+        const { records } = await sendItem(
+            clients.manager,
+            "template",
+            "create",
+            {
+                name: "Night closing",
+                categories: scenario.template.categories,
+                published: true,
+            },
+        );
+        const { payload } = await prepareAuditItem(scenario);
+
+        await expect(
+            sendItem(clients.auditor, "audit", "create", {
+                ...payload,
+                templateId: records.templates[0].id,
+            }),
+        ).rejects.toMatchObject({ status: 404, code: "not_found" });
+    });
+
+    it("accepts an audit with a later version of its visit's template", async () => {
+        const { id, name, categories } = scenario.template;
+        const templateId = createUuid();
+        const { templates } = await pullRecords(clients.manager);
+        await sendItem(
+            clients.manager,
+            "template",
+            "update",
+            {
+                templateId,
+                name,
+                categories,
+                published: true,
+                baseUpdatedAt: templates[0].updatedAt,
+            },
+            id,
+        );
+        const { payload } = await prepareAuditItem(scenario);
+
+        const { records } = await sendItem(clients.auditor, "audit", "create", {
+            ...payload,
+            templateId,
+        });
+
+        expect(records.audits).toMatchObject([{ templateVersion: 2 }]);
     });
 
     it("refuses a second audit of a visit", async () => {

@@ -17,7 +17,8 @@ const checkSubmission = ({ item: { payload }, user, database }) => {
     assertAccepted(visit.assigneeId === user.id, 403, "forbidden");
     assertAccepted(database.getRecords("audits").every(audit => audit.visitId !== visit.id), 409, "visit_already_audited");
     assertAccepted(checkIn?.passed && checkIn.visitId === visit.id, 422, "check_in_required");
-    assertAccepted(template?.published, 404, "not_found");
+    const { familyId } = database.getRecord("templates", visit.templateId);
+    assertAccepted(template?.published && template.familyId === familyId, 404, "not_found");
     checkAnswers(listAnsweredQuestions(template, payload.answers), payload.answers);
 };
 
