@@ -49,6 +49,7 @@ TEMPLATE_PUBLISHED = ErrorType(409, "template_published")
 
 # Beat plans
 PLAN_VISIT_LIMIT = ErrorType(422, "plan_visit_limit")
+PLAN_REPEAT_LIMIT = ErrorType(422, "plan_repeat_limit")
 ASSIGNEE_CANNOT_VISIT = ErrorType(422, "assignee_cannot_visit")
 PLANNED_STORE_INACTIVE = ErrorType(422, "planned_store_inactive")
 PLANNED_TEMPLATE_UNAVAILABLE = ErrorType(422, "planned_template_unavailable")

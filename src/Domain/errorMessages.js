@@ -1,4 +1,4 @@
-import { MAX_PLAN_VISIT_COUNT } from "../Config/limits";
+import { MAX_PLAN_VISIT_COUNT, MAX_REPEAT_WEEK_COUNT } from "../Config/limits";
 
 const MESSAGES_BY_CODE = {
     // The phone and the connection
@@ -16,7 +16,8 @@ const MESSAGES_BY_CODE = {
 
     // Any request
     unauthenticated: "Your session has ended. Sign in again.",
-    forbidden: "Your role doesn't allow this. Ask an admin to check your access.",
+    forbidden:
+        "Your role doesn't allow this. Ask an admin to check your access.",
     not_found: "This record no longer exists.",
     already_exists: "This has already been saved.",
     edit_conflict: "Someone else changed this first. What you entered is kept.",
@@ -60,6 +61,7 @@ const MESSAGES_BY_CODE = {
 
     // Beat plans
     plan_visit_limit: `A plan holds at most ${MAX_PLAN_VISIT_COUNT} visits, and a day would have more.`,
+    plan_repeat_limit: `A plan repeats for at most ${MAX_REPEAT_WEEK_COUNT} weeks.`,
     assignee_cannot_visit:
         "This auditor has been deactivated or can no longer be given visits.",
     planned_store_inactive: "One of the stores has been deactivated.",

@@ -94,7 +94,7 @@ export const useOpenVisitCount = filters => {
     const canPlan = useHasModule("beat_plans");
     return useLocalQuery({
         queryKey: ["visits", "openCount", filters, canPlan],
-        collections: ["visits", "templates"],
+        collections: ["visits", "templates", "users"],
         read: view =>
             canPlan
                 ? findSelectableVisits(

@@ -1,8 +1,10 @@
+import { MAX_REPEAT_WEEK_COUNT } from "../../../src/Config/limits";
 import { groupBy, sortBy } from "../../../src/Domain/arrays";
 import { formatShortDate } from "../../../src/Domain/dates";
 import { applySelection, createPlans, updatePlan } from "../../../src/Domain/plans/planOperations";
 import { findBatchRefusal } from "../../../src/Domain/plans/planRefusals";
-import { createApiError } from "./createApiError";
+import { inferSchedule } from "../../../src/Domain/plans/planSchedule";
+import { assertAccepted, createApiError } from "./createApiError";
 import { checkEditConflict, markRecordEdited } from "./editConflicts";
 import { createNotifications } from "./notifications";
 
@@ -13,7 +15,11 @@ const checkBatch = (database, batch) => {
     }
 };
 
-const checkCreate = ({ item, database }) => checkBatch(database, createPlans(database, item.payload));
+const checkCreate = ({ item, database }) => {
+    const { weekCount } = inferSchedule([...item.payload.dates].sort());
+    assertAccepted(weekCount <= MAX_REPEAT_WEEK_COUNT, 422, "plan_repeat_limit");
+    checkBatch(database, createPlans(database, item.payload));
+};
 
 const checkUpdate = ({ item, user, database }) => {
     checkEditConflict({ item, user, database }, "beatPlans");

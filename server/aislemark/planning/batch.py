@@ -17,6 +17,7 @@ from aislemark.planning.references import VisitReferences, VisitRequest
 from aislemark.sync.conflicts import mark_record_edited
 from aislemark.templates.models import Template
 from aislemark.time_zones import calculate_day_bounds
+from aislemark.users.models import User
 from aislemark.visits.models import BeatPlan, Visit, VisitStatus
 
 # The assignee's ID and the date.
@@ -71,8 +72,11 @@ class PlanBatch:
     def _load_visits(self) -> None:
         plan_ids = [change.plan.id for change in self.changes.values()]
         statement = (
-            select(Visit, Template.family_id, exists().where(Audit.visit_id == Visit.id))
+            select(
+                Visit, Template.family_id, User.active, exists().where(Audit.visit_id == Visit.id)
+            )
             .join(Template, Template.id == Visit.template_id)
+            .join(User, User.id == Visit.assignee_id)
             .where(
                 Visit.organisation_id == self.context.actor.organisation_id,
                 Visit.beat_plan_id.in_(plan_ids),
@@ -81,11 +85,17 @@ class PlanBatch:
             .order_by(Visit.order)
         )
         now = self.context.write.time
-        for visit, family_id, has_audit in db.session.execute(statement):
+        for visit, family_id, is_assignee_active, has_audit in db.session.execute(statement):
             self.changes[visit.assignee_id, visit.date].visits.append(visit)
             self.visit_keys_by_id[visit.id] = (visit.store_id, family_id)
+            # A deactivated assignee cannot finish the visit.
+            is_in_progress = (
+                is_assignee_active
+                and visit.status == VisitStatus.CHECKED_IN
+                and now < visit.ends_at
+            )
             # A late audit leaves its visit missed, so the status alone does not show it.
-            if has_audit or (visit.status == VisitStatus.CHECKED_IN and now < visit.ends_at):
+            if has_audit or is_in_progress:
                 self.started_visit_ids.add(visit.id)
 
     def cancel_visits(self, visits: Iterable[Visit]) -> list[Visit]:

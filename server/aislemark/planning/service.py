@@ -1,19 +1,33 @@
 """Creates and edits beat plans, and cancels, reassigns or copies a selection of visits."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 
+from aislemark.errors import PLAN_REPEAT_LIMIT, ApiError
+from aislemark.limits import MAX_REPEAT_WEEK_COUNT
 from aislemark.outbox.handler import OutboxContext, Payload
 from aislemark.planning.batch import PlanBatch
 from aislemark.planning.notifications import notify_of_plan_changes
-from aislemark.planning.payloads import SelectionAction
+from aislemark.planning.payloads import MAX_REPEAT_DAY_COUNT, SelectionAction
 from aislemark.planning.references import VisitRequest
 from aislemark.records import load_records
 from aislemark.sync.conflicts import check_edit_conflict
 from aislemark.visits.models import BeatPlan, Visit
 
 
+def check_date_span(dates: list[date]) -> None:
+    first_date, last_date = min(dates), max(dates)
+    day_count = (last_date - first_date).days + 1
+    if day_count > MAX_REPEAT_DAY_COUNT:
+        raise ApiError(
+            PLAN_REPEAT_LIMIT,
+            f"dates span {day_count} days, from {first_date} to {last_date}; "
+            f"the limit is {MAX_REPEAT_WEEK_COUNT} weeks ({MAX_REPEAT_DAY_COUNT} days).",
+        )
+
+
 def create_plans(context: OutboxContext, payload: Payload) -> None:
     """Append `visits` to the assignee's plan on each of `dates`. `entity_id` names the batch."""
+    check_date_span(payload["dates"])
     plan_keys = [(payload["assignee_id"], day) for day in payload["dates"]]
     batch = PlanBatch(context, plan_keys)
     batch.append_visits(

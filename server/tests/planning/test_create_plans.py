@@ -6,6 +6,7 @@ import pytest
 from aislemark.access.roles import Role
 from aislemark.clock import get_current_time
 from aislemark.planning.ids import derive_plan_id, derive_visit_id
+from aislemark.visits.tasks import mark_missed_visits
 from tests.support.factories import StoreFactory, TemplateFactory, UserFactory, commit_organisation
 from tests.support.plans import (
     MONDAY,
@@ -105,6 +106,29 @@ def test_planned_date_gets_only_the_visits_that_it_lacks(manager_client, auditor
     )
 
     assert read_planned_store_ids(auditor) == [first.id, second.id, third.id]
+
+
+@pytest.mark.parametrize("day_offsets", [(0, 84), (84, 0), (1, 3650, 2)])
+def test_dates_spanning_over_12_weeks_are_refused(manager_client, auditor, day_offsets):
+    dates = [MONDAY + timedelta(days=offset) for offset in day_offsets]
+
+    response = manager_client.send_item(
+        "beatPlan", "create", {**build_payload(auditor), "dates": dates}
+    )
+
+    assert (response.status_code, response.json["code"]) == (422, "plan_repeat_limit")
+    assert "the limit is 12 weeks" in response.json["message"]
+    assert read_planned_store_ids(auditor, dates[0]) == []
+
+
+def test_visit_planned_for_a_past_date_becomes_missed(manager_client, sign_in, auditor):
+    past_date = get_current_time().date() - timedelta(days=2)
+    manager_client.send_item("beatPlan", "create", {**build_payload(auditor), "dates": [past_date]})
+
+    mark_missed_visits()
+
+    [visit] = sign_in(auditor).pull_page()["records"]["visits"]
+    assert visit["status"] == "missed"
 
 
 def test_plan_beyond_100_visits_is_refused_on_every_date(manager_client, auditor):

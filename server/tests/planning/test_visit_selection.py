@@ -53,8 +53,10 @@ def test_reassignment_notifies_both_auditors_once(manager_client, auditor):
     ]
 
 
-def test_visits_of_a_deactivated_auditor_can_be_reassigned(manager_client, auditor):
+@pytest.mark.parametrize("status", [VisitStatus.PLANNED, VisitStatus.CHECKED_IN])
+def test_visits_of_a_deactivated_auditor_can_be_reassigned(manager_client, auditor, status):
     [visit] = create_plan_visits(UserFactory(active=False), 1)
+    update_record(visit, status=status)
 
     send_selection(manager_client, "reassign", [visit], assigneeId=auditor.id)
 

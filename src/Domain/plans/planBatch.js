@@ -122,7 +122,11 @@ export const createPlanBatch = view => {
         /** Cancels and returns those of `visits` that are neither in progress nor audited. */
         cancelVisits: (visits, now) => {
             const cancellableVisits = visits.filter(visit =>
-                canCancelVisit(visit, now),
+                canCancelVisit(
+                    visit,
+                    view.getRecord("users", visit.assigneeId),
+                    now,
+                ),
             );
             cancellableVisits.forEach(cancelVisit);
             return cancellableVisits;

@@ -25,7 +25,14 @@ export const listEditedVisits = (view, { planVisits, refusedVisits, now }) =>
     mergeVisits(
         view,
         refusedVisits ?? planVisits,
-        planVisits.filter(visit => !canCancelVisit(visit, now)),
+        planVisits.filter(
+            visit =>
+                !canCancelVisit(
+                    visit,
+                    view.getRecord("users", visit.assigneeId),
+                    now,
+                ),
+        ),
     ).map(pickVisitInput);
 
 export const buildCreatePayload = ({ assigneeId, schedule, visits }) => ({

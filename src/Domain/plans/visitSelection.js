@@ -1,8 +1,23 @@
 import { groupBy, sortBy } from "../arrays";
 import { getVisitStatus } from "../visits/visitStatus";
 
-export const canCancelVisit = (visit, now) =>
-    ["planned", "missed"].includes(getVisitStatus(visit, now));
+// A deactivated `assignee` cannot finish a checked-in visit, so it counts as planned.
+const getSelectionStatus = (visit, assignee, now) => {
+    const status = getVisitStatus(visit, now);
+    return status === "checked_in" && assignee?.active === false
+        ? "planned"
+        : status;
+};
+
+export const canCancelVisit = (visit, assignee, now) =>
+    ["planned", "missed"].includes(getSelectionStatus(visit, assignee, now));
+
+const matchesStatus = (view, visit, expectedStatus, now) => {
+    const assignee = view.getRecord("users", visit.assigneeId);
+    return expectedStatus
+        ? getSelectionStatus(visit, assignee, now) === expectedStatus
+        : canCancelVisit(visit, assignee, now);
+};
 
 const matchesFilter = (value, expectedValue) =>
     !expectedValue || value === expectedValue;
@@ -23,9 +38,7 @@ export const findSelectableVisits = (view, filters, now) =>
                         filters.templateFamilyId) &&
                 (!filters.fromDate || visit.date >= filters.fromDate) &&
                 (!filters.toDate || visit.date <= filters.toDate) &&
-                (filters.status
-                    ? getVisitStatus(visit, now) === filters.status
-                    : canCancelVisit(visit, now)),
+                matchesStatus(view, visit, filters.status, now),
         );
 
 /** Orders `visits` by date, then by auditor, then as planned. */

@@ -88,7 +88,7 @@ const EditPlanForm = ({ edit, view, plan }) => {
                     name="visits"
                     view={view}
                     startedVisits={plan.visits.filter(
-                        visit => !canCancelVisit(visit, now),
+                        visit => !canCancelVisit(visit, visit.assignee, now),
                     )}
                 />
             </ScreenScroll>

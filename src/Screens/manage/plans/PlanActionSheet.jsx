@@ -13,7 +13,7 @@ const PlanActionSheet = ({ plan, now, onClose }) => {
     const showSnackbar = useSnackbar();
     const deletePlan = useDeletePlan();
     const cancellableCount = plan.visits.filter(visit =>
-        canCancelVisit(visit, now),
+        canCancelVisit(visit, visit.assignee, now),
     ).length;
 
     const confirmDelete = async () => {

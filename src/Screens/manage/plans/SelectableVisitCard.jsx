@@ -14,6 +14,7 @@ const SelectableVisitCard = ({ visit, view, now, isSelected, onPress }) => {
         formatPlanDate(visit.date),
         getName("users", visit.assigneeId),
     );
+    const status = getVisitStatus(visit, now);
     return (
         <Card role="checkbox" aria-checked={isSelected} onPress={onPress}>
             <ListRow
@@ -35,9 +36,7 @@ const SelectableVisitCard = ({ visit, view, now, isSelected, onPress }) => {
                 title={getName("stores", visit.storeId)}
                 subtitle={`${schedule}\n${getName("templates", visit.templateId)}`}
                 trailing={
-                    getVisitStatus(visit, now) === "missed" && (
-                        <VisitStatusBadge status="missed" />
-                    )
+                    status !== "planned" && <VisitStatusBadge status={status} />
                 }
             />
         </Card>

@@ -52,7 +52,7 @@ const OpenWorkCard = ({ account }) => {
                     <ListRow
                         icon="calendar-account-outline"
                         tone="warning"
-                        title={formatCount(visitCount, "planned visit")}
+                        title={formatCount(visitCount, "open visit")}
                         subtitle="Reassign or cancel"
                         onPress={() =>
                             navigation.navigate(

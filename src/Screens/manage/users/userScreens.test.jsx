@@ -217,8 +217,39 @@ describe("deactivation", () => {
         await deactivateAuditor();
 
         expect(
-            screen.getByRole("button", { name: /1 planned visit/ }),
+            screen.getByRole("button", { name: /1 open visit/ }),
         ).toBeOnTheScreen();
+    });
+
+    it("reassigns the user's checked-in visit, but not their audited one", async () => {
+        const colleague = buildUser({ name: "Meena Das" });
+        const template = buildTemplate();
+        const auditedStore = buildStore();
+        const visits = [
+            { store, status: "checked_in" },
+            { store: auditedStore, status: "audited" },
+        ].map(values => buildVisit({ assignee: auditor, template, ...values }));
+        const phone = await openUserList({
+            records: {
+                stores: [store, auditedStore],
+                templates: [template],
+                visits,
+            },
+        });
+        phone.server.putUser(colleague);
+        await deactivateAuditor();
+
+        await pressButton(/1 open visit/);
+        await pressButton("Change 1 visit");
+        await pressButton(/^Reassign/);
+        await pressButton(/^To auditor/);
+        await selectOption("Meena Das");
+        await pressButton("Reassign");
+
+        expect(phone.server.database.getRecords("visits")).toMatchObject([
+            { assigneeId: auditor.id, status: "audited" },
+            { assigneeId: colleague.id, storeId: store.id, status: "planned" },
+        ]);
     });
 
     it("reassigns the user's unresolved tickets in one step", async () => {
