@@ -1,7 +1,7 @@
 import { v4 as createUuid } from "uuid";
 import { postPhoto } from "../../src/Api/photos";
 import { postOutboxItem } from "../../src/Api/sync";
-import { createCheckInPayload } from "../../src/Domain/visits/checkInEntity";
+import { createCheckInPayload } from "../../src/Domain/visits/checkIn";
 import { createJpeg } from "./createJpeg";
 import { createFakeOrganisation } from "./fakeBackend";
 import { createFlaskOrganisation } from "./flaskBackend";

@@ -12,6 +12,7 @@ import {
 } from "date-fns";
 import { useState } from "react";
 import { Modal, Pressable, StyleSheet, Text, View } from "react-native";
+import { DAYS_PER_WEEK } from "../../src/Config/durations";
 import {
     elevations,
     MIN_TOUCH_SIZE,
@@ -21,7 +22,6 @@ import {
     textStyles,
 } from "../../src/Config/theme";
 
-const DAYS_PER_WEEK = 7;
 const WEEK_ROW_COUNT = 6;
 
 const listGridDays = month =>

@@ -1,13 +1,13 @@
-import { AUDIT_ENTITIES } from "./audits/auditEntities";
+import { AUDIT_OUTBOX_ENTITIES } from "./audits/outboxEntities";
 import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
 import { ORGANISATION_OUTBOX_ENTITIES } from "./organisation/outboxEntities";
-import { REVIEW_ENTITIES } from "./review/reviewEntities";
-import { STORE_ENTITIES } from "./stores/storeEntities";
-import { TEMPLATE_ENTITIES } from "./templates/templateEntities";
+import { REVIEW_OUTBOX_ENTITIES } from "./review/outboxEntities";
+import { STORE_OUTBOX_ENTITIES } from "./stores/outboxEntities";
+import { TEMPLATE_OUTBOX_ENTITIES } from "./templates/outboxEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
-import { CHECK_IN_ENTITY } from "./visits/checkInEntity";
-import { PLAN_ENTITIES } from "./plans/planEntities";
+import { VISIT_OUTBOX_ENTITIES } from "./visits/outboxEntities";
+import { PLAN_OUTBOX_ENTITIES } from "./plans/outboxEntities";
 
 /**
  * Every kind of outbox item. A descriptor has:
@@ -22,16 +22,16 @@ import { PLAN_ENTITIES } from "./plans/planEntities";
  * `view` has the synchronous `getRecord`, `getRecords` and `findRecords` of `Storage/recordView.js`.
  */
 const OUTBOX_ENTITIES = [
-    ...AUDIT_ENTITIES,
-    ...REVIEW_ENTITIES,
-    CHECK_IN_ENTITY,
+    ...AUDIT_OUTBOX_ENTITIES,
+    ...REVIEW_OUTBOX_ENTITIES,
+    ...VISIT_OUTBOX_ENTITIES,
     ...TICKET_OUTBOX_ENTITIES,
     ...NOTIFICATION_OUTBOX_ENTITIES,
     ...USER_OUTBOX_ENTITIES,
     ...ORGANISATION_OUTBOX_ENTITIES,
-    ...STORE_ENTITIES,
-    ...TEMPLATE_ENTITIES,
-    ...PLAN_ENTITIES,
+    ...STORE_OUTBOX_ENTITIES,
+    ...TEMPLATE_OUTBOX_ENTITIES,
+    ...PLAN_OUTBOX_ENTITIES,
 ];
 
 export const getOutboxEntity = ({ entity, op }) =>

@@ -4,7 +4,7 @@ import { AppError } from "../Domain/AppError";
 import {
     createCheckInPayload,
     evaluateCheckIn,
-} from "../Domain/visits/checkInEntity";
+} from "../Domain/visits/checkIn";
 import { isVisitToday } from "../Domain/visits/visitStatus";
 import { useSession } from "./session";
 

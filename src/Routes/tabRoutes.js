@@ -4,8 +4,8 @@ import InsightsTabScreen from "../Screens/insights/InsightsTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
 import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
-import { REVIEW_TAB_ROUTE } from "./reviewRoutes";
-import { TICKETS_TAB_ROUTE } from "./ticketRoutes";
+import ReviewTabScreen from "../Screens/review/queue/ReviewTabScreen";
+import TicketsTabScreen from "../Screens/tickets/TicketsTabScreen";
 
 /** `{ name, label, icon, component, modules? }`, in display order. */
 export const TAB_ROUTES = [
@@ -22,7 +22,13 @@ export const TAB_ROUTES = [
         component: BeatPlanScreen,
         modules: ["visits"],
     },
-    REVIEW_TAB_ROUTE,
+    {
+        name: "Review",
+        label: "Review",
+        icon: "clipboard-search-outline",
+        component: ReviewTabScreen,
+        modules: ["qc"],
+    },
     {
         name: "Insights",
         label: "Insights",
@@ -37,7 +43,13 @@ export const TAB_ROUTES = [
         component: AuditsTabScreen,
         modules: ["audits"],
     },
-    TICKETS_TAB_ROUTE,
+    {
+        name: "Tickets",
+        label: "Tickets",
+        icon: "wrench-outline",
+        component: TicketsTabScreen,
+        modules: ["tickets"],
+    },
     {
         name: "Manage",
         label: "Manage",

@@ -15,7 +15,7 @@ import {
     getReviewDraftId,
 } from "../../../src/Domain/review/draft";
 import { canReviewAudit } from "../../../src/Domain/review/rules";
-import { createCheckInPayload } from "../../../src/Domain/visits/checkInEntity";
+import { createCheckInPayload } from "../../../src/Domain/visits/checkIn";
 
 const isSubmitted = (view, draftId) =>
     view.getRecords("outbox").some(item => item.draftId === draftId);

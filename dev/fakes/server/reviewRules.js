@@ -1,6 +1,5 @@
 import { isRejectedAnswer } from "../../../src/Domain/audits/draft";
-import { applyDecisions } from "../../../src/Domain/review/reviewEntities";
-import { getReviewOutcome, isSubmissionOpen } from "../../../src/Domain/review/rules";
+import { applyDecisions, getReviewOutcome, isSubmissionOpen } from "../../../src/Domain/review/rules";
 import { formatCount, joinDetails } from "../../../src/Domain/text";
 import { assertAccepted } from "./createApiError";
 import { createNotifications } from "./notifications";

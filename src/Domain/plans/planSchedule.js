@@ -1,5 +1,5 @@
+import { DAYS_PER_WEEK } from "../../Config/durations";
 import { addCalendarDays, countDaysBetween, parseDate } from "../dates";
-import { DAYS_PER_WEEK } from "../visits/planDates";
 
 const DEFAULT_WEEK_COUNT = 4;
 

@@ -3,7 +3,7 @@ import {
     ANSWER_BADGES,
     formatFailCounts,
     SEVERITY_BADGES,
-} from "../audits/labels";
+} from "../audits/display";
 import { isRepeatFinding } from "../audits/previousAudit";
 import { listAnsweredQuestions } from "../audits/questions";
 import { formatCount } from "../text";

@@ -1,5 +1,5 @@
 import { palette, tones } from "../../Config/theme";
-import { AUDIT_STATUS_BADGES } from "../audits/labels";
+import { AUDIT_STATUS_BADGES } from "../audits/display";
 import { formatCoordinates } from "../stores/coordinates";
 import { formatMeters } from "../visits/distanceDisplay";
 import {

@@ -31,3 +31,13 @@ export const getReviewOutcome = decisions => {
     }
     return decisions.some(isUndecided) ? null : "approved";
 };
+
+export const applyDecisions = (answers, decisions) => {
+    const decisionsByQuestionId = new Map(
+        decisions.map(decision => [decision.questionId, decision]),
+    );
+    return answers.map(answer => ({
+        ...answer,
+        ...decisionsByQuestionId.get(answer.questionId),
+    }));
+};

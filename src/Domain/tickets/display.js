@@ -4,7 +4,7 @@ import { formatDuration, formatRelativeDate } from "../dates";
 import { formatCount } from "../text";
 import { isUnresolved } from "./rules";
 
-export const STATUS_BADGES = {
+export const TICKET_STATUS_BADGES = {
     open: { label: "Open", tone: "indigo" },
     in_progress: { label: "In progress", tone: "info" },
     resolved: { label: "Resolved", tone: "success" },
@@ -20,7 +20,7 @@ export const PRIORITY_BADGES = {
 const listOptions = badges =>
     Object.entries(badges).map(([value, { label }]) => ({ value, label }));
 
-export const STATUS_OPTIONS = listOptions(STATUS_BADGES);
+export const STATUS_OPTIONS = listOptions(TICKET_STATUS_BADGES);
 export const PRIORITY_OPTIONS = listOptions(PRIORITY_BADGES);
 
 export const ACTION_BUTTONS = {

@@ -1,6 +1,10 @@
 import { formatDateTime } from "../dates";
 import { joinDetails } from "../text";
-import { ACTION_BUTTONS, PRIORITY_BADGES, STATUS_BADGES } from "./display";
+import {
+    ACTION_BUTTONS,
+    PRIORITY_BADGES,
+    TICKET_STATUS_BADGES,
+} from "./display";
 
 const {
     assign,
@@ -118,7 +122,7 @@ export const describeConflict = (ticket, item, getUserName) => {
     if (ticket.archivedAt) {
         return `${author} archived this ticket first.`;
     }
-    const status = STATUS_BADGES[ticket.status].label.toLowerCase();
+    const status = TICKET_STATUS_BADGES[ticket.status].label.toLowerCase();
     const assignment = ticket.assigneeId
         ? `assigned to ${getUserName(ticket.assigneeId)}`
         : "unassigned";

@@ -1,6 +1,6 @@
 // contract/vectors/userAuthority.json keeps these rules equal to the server's.
 import { DEFAULT_MODULES, hasModule, isManager, ROLE_LABELS } from "../access";
-import { MODULE_LABELS } from "./labels";
+import { MODULE_LABELS } from "./display";
 
 export const getAdministeredRoles = editor => {
     if (!editor.active || !isManager(editor) || !hasModule(editor, "users")) {

@@ -1,7 +1,6 @@
+import { DAYS_PER_WEEK } from "../../Config/durations";
 import { addCalendarDays, countDaysBetween, getCalendarDate } from "../dates";
 import { isVisitToday } from "./visitStatus";
-
-export const DAYS_PER_WEEK = 7;
 
 /** Returns the calendar dates of the week that contains `date`. Weeks start on the weekday of `today`. */
 export const listWeekDates = (date, today) => {

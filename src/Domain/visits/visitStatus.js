@@ -1,4 +1,4 @@
-export const VISIT_STATUS_DISPLAY = {
+export const VISIT_STATUS_BADGES = {
     planned: { label: "Planned", tone: "neutral" },
     checked_in: { label: "Checked in", tone: "info" },
     audited: { label: "Audited", tone: "success" },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import ChoiceButton from "../../Components/ChoiceButton";
 import { space } from "../../Config/theme";
-import { ANSWER_BADGES } from "../../Domain/audits/labels";
+import { ANSWER_BADGES } from "../../Domain/audits/display";
 
 const AnswerButtons = ({ label, value, onChange }) => (
     <View role="radiogroup" aria-label={label} style={styles.group}>

@@ -4,7 +4,7 @@ import Card from "../../Components/Card";
 import ListRow from "../../Components/ListRow";
 import Row from "../../Components/Row";
 import { textStyles } from "../../Config/theme";
-import { formatFailCounts } from "../../Domain/audits/labels";
+import { formatFailCounts } from "../../Domain/audits/display";
 import { formatRelativeDate } from "../../Domain/dates";
 import { joinDetails } from "../../Domain/text";
 import { useCurrentUser } from "../../Queries/session";

@@ -5,7 +5,7 @@ import { canReadAudit } from "../../Domain/audits/access";
 import {
     AUDIT_STATUS_BADGES,
     formatFailCounts,
-} from "../../Domain/audits/labels";
+} from "../../Domain/audits/display";
 import { formatRelativeDate } from "../../Domain/dates";
 import { formatScore, getScoreTone } from "../../Domain/scoreDisplay";
 import { joinDetails } from "../../Domain/text";

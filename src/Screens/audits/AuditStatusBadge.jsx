@@ -1,5 +1,5 @@
 import Badge from "../../Components/Badge";
-import { AUDIT_STATUS_BADGES } from "../../Domain/audits/labels";
+import { AUDIT_STATUS_BADGES } from "../../Domain/audits/display";
 
 /** The audit's status, then "Late" and "Archived" where they apply. Its parent is a `Row`. */
 const AuditStatusBadge = ({ audit }) => (

@@ -9,7 +9,7 @@ import Notice from "../../Components/Notice";
 import Row from "../../Components/Row";
 import { textStyles } from "../../Config/theme";
 import { createEmptyAnswer } from "../../Domain/audits/draft";
-import { SEVERITY_BADGES } from "../../Domain/audits/labels";
+import { SEVERITY_BADGES } from "../../Domain/audits/display";
 import { validateComment } from "../../Domain/audits/pages";
 import PhotoStrip from "../common/photos/PhotoStrip";
 import { usePhotoPicker } from "../common/photos/usePhotoPicker";

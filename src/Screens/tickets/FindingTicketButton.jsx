@@ -8,7 +8,10 @@ import { useSnackbar } from "../../Components/overlays/SnackbarProvider";
 import { palette, radii, space } from "../../Config/theme";
 import { formatRelativeDate } from "../../Domain/dates";
 import { formatCount, joinDetails } from "../../Domain/text";
-import { formatTicketName, STATUS_BADGES } from "../../Domain/tickets/display";
+import {
+    formatTicketName,
+    TICKET_STATUS_BADGES,
+} from "../../Domain/tickets/display";
 import { prefillFromFinding } from "../../Domain/tickets/findings";
 import { useCopyPhoto } from "../../Queries/photos";
 import { useHasModule } from "../../Queries/session";
@@ -26,7 +29,7 @@ const LinkedTicketRow = ({ ticket, auditId }) => {
                         : "Already raised",
                     formatRelativeDate(ticket.createdAt),
                 )}
-                trailing={<Badge {...STATUS_BADGES[ticket.status]} />}
+                trailing={<Badge {...TICKET_STATUS_BADGES[ticket.status]} />}
                 onPress={() =>
                     navigation.navigate("TicketDetail", { ticketId: ticket.id })
                 }

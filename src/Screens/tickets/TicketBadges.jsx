@@ -5,7 +5,7 @@ import { textStyles, tones } from "../../Config/theme";
 import {
     formatTicketTime,
     PRIORITY_BADGES,
-    STATUS_BADGES,
+    TICKET_STATUS_BADGES,
 } from "../../Domain/tickets/display";
 import { isOverdue } from "../../Domain/tickets/rules";
 import { isEventQueued } from "../../Domain/tickets/timeline";
@@ -27,7 +27,7 @@ const TicketBadges = ({ ticket }) => {
     const isQueued = ticket.events?.some(isEventQueued);
     return (
         <Row>
-            <Badge {...STATUS_BADGES[ticket.status]} />
+            <Badge {...TICKET_STATUS_BADGES[ticket.status]} />
             <Badge {...PRIORITY_BADGES[ticket.priority]} />
             {Boolean(ticket.archivedAt) && (
                 <Badge label="Archived" icon="archive-outline" />

@@ -1,12 +1,12 @@
 import { StyleSheet, Text, View } from "react-native";
 import IconTile from "../../Components/IconTile";
 import { radii, textStyles, tones } from "../../Config/theme";
-import { VISIT_STATUS_DISPLAY } from "../../Domain/visits/visitStatus";
+import { VISIT_STATUS_BADGES } from "../../Domain/visits/visitStatus";
 
 const MARKER_SIZE = 32;
 
 const StopMarker = ({ stopNumber, status }) => {
-    const { tone } = VISIT_STATUS_DISPLAY[status];
+    const { tone } = VISIT_STATUS_BADGES[status];
     if (status === "audited") {
         return <IconTile icon="check" tone={tone} size={MARKER_SIZE} isRound />;
     }

@@ -1,8 +1,8 @@
 import Badge from "../../Components/Badge";
-import { VISIT_STATUS_DISPLAY } from "../../Domain/visits/visitStatus";
+import { VISIT_STATUS_BADGES } from "../../Domain/visits/visitStatus";
 
 const VisitStatusBadge = ({ status }) => (
-    <Badge {...VISIT_STATUS_DISPLAY[status]} />
+    <Badge {...VISIT_STATUS_BADGES[status]} />
 );
 
 export default VisitStatusBadge;

@@ -6,7 +6,7 @@ import IconTile from "../../../Components/IconTile";
 import ListRow from "../../../Components/ListRow";
 import Row from "../../../Components/Row";
 import { textStyles } from "../../../Config/theme";
-import { AUDIT_STATUS_BADGES } from "../../../Domain/audits/labels";
+import { AUDIT_STATUS_BADGES } from "../../../Domain/audits/display";
 import { formatRelativeDate } from "../../../Domain/dates";
 import { joinDetails } from "../../../Domain/text";
 

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from "react-native";
 import Badge from "../../../Components/Badge";
 import { useIsLargeText } from "../../../Components/useIsLargeText";
 import { space, textStyles } from "../../../Config/theme";
-import { ANSWER_BADGES } from "../../../Domain/audits/labels";
+import { ANSWER_BADGES } from "../../../Domain/audits/display";
 
 const AnswerLine = ({ text, textStyle = textStyles.body, answer }) => {
     const isLargeText = useIsLargeText();

@@ -5,7 +5,7 @@ import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
 import RowGroup from "../../../Components/RowGroup";
 import { space } from "../../../Config/theme";
-import { SEVERITY_BADGES } from "../../../Domain/audits/labels";
+import { SEVERITY_BADGES } from "../../../Domain/audits/display";
 import { joinDetails } from "../../../Domain/text";
 import RepeatFindingNotice from "../RepeatFindingNotice";
 import AnswerEvidence from "./AnswerEvidence";

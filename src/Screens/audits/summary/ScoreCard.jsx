@@ -3,7 +3,7 @@ import Card from "../../../Components/Card";
 import Row from "../../../Components/Row";
 import { useIsLargeText } from "../../../Components/useIsLargeText";
 import { space, textStyles } from "../../../Config/theme";
-import { formatFailCounts } from "../../../Domain/audits/labels";
+import { formatFailCounts } from "../../../Domain/audits/display";
 import { formatScoreChange } from "../../../Domain/audits/previousAudit";
 import AuditStatusBadge from "../AuditStatusBadge";
 import ScoreRing from "../ScoreRing";

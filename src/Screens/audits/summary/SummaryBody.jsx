@@ -3,7 +3,7 @@ import Card from "../../../Components/Card";
 import RecordList from "../../../Components/RecordList";
 import SectionTitle from "../../../Components/SectionTitle";
 import { needsFix } from "../../../Domain/audits/draft";
-import { SEVERITY_BADGES } from "../../../Domain/audits/labels";
+import { SEVERITY_BADGES } from "../../../Domain/audits/display";
 import { listAnsweredQuestions } from "../../../Domain/audits/questions";
 import { usePreviousAudit } from "../../../Queries/audits";
 import { useRequestSync } from "../../../Queries/sync";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import Chip from "../../../Components/Chip";
 import FilterBar from "../../../Components/FilterBar";
 import FilterChip from "../../../Components/FilterChip";
-import { AUDIT_STATUS_BADGES } from "../../../Domain/audits/labels";
+import { AUDIT_STATUS_BADGES } from "../../../Domain/audits/display";
 import { formatPeriod } from "../../../Domain/insights/filters";
 import { useUsers } from "../../../Queries/users";
 import { useStoreOptions } from "../../common/useStoreOptions";

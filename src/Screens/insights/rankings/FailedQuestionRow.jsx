@@ -1,7 +1,7 @@
 import { Text } from "react-native";
 import ListRow from "../../../Components/ListRow";
 import { textStyles } from "../../../Config/theme";
-import { SEVERITY_BADGES } from "../../../Domain/audits/labels";
+import { SEVERITY_BADGES } from "../../../Domain/audits/display";
 import { formatScore } from "../../../Domain/scoreDisplay";
 import { formatCount, formatNumber, joinDetails } from "../../../Domain/text";
 import { useDrillDown } from "../useDrillDown";

@@ -6,7 +6,7 @@ import ActionSheet from "../../../Components/overlays/ActionSheet";
 import SelectSheet from "../../../Components/overlays/SelectSheet";
 import { palette, space } from "../../../Config/theme";
 import { joinDetails } from "../../../Domain/text";
-import { VISIT_STATUS_DISPLAY } from "../../../Domain/visits/visitStatus";
+import { VISIT_STATUS_BADGES } from "../../../Domain/visits/visitStatus";
 import StopMarker from "../../visits/StopMarker";
 import { getRecordName } from "./planDisplay";
 
@@ -66,7 +66,7 @@ const EditableVisitRow = ({
                     title={storeName}
                     subtitle={joinDetails(
                         getRecordName(template),
-                        VISIT_STATUS_DISPLAY[startedStatus]?.label,
+                        VISIT_STATUS_BADGES[startedStatus]?.label,
                     )}
                 />
             </View>

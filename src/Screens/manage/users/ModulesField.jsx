@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import OptionRow from "../../../Components/forms/OptionRow";
 import { toggleValue } from "../../../Domain/arrays";
-import { MODULE_LABELS } from "../../../Domain/users/labels";
+import { MODULE_LABELS } from "../../../Domain/users/display";
 
 /** A module outside `grantableModules` can be switched off, but not on. */
 const ModulesField = ({ value, grantableModules, onChange }) => (

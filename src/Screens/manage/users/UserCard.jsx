@@ -8,7 +8,7 @@ import {
     ACCOUNT_STATUS_BADGES,
     formatSyncTime,
     getAccountStatus,
-} from "../../../Domain/users/labels";
+} from "../../../Domain/users/display";
 
 /** `syncTimesByUserId` is undefined until the phone has read it from the server. */
 const UserCard = ({ account, syncTimesByUserId }) => {

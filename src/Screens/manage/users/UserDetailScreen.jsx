@@ -18,7 +18,7 @@ import {
     formatSyncTime,
     getAccountStatus,
     listModuleLabels,
-} from "../../../Domain/users/labels";
+} from "../../../Domain/users/display";
 import { useCurrentUser } from "../../../Queries/session";
 import {
     useUserAccount,

@@ -16,7 +16,7 @@ import {
 import {
     listModuleLabels,
     ROLE_DESCRIPTIONS,
-} from "../../../Domain/users/labels";
+} from "../../../Domain/users/display";
 import { createTextValidator, validateEmail } from "../../../Domain/validation";
 import { useCurrentUser } from "../../../Queries/session";
 import {

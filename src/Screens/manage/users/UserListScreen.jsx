@@ -13,7 +13,7 @@ import { formatCount } from "../../../Domain/text";
 import {
     ACCOUNT_STATUS_BADGES,
     getAccountStatus,
-} from "../../../Domain/users/labels";
+} from "../../../Domain/users/display";
 import { useRequestSync } from "../../../Queries/sync";
 import {
     useUserAccounts,

@@ -4,7 +4,7 @@ import Badge from "../../../Components/Badge";
 import Card from "../../../Components/Card";
 import Row from "../../../Components/Row";
 import { textStyles } from "../../../Config/theme";
-import { SEVERITY_BADGES } from "../../../Domain/audits/labels";
+import { SEVERITY_BADGES } from "../../../Domain/audits/display";
 import { joinDetails } from "../../../Domain/text";
 import RepeatFindingNotice from "../../audits/RepeatFindingNotice";
 import AnswerEvidence from "../../audits/summary/AnswerEvidence";

@@ -5,7 +5,7 @@ import IconCaption from "../../../Components/IconCaption";
 import ListRow from "../../../Components/ListRow";
 import Row from "../../../Components/Row";
 import { groupBy } from "../../../Domain/arrays";
-import { formatFailCounts } from "../../../Domain/audits/labels";
+import { formatFailCounts } from "../../../Domain/audits/display";
 import { formatWaitingTime } from "../../../Domain/review/queue";
 import { joinDetails } from "../../../Domain/text";
 import ScoreRing from "../../audits/ScoreRing";

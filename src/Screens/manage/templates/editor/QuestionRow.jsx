@@ -5,7 +5,7 @@ import ListRow from "../../../../Components/ListRow";
 import Notice from "../../../../Components/Notice";
 import Row from "../../../../Components/Row";
 import { space, textStyles } from "../../../../Config/theme";
-import { SEVERITY_BADGES } from "../../../../Domain/audits/labels";
+import { SEVERITY_BADGES } from "../../../../Domain/audits/display";
 import { formatQuestionSettings } from "../../../../Domain/templates/display";
 import RowControls from "./RowControls";
 

@@ -1,5 +1,5 @@
-import { createItemDescriber } from "../audits/auditEntities";
-import { getReviewOutcome, isSubmissionOpen } from "./rules";
+import { createAuditItemDescriber } from "../audits/outboxEntities";
+import { applyDecisions, getReviewOutcome, isSubmissionOpen } from "./rules";
 
 const applyStart = ({ entityId, userId, payload }, view) => {
     const audit = view.getRecord("audits", entityId);
@@ -14,16 +14,6 @@ const applyStart = ({ entityId, userId, payload }, view) => {
             audits: [{ ...audit, status: "in_review", reviewerId: userId }],
         },
     };
-};
-
-export const applyDecisions = (answers, decisions) => {
-    const decisionsByQuestionId = new Map(
-        decisions.map(decision => [decision.questionId, decision]),
-    );
-    return answers.map(answer => ({
-        ...answer,
-        ...decisionsByQuestionId.get(answer.questionId),
-    }));
 };
 
 const applyFinish = ({ entityId, userId, createdAt, payload }, view) => {
@@ -42,20 +32,20 @@ const applyFinish = ({ entityId, userId, createdAt, payload }, view) => {
     return { records: { audits: [reviewedAudit] } };
 };
 
-export const REVIEW_ENTITIES = [
+export const REVIEW_OUTBOX_ENTITIES = [
     {
         entity: "reviewStart",
         op: "update",
         collections: ["audits", "stores"],
         applyItem: applyStart,
-        describeItem: createItemDescriber("eye-outline", "Review started"),
+        describeItem: createAuditItemDescriber("eye-outline", "Review started"),
     },
     {
         entity: "reviewFinish",
         op: "update",
         collections: ["audits", "stores"],
         applyItem: applyFinish,
-        describeItem: createItemDescriber(
+        describeItem: createAuditItemDescriber(
             "clipboard-search-outline",
             "QC review",
         ),

@@ -67,7 +67,7 @@ const createEntity = ({ describeChange, ...descriptor }) => ({
 const describeSave = ({ published }) =>
     published ? "Questionnaire published" : "Questionnaire draft saved";
 
-export const TEMPLATE_ENTITIES = [
+export const TEMPLATE_OUTBOX_ENTITIES = [
     {
         entity: "template",
         op: "create",

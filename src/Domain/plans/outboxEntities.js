@@ -36,7 +36,7 @@ const createBatchApplier =
                   { batchId: entityId, userId },
               );
 
-export const PLAN_ENTITIES = [
+export const PLAN_OUTBOX_ENTITIES = [
     {
         entity: "beatPlan",
         op: "create",

@@ -30,7 +30,7 @@ const describeItem = (item, view) => ({
 
 const STORE_ENTITY = { entity: "store", collections: ["stores"], describeItem };
 
-export const STORE_ENTITIES = [
+export const STORE_OUTBOX_ENTITIES = [
     { ...STORE_ENTITY, op: "create", applyItem: applyCreate },
     { ...STORE_ENTITY, op: "update", applyItem: applyUpdate },
 ];

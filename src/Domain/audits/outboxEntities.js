@@ -93,7 +93,7 @@ const applyArchive = ({ entityId, createdAt, payload }, view) => {
         : {};
 };
 
-export const createItemDescriber = (icon, title) => (item, view) => ({
+export const createAuditItemDescriber = (icon, title) => (item, view) => ({
     icon,
     title,
     subtitle: view.getRecord(
@@ -102,20 +102,23 @@ export const createItemDescriber = (icon, title) => (item, view) => ({
     )?.name,
 });
 
-export const AUDIT_ENTITIES = [
+export const AUDIT_OUTBOX_ENTITIES = [
     {
         entity: "audit",
         op: "create",
         collections: ["audits", "visits", "checkIns", "templates", "stores"],
         applyItem: applySubmission,
-        describeItem: createItemDescriber("clipboard-check-outline", "Audit"),
+        describeItem: createAuditItemDescriber(
+            "clipboard-check-outline",
+            "Audit",
+        ),
     },
     {
         entity: "audit",
         op: "update",
         collections: ["audits", "templates", "stores"],
         applyItem: applyResubmission,
-        describeItem: createItemDescriber(
+        describeItem: createAuditItemDescriber(
             "clipboard-edit-outline",
             "Fixed answers",
         ),
@@ -125,6 +128,9 @@ export const AUDIT_ENTITIES = [
         op: "update",
         collections: ["audits", "stores"],
         applyItem: applyArchive,
-        describeItem: createItemDescriber("archive-outline", "Archive audit"),
+        describeItem: createAuditItemDescriber(
+            "archive-outline",
+            "Archive audit",
+        ),
     },
 ];

@@ -1,28 +1,5 @@
 import { joinDetails } from "../text";
-import { evaluateGeofence } from "./geofence";
-
-/** @returns {import("../../Api/schema").components["schemas"]["CheckInCreate"]} */
-export const createCheckInPayload = ({ visit, store, position, now }) => ({
-    visitId: visit.id,
-    lat: position.lat,
-    lng: position.lng,
-    accuracyM: position.accuracyM,
-    isMocked: position.isMocked,
-    storeLat: store.lat,
-    storeLng: store.lng,
-    storeRadiusM: store.radiusM,
-    at: new Date(now).toISOString(),
-});
-
-/** Returns `payload` with the `distanceM` and `passed` that the server derives from it. */
-export const evaluateCheckIn = payload => ({
-    ...payload,
-    ...evaluateGeofence(payload, {
-        lat: payload.storeLat,
-        lng: payload.storeLng,
-        radiusM: payload.storeRadiusM,
-    }),
-});
+import { evaluateCheckIn } from "./checkIn";
 
 const applyItem = ({ entityId, payload, userId }, view) => {
     const visit = view.getRecord("visits", payload.visitId);
@@ -57,10 +34,12 @@ const describeItem = ({ payload }, view) => {
     };
 };
 
-export const CHECK_IN_ENTITY = {
-    entity: "checkIn",
-    op: "create",
-    collections: ["checkIns", "visits", "stores"],
-    applyItem,
-    describeItem,
-};
+export const VISIT_OUTBOX_ENTITIES = [
+    {
+        entity: "checkIn",
+        op: "create",
+        collections: ["checkIns", "visits", "stores"],
+        applyItem,
+        describeItem,
+    },
+];
