@@ -3,7 +3,7 @@ import { sortBy } from "../Domain/arrays";
 import { useCurrentUser, useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";
 
-/** `data` is the user's alerts, newest first. */
+/** `data` is the user's notifications, newest first. */
 export const useNotifications = () =>
     useLocalQuery({
         queryKey: ["notifications", "list"],
@@ -52,4 +52,5 @@ export const useEmailAlertPreference = () => {
     return [(preferences ?? user).emailAlertsEnabled, setEnabled];
 };
 
-export const useAlertBanner = () => useStore(useSession().alertBanner);
+export const useNotificationBanner = () =>
+    useStore(useSession().notificationBanner);

@@ -3,12 +3,12 @@ import { useShowError } from "../Components/overlays/SnackbarProvider";
 import { parseDeepLink } from "../Domain/deepLinks";
 import { getNotificationTarget } from "../Domain/notifications/notificationTarget";
 import { useMarkNotificationRead } from "../Queries/notifications";
-import AlertBanner from "../Screens/notifications/AlertBanner";
+import NotificationBanner from "../Screens/notifications/NotificationBanner";
 import { useServices } from "../Services/ServicesContext";
 import { LINK_ROUTES } from "./linkRoutes";
 import { useOpenTarget } from "./useOpenTarget";
 
-/** Opens the screen of `pendingLink` and of each tapped alert, and hosts the alert banner. */
+/** Opens the screen of `pendingLink` and of each tapped notification, and renders the banner. */
 const DeepLinkHandler = ({ pendingLink }) => {
     const { push } = useServices();
     const openTarget = useOpenTarget();
@@ -37,7 +37,9 @@ const DeepLinkHandler = ({ pendingLink }) => {
     );
 
     return (
-        <AlertBanner onOpenList={() => openTarget({ name: "Notifications" })} />
+        <NotificationBanner
+            onOpenList={() => openTarget({ name: "Notifications" })}
+        />
     );
 };
 

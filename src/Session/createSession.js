@@ -1,13 +1,13 @@
 import { v5 as deriveUuid } from "uuid";
 import { createHttpClient } from "../Api/httpClient";
-import { createAlertBannerStore } from "../State/alertBannerStore";
+import { createNotificationBannerStore } from "../State/notificationBannerStore";
 import { createSyncStatusStore } from "../State/syncStatusStore";
 import { openLocalDatabase } from "../Storage/localDatabase";
 import { createRecordView } from "../Storage/recordView";
 import { createDrafts } from "../Sync/drafts";
 import { createLocalPhotos } from "../Sync/localPhotos";
 import { createSyncEngine } from "../Sync/syncEngine";
-import { startAlertBanners } from "./alertBanners";
+import { startNotificationBanners } from "./notificationBanners";
 import { createQueryClient } from "./createQueryClient";
 import { keepStoreHistoryCurrent } from "./keepStoreHistoryCurrent";
 import { startLiveUpdates } from "./liveUpdates";
@@ -60,12 +60,12 @@ export const createSession = async ({
         userId,
     });
     registerPushToken({ push: services.push, client, syncEngine });
-    const alertBanner = createAlertBannerStore();
-    const stopAlertBanners = startAlertBanners({
+    const notificationBanner = createNotificationBannerStore();
+    const stopNotificationBanners = startNotificationBanners({
         services,
         database,
         syncEngine,
-        alertBanner,
+        notificationBanner,
     });
     const stopLiveUpdates = startLiveUpdates({
         services,
@@ -76,7 +76,7 @@ export const createSession = async ({
     });
     syncEngine.startSync();
     return {
-        alertBanner,
+        notificationBanner,
         client,
         database,
         drafts: createDrafts(database),
@@ -84,7 +84,7 @@ export const createSession = async ({
         outbox,
         queryClient: createQueryClient({ recordView, syncEngine }),
         recordView,
-        stopAlertBanners,
+        stopNotificationBanners,
         stopLiveUpdates,
         stopPhotoCache,
         syncEngine,
@@ -95,7 +95,7 @@ export const createSession = async ({
 /** Aborts the session's requests and timers. Its data stays on the phone. */
 export const closeSession = async session => {
     session.stopLiveUpdates();
-    session.stopAlertBanners();
+    session.stopNotificationBanners();
     session.stopPhotoCache();
     const syncStopped = session.syncEngine.stopSync();
     session.client.close();

@@ -1,4 +1,4 @@
-// A cursor has the server time of the newest alert seen so far, and the IDs that share that time.
+// A cursor has the server time of the newest notification seen so far, and the IDs that share that time.
 export const INITIAL_BANNER_CURSOR = { time: 0, ids: [] };
 
 const getCreationTime = notification => Date.parse(notification.createdAt);

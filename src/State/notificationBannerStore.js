@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 
-/** `notifications` are the alerts in the visible banner. */
-export const createAlertBannerStore = () =>
+/** `notifications` are the notifications in the visible banner. */
+export const createNotificationBannerStore = () =>
     createStore(set => ({
         notifications: [],
         addNotifications: notifications =>

@@ -4,17 +4,17 @@ import {
     isAfterCursor,
 } from "../Domain/notifications/bannerCursor";
 
-const CURSOR_ID = "alertBanner";
+const CURSOR_ID = "notificationBanner";
 
 /**
- * Adds each new alert to `alertBanner` once, whether a pull or the push service delivers it first.
- * Returns the function that stops it.
+ * Adds each new notification to `notificationBanner` once, whether a pull or the push service
+ * delivers it first. Returns the function that stops it.
  */
-export const startAlertBanners = ({
+export const startNotificationBanners = ({
     services,
     database,
     syncEngine,
-    alertBanner,
+    notificationBanner,
 }) => {
     /** Stores the advanced cursor, and resolves the unread `notifications` that it passed. */
     const takeNewNotifications = async notifications => {
@@ -31,7 +31,7 @@ export const startAlertBanners = ({
             if (storedCursor && unseenNotifications.length === 0) {
                 return {};
             }
-            // The first pull on this phone only sets the cursor: its alerts are old.
+            // The first pull on this phone only sets the cursor: its notifications are old.
             newNotifications = storedCursor ? unseenNotifications : [];
             const nextCursor = advanceCursor(cursor, unseenNotifications);
             return {
@@ -47,7 +47,7 @@ export const startAlertBanners = ({
             newNotifications.length > 0 &&
             (await services.permissions.check("notifications")) === "granted"
         ) {
-            alertBanner.getState().addNotifications(newNotifications);
+            notificationBanner.getState().addNotifications(newNotifications);
         }
     };
 

@@ -13,7 +13,7 @@ import {
     textStyles,
 } from "../../Config/theme";
 import { formatCount, joinDetails } from "../../Domain/text";
-import { useAlertBanner } from "../../Queries/notifications";
+import { useNotificationBanner } from "../../Queries/notifications";
 import { useServices } from "../../Services/ServicesContext";
 import { NOTIFICATION_ICONS } from "./notificationIcons";
 
@@ -78,9 +78,9 @@ const BannerCard = ({ icon, tone, title, body, onPress, onDismiss }) => {
 };
 
 /** Shows new alerts above every screen. Alerts that arrive together share one banner. */
-const AlertBanner = ({ onOpenList }) => {
+const NotificationBanner = ({ onOpenList }) => {
     const { push } = useServices();
-    const { notifications, dismissBanner } = useAlertBanner();
+    const { notifications, dismissBanner } = useNotificationBanner();
     if (notifications.length === 0) {
         return null;
     }
@@ -124,4 +124,4 @@ const styles = StyleSheet.create({
     texts: { flex: 1 },
 });
 
-export default AlertBanner;
+export default NotificationBanner;

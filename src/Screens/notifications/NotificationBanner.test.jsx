@@ -60,7 +60,7 @@ it("shows nothing for the alerts that predate the first sign-in", async () => {
     const { session } = await signInAndSync(createTestPhone({ user, records }));
     await settleApp();
 
-    expect(session.alertBanner.getState().notifications).toEqual([]);
+    expect(session.notificationBanner.getState().notifications).toEqual([]);
 });
 
 it("summarises several alerts in one banner that opens the list", async () => {
