@@ -49,7 +49,7 @@ export const applySelection = (
     const batch = createPlanBatch(view);
     const visits = getUncancelledVisits(view, visitIds);
     if (action === "cancel") {
-        batch.cancelVisits(visits);
+        batch.cancelVisits(visits, now);
     } else {
         const sourceVisits =
             action === "copy"

@@ -15,6 +15,8 @@ import { inferSchedule, listScheduleDates } from "./planSchedule";
 
 const MONDAY = "2091-01-08";
 const TUESDAY = "2091-01-09";
+const PAST_DATE = "2091-01-01";
+const NOW = Date.parse(`${MONDAY}T09:00:00`);
 const assignee = buildUser();
 const colleague = buildUser();
 const template = buildTemplate();
@@ -58,7 +60,7 @@ const applyCreate = (view, entity, payload) => {
         op: "create",
         entityId: idVectors[0].batchId,
         payload,
-        createdAt: new Date().toISOString(),
+        createdAt: new Date(NOW).toISOString(),
     };
     view.writeChanges(getOutboxEntity(item).applyItem(item, view));
 };
@@ -119,6 +121,21 @@ describe("a queued item", () => {
         expect(listStoreIds(view, colleague)).toEqual([firstStore.id]);
     });
 
+    it("cancels a missed visit that has a check-in", () => {
+        const visit = buildMondayVisit({
+            date: PAST_DATE,
+            status: "checked_in",
+        });
+        const view = createView([visit]);
+
+        applyCreate(view, "visitSelection", {
+            action: "cancel",
+            visitIds: [visit.id],
+        });
+
+        expect(listStoreIds(view, assignee)).toEqual([]);
+    });
+
     it.each(["checked_in", "audited"])(
         "does not cancel a visit with status %s",
         status => {
@@ -177,12 +194,11 @@ describe("a preview", () => {
     });
 
     it("requires a new date for a missed visit", () => {
-        const visits = [buildMondayVisit({ date: "2020-01-06" })];
+        const visits = [buildMondayVisit({ date: PAST_DATE })];
         const change = { action: "reassign", assigneeId: colleague.id };
 
         expect(
-            previewSelection(createView(visits), visits, change, Date.now())
-                .message,
+            previewSelection(createView(visits), visits, change, NOW).message,
         ).toBe("Missed visits need a new date.");
     });
 });
