@@ -1,13 +1,13 @@
 import { AUDIT_OUTBOX_ENTITIES } from "./audits/outboxEntities";
 import { NOTIFICATION_OUTBOX_ENTITIES } from "./notifications/outboxEntities";
 import { ORGANISATION_OUTBOX_ENTITIES } from "./organisation/outboxEntities";
+import { PLAN_OUTBOX_ENTITIES } from "./plans/outboxEntities";
 import { REVIEW_OUTBOX_ENTITIES } from "./review/outboxEntities";
 import { STORE_OUTBOX_ENTITIES } from "./stores/outboxEntities";
 import { TEMPLATE_OUTBOX_ENTITIES } from "./templates/outboxEntities";
 import { TICKET_OUTBOX_ENTITIES } from "./tickets/outboxEntities";
 import { USER_OUTBOX_ENTITIES } from "./users/outboxEntities";
 import { VISIT_OUTBOX_ENTITIES } from "./visits/outboxEntities";
-import { PLAN_OUTBOX_ENTITIES } from "./plans/outboxEntities";
 
 /**
  * Every kind of outbox item. A descriptor has:

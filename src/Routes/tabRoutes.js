@@ -3,9 +3,9 @@ import HomeTabScreen from "../Screens/home/HomeTabScreen";
 import InsightsTabScreen from "../Screens/insights/InsightsTabScreen";
 import { MANAGE_MODULES } from "../Screens/manage/manageMenu";
 import ManageTabScreen from "../Screens/manage/ManageTabScreen";
-import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
 import ReviewTabScreen from "../Screens/review/queue/ReviewTabScreen";
 import TicketsTabScreen from "../Screens/tickets/TicketsTabScreen";
+import BeatPlanScreen from "../Screens/visits/BeatPlanScreen";
 
 /** `{ name, label, icon, component, modules? }`, in display order. */
 export const TAB_ROUTES = [

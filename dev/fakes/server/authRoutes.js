@@ -1,8 +1,14 @@
 import { v4 as createUuid } from "uuid";
-import { createApiError } from "./createApiError";
+import { createApiError } from "./apiErrors";
+import { createEmptyResponse } from "./createEmptyResponse";
 
 export const findActiveUser = ({ database }, email) =>
-    database.getRecords("userAccounts").find(account => account.active && account.email === email.trim().toLowerCase());
+    database
+        .getRecords("userAccounts")
+        .find(
+            account =>
+                account.active && account.email === email.trim().toLowerCase(),
+        );
 
 export const startSession = (state, user) => {
     const token = createUuid();
@@ -21,11 +27,16 @@ const signIn = async ({ request, state }) => {
 
 const signOut = ({ state, token }) => {
     state.userIdsByToken.delete(token);
-    return new Response(null, { status: 204 });
+    return createEmptyResponse();
 };
 
 export const AUTH_ROUTES = [
-    { method: "POST", pattern: /^\/auth\/login$/, handleRequest: signIn, allowsAnonymous: true },
+    {
+        method: "POST",
+        pattern: /^\/auth\/login$/,
+        handleRequest: signIn,
+        allowsAnonymous: true,
+    },
     { method: "POST", pattern: /^\/auth\/logout$/, handleRequest: signOut },
     { method: "GET", pattern: /^\/me$/, handleRequest: ({ user }) => user },
 ];

@@ -1,20 +1,20 @@
-import { createApiError } from "./createApiError";
+import { assertAccepted, requireRecord } from "./apiErrors";
 
 const checkOwnership = ({ item, user, database }) => {
-    const visit = database.getRecord("visits", item.payload.visitId);
-    if (!visit) {
-        throw createApiError(404, "not_found");
-    }
-    if (visit.assigneeId !== user.id) {
-        throw createApiError(403, "forbidden");
-    }
+    const visit = requireRecord(database, "visits", item.payload.visitId);
+    assertAccepted(visit.assigneeId === user.id, 403, "forbidden");
 };
 
 const stampReceiptTime = ({ item, database }) => {
     const checkIn = database.getRecord("checkIns", item.entityId);
-    database.writeChanges({ records: { checkIns: [{ ...checkIn, receivedAt: item.createdAt }] } });
+    database.writeChanges({
+        records: { checkIns: [{ ...checkIn, receivedAt: item.createdAt }] },
+    });
 };
 
 export const CHECK_IN_RULES = {
-    "checkIn/create": { checkItem: checkOwnership, completeItem: stampReceiptTime },
+    "checkIn/create": {
+        checkItem: checkOwnership,
+        completeItem: stampReceiptTime,
+    },
 };

@@ -1,5 +1,5 @@
 import { AppError } from "../../../src/Domain/AppError";
-import { createApiError } from "./createApiError";
+import { assertAccepted, createApiError } from "./apiErrors";
 import { createFakeDatabase } from "./fakeDatabase";
 import { ROUTES } from "./routes";
 
@@ -13,27 +13,44 @@ const delayResponse = ({ signal }) =>
 
 const routeRequest = async (request, state) => {
     const { pathname, searchParams } = new URL(request.url);
-    const route = ROUTES.find(({ method, pattern }) => method === request.method && pattern.test(pathname));
-    if (!route) {
-        throw createApiError(404, "not_found");
-    }
+    const route = ROUTES.find(
+        ({ method, pattern }) =>
+            method === request.method && pattern.test(pathname),
+    );
+    assertAccepted(route, 404, "not_found");
     const token = request.headers.get("Authorization")?.replace("Bearer ", "");
-    const user = state.database.getRecord("userAccounts", state.userIdsByToken.get(token));
+    const user = state.database.getRecord(
+        "userAccounts",
+        state.userIdsByToken.get(token),
+    );
     if (!route.allowsAnonymous && !user?.active) {
         throw createApiError(401, "unauthenticated");
     }
-    if (state.mode === "refusing" && ["/outbox", "/photos"].includes(pathname)) {
+    if (
+        state.mode === "refusing" &&
+        ["/outbox", "/photos"].includes(pathname)
+    ) {
         throw createApiError(422, "validation_failed");
     }
     const params = route.pattern.exec(pathname).groups;
-    const result = await route.handleRequest({ request, params, query: searchParams, state, user, token });
+    const result = await route.handleRequest({
+        request,
+        params,
+        query: searchParams,
+        state,
+        user,
+        token,
+    });
     return result instanceof Response ? result : Response.json(result);
 };
 
 const renderError = error => {
     if (!(error instanceof AppError)) {
         console.error(error);
-        return Response.json({ code: "internal_server_error", message: error.message }, { status: 500 });
+        return Response.json(
+            { code: "internal_server_error", message: error.message },
+            { status: 500 },
+        );
     }
     const { code, message, details, status } = error;
     return Response.json({ code, message, details }, { status });
@@ -63,8 +80,12 @@ export const createFakeServer = () => {
         if (state.mode === "slow") {
             await delayResponse(request);
         }
-        const interceptRequest = interceptorsByPath.get(new URL(request.url).pathname);
-        return interceptRequest ? interceptRequest(request, respond) : respond(request);
+        const interceptRequest = interceptorsByPath.get(
+            new URL(request.url).pathname,
+        );
+        return interceptRequest
+            ? interceptRequest(request, respond)
+            : respond(request);
     };
 
     /** Adds or replaces records, given as `{ collection: [record] }`. */
@@ -80,7 +101,11 @@ export const createFakeServer = () => {
         putUser: ({ password, ...account }) => {
             const { id, name, role, active, emailAlertsEnabled } = account;
             state.passwordsByUserId.set(id, password);
-            putRecords({ users: [{ id, name, role, active }], userAccounts: [account], alertPreferences: [{ id, emailAlertsEnabled }] });
+            putRecords({
+                users: [{ id, name, role, active }],
+                userAccounts: [account],
+                alertPreferences: [{ id, emailAlertsEnabled }],
+            });
         },
         revokeSessions: () => state.userIdsByToken.clear(),
         /** `mode` is "online", "slow", "offline" or "refusing". */
@@ -88,6 +113,7 @@ export const createFakeServer = () => {
             state.mode = mode;
         },
         /** Answers `path` with `interceptRequest(request, respond)`; `null` ends it. */
-        setInterceptor: (path, interceptRequest) => interceptorsByPath.set(path, interceptRequest),
+        setInterceptor: (path, interceptRequest) =>
+            interceptorsByPath.set(path, interceptRequest),
     };
 };

@@ -1,10 +1,9 @@
 import { findActiveUser, startSession } from "./authRoutes";
-import { createApiError } from "./createApiError";
+import { createApiError } from "./apiErrors";
+import { createEmptyResponse } from "./createEmptyResponse";
 
 /** The fake server sends no e-mail, and accepts this code for every user. */
 export const FAKE_PASSWORD_CODE = "12345678";
-
-const createEmptyResponse = () => new Response(null, { status: 204 });
 
 const resetPassword = async ({ request, state }) => {
     const { email, code, newPassword } = await request.json();
@@ -26,7 +25,21 @@ const changePassword = async ({ request, state, user }) => {
 };
 
 export const PASSWORD_ROUTES = [
-    { method: "POST", pattern: /^\/auth\/password-codes$/, handleRequest: createEmptyResponse, allowsAnonymous: true },
-    { method: "POST", pattern: /^\/auth\/password-reset$/, handleRequest: resetPassword, allowsAnonymous: true },
-    { method: "PUT", pattern: /^\/me\/password$/, handleRequest: changePassword },
+    {
+        method: "POST",
+        pattern: /^\/auth\/password-codes$/,
+        handleRequest: createEmptyResponse,
+        allowsAnonymous: true,
+    },
+    {
+        method: "POST",
+        pattern: /^\/auth\/password-reset$/,
+        handleRequest: resetPassword,
+        allowsAnonymous: true,
+    },
+    {
+        method: "PUT",
+        pattern: /^\/me\/password$/,
+        handleRequest: changePassword,
+    },
 ];

@@ -1,4 +1,4 @@
-import { assertAccepted, createApiError } from "./createApiError";
+import { assertAccepted } from "./apiErrors";
 
 const uploadPhoto = async ({ request, state, user }) => {
     const form = await request.formData();
@@ -7,18 +7,24 @@ const uploadPhoto = async ({ request, state, user }) => {
         state.photoFilesById.set(id, form.get("file"));
         state.uploaderIdsByPhotoId.set(id, user.id);
     }
-    assertAccepted(state.uploaderIdsByPhotoId.get(id) === user.id, 409, "already_exists");
+    assertAccepted(
+        state.uploaderIdsByPhotoId.get(id) === user.id,
+        409,
+        "already_exists",
+    );
     return { remoteKey: `${id}.jpg` };
 };
 
 const downloadPhoto = ({ params, state }) => {
-    if (!state.photoFilesById.has(params.photoId)) {
-        throw createApiError(404, "not_found");
-    }
+    assertAccepted(state.photoFilesById.has(params.photoId), 404, "not_found");
     return new Response(state.photoFilesById.get(params.photoId));
 };
 
 export const PHOTO_ROUTES = [
     { method: "POST", pattern: /^\/photos$/, handleRequest: uploadPhoto },
-    { method: "GET", pattern: /^\/photos\/(?<photoId>[^/]+)$/, handleRequest: downloadPhoto },
+    {
+        method: "GET",
+        pattern: /^\/photos\/(?<photoId>[^/]+)$/,
+        handleRequest: downloadPhoto,
+    },
 ];

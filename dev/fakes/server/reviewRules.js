@@ -1,16 +1,22 @@
 import { isRejectedAnswer } from "../../../src/Domain/audits/draft";
-import { applyDecisions, getReviewOutcome, isSubmissionOpen } from "../../../src/Domain/review/rules";
+import {
+    applyDecisions,
+    getReviewOutcome,
+    isSubmissionOpen,
+} from "../../../src/Domain/review/rules";
 import { formatCount, joinDetails } from "../../../src/Domain/text";
-import { assertAccepted } from "./createApiError";
-import { createNotifications } from "./notifications";
+import { assertAccepted, requireRecord } from "./apiErrors";
+import { createNotifications } from "./createNotifications";
 
 const checkReviewer = ({ item, user, database }) => {
-    const audit = database.getRecord("audits", item.entityId);
-    assertAccepted(audit, 404, "not_found");
+    const audit = requireRecord(database, "audits", item.entityId);
     assertAccepted(audit.auditorId !== user.id, 403, "forbidden");
 };
 
-const hasValidReason = decision => (isRejectedAnswer(decision) ? Boolean(decision.qcReason?.trim()) : decision.qcReason === null);
+const hasValidReason = decision =>
+    isRejectedAnswer(decision)
+        ? Boolean(decision.qcReason?.trim())
+        : decision.qcReason === null;
 
 const checkFinish = ({ item, user, database }) => {
     const { submissionNumber, decisions } = item.payload;
@@ -18,10 +24,21 @@ const checkFinish = ({ item, user, database }) => {
     checkReviewer({ item, user, database });
     const audit = database.getRecord("audits", item.entityId);
     assertAccepted(!audit.archivedAt, 409, "audit_archived");
-    assertAccepted(isSubmissionOpen(audit, submissionNumber), 409, "review_already_finished");
+    assertAccepted(
+        isSubmissionOpen(audit, submissionNumber),
+        409,
+        "review_already_finished",
+    );
     const decidedIds = decisions.map(decision => decision.questionId);
-    const decidedAnswers = audit.answers.filter(answer => decidedIds.includes(answer.questionId));
-    assertAccepted(decidedAnswers.length === decisions.length && getReviewOutcome(applyDecisions(audit.answers, decisions)), 422, "invalid_decisions");
+    const decidedAnswers = audit.answers.filter(answer =>
+        decidedIds.includes(answer.questionId),
+    );
+    assertAccepted(
+        decidedAnswers.length === decisions.length &&
+            getReviewOutcome(applyDecisions(audit.answers, decisions)),
+        422,
+        "invalid_decisions",
+    );
 };
 
 const completeFinish = ({ item, user, database }) => {
@@ -37,12 +54,18 @@ const completeFinish = ({ item, user, database }) => {
         title: `Audit ${audit.status}`,
         body: joinDetails(
             database.getRecord("stores", audit.storeId).name,
-            rejectedCount > 0 ? `${formatCount(rejectedCount, "answer")} to fix` : `Reviewed by ${user.name}`,
+            rejectedCount > 0
+                ? `${formatCount(rejectedCount, "answer")} to fix`
+                : `Reviewed by ${user.name}`,
         ),
     });
 };
 
 export const REVIEW_RULES = {
     "reviewStart/update": { modules: ["qc"], checkItem: checkReviewer },
-    "reviewFinish/update": { modules: ["qc"], checkItem: checkFinish, completeItem: completeFinish },
+    "reviewFinish/update": {
+        modules: ["qc"],
+        checkItem: checkFinish,
+        completeItem: completeFinish,
+    },
 };

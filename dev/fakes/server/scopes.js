@@ -3,7 +3,8 @@ import { EXPIRY_TIME_GETTERS } from "../../../src/Domain/retention";
 import { isAwaitingReview } from "../../../src/Domain/review/rules";
 
 const isInPlanScope = (ownerId, user) =>
-    hasModule(user, "beat_plans") || (hasModule(user, "visits") && ownerId === user.id);
+    hasModule(user, "beat_plans") ||
+    (hasModule(user, "visits") && ownerId === user.id);
 
 const isInvolvedInTicket = (ticket, user) =>
     isManager(user) ||
@@ -14,17 +15,21 @@ const SCOPE_PREDICATES = {
     organisationSettings: () => true,
     users: () => true,
     stores: () => true,
-    userAccounts: (account, user) => isManager(user) && hasModule(user, "users"),
-    templates: (template, user) => template.published || hasModule(user, "templates"),
+    userAccounts: (account, user) =>
+        isManager(user) && hasModule(user, "users"),
+    templates: (template, user) =>
+        template.published || hasModule(user, "templates"),
     beatPlans: (plan, user) => isInPlanScope(plan.assigneeId, user),
-    visits: (visit, user) => !visit.isRemoved && isInPlanScope(visit.assigneeId, user),
+    visits: (visit, user) =>
+        !visit.isRemoved && isInPlanScope(visit.assigneeId, user),
     checkIns: (checkIn, user) => isInPlanScope(checkIn.userId, user),
     audits: (audit, user) =>
         (hasModule(user, "audits") && audit.auditorId === user.id) ||
         (hasModule(user, "qc") && isAwaitingReview(audit)),
     // Tests store these records; the fake derives no flags.
     auditEvidence: (evidence, user) => hasModule(user, "qc"),
-    tickets: (ticket, user) => hasModule(user, "tickets") && isInvolvedInTicket(ticket, user),
+    tickets: (ticket, user) =>
+        hasModule(user, "tickets") && isInvolvedInTicket(ticket, user),
     alertPreferences: (preferences, user) => preferences.id === user.id,
     notifications: (notification, user) => notification.userId === user.id,
 };

@@ -1,9 +1,17 @@
-import { createApiError } from "./createApiError";
+import { createApiError } from "./apiErrors";
 import { checkEditConflict, markRecordEdited } from "./editConflicts";
 
 const checkUniqueCode = ({ item, database }) => {
     const code = item.payload.code?.toLowerCase();
-    if (database.getRecords("stores").some(store => store.id !== item.entityId && store.code.toLowerCase() === code)) {
+    if (
+        database
+            .getRecords("stores")
+            .some(
+                store =>
+                    store.id !== item.entityId &&
+                    store.code.toLowerCase() === code,
+            )
+    ) {
         throw createApiError(409, "duplicate_store_code");
     }
 };
@@ -13,7 +21,10 @@ const checkUpdate = context => {
     checkUniqueCode(context);
 };
 
-const SHARED_RULES = { modules: ["stores"], completeItem: context => markRecordEdited(context, "stores") };
+const SHARED_RULES = {
+    modules: ["stores"],
+    completeItem: context => markRecordEdited(context, "stores"),
+};
 
 export const STORE_RULES = {
     "store/create": { ...SHARED_RULES, checkItem: checkUniqueCode },

@@ -1,20 +1,43 @@
 import { findLatestVersion } from "../../../src/Domain/templates/families";
-import { findPublishProblems, validateTemplateSize } from "../../../src/Domain/templates/rules";
-import { assertAccepted } from "./createApiError";
+import {
+    findPublishProblems,
+    validateTemplateSize,
+} from "../../../src/Domain/templates/rules";
+import { assertAccepted } from "./apiErrors";
 
 const checkContents = ({ item: { payload } }) => {
-    const problems = payload.published ? findPublishProblems(payload.categories) : [];
-    assertAccepted(problems.length === 0 && !validateTemplateSize(payload.categories), 422, "validation_failed");
+    const problems = payload.published
+        ? findPublishProblems(payload.categories)
+        : [];
+    assertAccepted(
+        problems.length === 0 && !validateTemplateSize(payload.categories),
+        422,
+        "validation_failed",
+    );
 };
 
 const checkVersion = ({ item, user, database }) => {
     const { templateId, baseUpdatedAt } = item.payload;
     const latest = findLatestVersion(database, item.entityId);
-    const isDeleted = database.listRows().some(row => row.id === templateId && !row.record);
+    const isDeleted = database
+        .listRows()
+        .some(row => row.id === templateId && !row.record);
     assertAccepted(latest && !isDeleted, 409, "template_draft_deleted");
-    assertAccepted(latest.editedBy === user.id || latest.updatedAt === baseUpdatedAt, 409, "edit_conflict");
-    assertAccepted(!database.getRecord("templates", templateId)?.published, 409, "template_published");
-    assertAccepted(latest.published || latest.id === templateId, 409, "edit_conflict");
+    assertAccepted(
+        latest.editedBy === user.id || latest.updatedAt === baseUpdatedAt,
+        409,
+        "edit_conflict",
+    );
+    assertAccepted(
+        !database.getRecord("templates", templateId)?.published,
+        409,
+        "template_published",
+    );
+    assertAccepted(
+        latest.published || latest.id === templateId,
+        409,
+        "edit_conflict",
+    );
 };
 
 const checkUpdate = context => {

@@ -1,11 +1,17 @@
 import { MAX_NOTE_LENGTH } from "../../../src/Config/limits";
 import { hasModule, isManager } from "../../../src/Domain/access";
-import { getItemAction, getItemTicketId } from "../../../src/Domain/tickets/outboxEntities";
-import { canPerformAction, isActionApplicable } from "../../../src/Domain/tickets/rules";
+import {
+    getItemAction,
+    getItemTicketId,
+} from "../../../src/Domain/tickets/outboxEntities";
+import {
+    canPerformAction,
+    isActionApplicable,
+} from "../../../src/Domain/tickets/rules";
 import { validateDescription } from "../../../src/Domain/tickets/validation";
 import { countCharacters } from "../../../src/Domain/text";
-import { createApiError } from "./createApiError";
-import { createNotifications } from "./notifications";
+import { assertAccepted, createApiError, requireRecord } from "./apiErrors";
+import { createNotifications } from "./createNotifications";
 
 const CHANGE_VERBS = {
     edit: "edited",
@@ -22,16 +28,16 @@ const checkCreate = ({ item, database }) => {
     if (validateDescription(item.payload.description)) {
         throw createApiError(422, "validation_failed");
     }
-    if (!database.getRecord("stores", item.payload.storeId)) {
-        throw createApiError(404, "not_found");
-    }
+    requireRecord(database, "stores", item.payload.storeId);
     if (database.getRecord("tickets", item.entityId)) {
         throw createApiError(409, "already_exists");
     }
 };
 
 const hasConflict = (ticket, { userId, payload }) => {
-    const lastChange = ticket.events.findLast(event => event.type === "assignment" || event.fromStatus);
+    const lastChange = ticket.events.findLast(
+        event => event.type === "assignment" || event.fromStatus,
+    );
     return (
         Boolean(lastChange) &&
         lastChange.userId !== userId &&
@@ -40,17 +46,23 @@ const hasConflict = (ticket, { userId, payload }) => {
 };
 
 const checkUpdate = (ticket, { item, user, database }) => {
-    const action = item.payload.assigneeId && isManager(user) ? "assign" : getItemAction(item);
+    const action =
+        item.payload.assigneeId && isManager(user)
+            ? "assign"
+            : getItemAction(item);
     if (hasConflict(ticket, item)) {
         throw createApiError(409, "edit_conflict");
     }
-    if (!isActionApplicable(ticket, action)) {
-        throw createApiError(409, "invalid_transition");
-    }
-    if (!canPerformAction(user, ticket, action)) {
-        throw createApiError(403, "forbidden");
-    }
-    const assignee = database.getRecord("userAccounts", item.payload.assigneeId);
+    assertAccepted(
+        isActionApplicable(ticket, action),
+        409,
+        "invalid_transition",
+    );
+    assertAccepted(canPerformAction(user, ticket, action), 403, "forbidden");
+    const assignee = database.getRecord(
+        "userAccounts",
+        item.payload.assigneeId,
+    );
     if (assignee && !(assignee.active && hasModule(assignee, "tickets"))) {
         throw createApiError(409, "ticket_assignee_unavailable");
     }
@@ -62,10 +74,7 @@ const checkChange = ({ item, user, database }) => {
     if (textLength > MAX_NOTE_LENGTH || (requiresText && textLength === 0)) {
         throw createApiError(422, "validation_failed");
     }
-    const ticket = database.getRecord("tickets", getItemTicketId(item));
-    if (!ticket) {
-        throw createApiError(404, "not_found");
-    }
+    const ticket = requireRecord(database, "tickets", getItemTicketId(item));
     if (item.op === "update") {
         checkUpdate(ticket, { item, user, database });
     }
@@ -73,18 +82,31 @@ const checkChange = ({ item, user, database }) => {
 
 /** Stores the ticket of `item` with `values` and its event's receipt time, and returns it. */
 const completeTicket = ({ item, database }, values) => {
-    const ticket = { ...database.getRecord("tickets", getItemTicketId(item)), ...values };
-    const events = ticket.events.map(event => ({ receivedAt: ticket.updatedAt, ...event }));
+    const ticket = {
+        ...database.getRecord("tickets", getItemTicketId(item)),
+        ...values,
+    };
+    const events = ticket.events.map(event => ({
+        receivedAt: ticket.updatedAt,
+        ...event,
+    }));
     database.writeChanges({ records: { tickets: [{ ...ticket, events }] } });
     return ticket;
 };
 
-const sendAlert = ({ item, user, database }, ticket, { isRecipient, kind = "ticket", title }) =>
+const notifyUsers = (
+    { item, user, database },
+    ticket,
+    { isRecipient, kind = "ticket", title },
+) =>
     createNotifications(database, {
         actorId: user.id,
         recipientIds: database
             .getRecords("userAccounts")
-            .filter(account => hasModule(account, "tickets") && isRecipient(account))
+            .filter(
+                account =>
+                    hasModule(account, "tickets") && isRecipient(account),
+            )
             .map(account => account.id),
         kind,
         refType: "ticket",
@@ -94,18 +116,24 @@ const sendAlert = ({ item, user, database }, ticket, { isRecipient, kind = "tick
     });
 
 const completeCreate = context => {
-    const numbers = context.database.getRecords("tickets").map(({ number }) => number ?? 0);
-    const ticket = completeTicket(context, { number: Math.max(...numbers) + 1 });
-    sendAlert(context, ticket, {
-        isRecipient: account => isManager(account) || account.role === "resolver",
+    const numbers = context.database
+        .getRecords("tickets")
+        .map(({ number }) => number ?? 0);
+    const ticket = completeTicket(context, {
+        number: Math.max(...numbers) + 1,
+    });
+    notifyUsers(context, ticket, {
+        isRecipient: account =>
+            isManager(account) || account.role === "resolver",
         title: `New ${ticket.priority}-priority ticket #${ticket.number}`,
     });
 };
 
 const completeChange = context => {
     const ticket = completeTicket(context);
-    sendAlert(context, ticket, {
-        isRecipient: ({ id }) => [ticket.raisedBy, ticket.assigneeId].includes(id),
+    notifyUsers(context, ticket, {
+        isRecipient: ({ id }) =>
+            [ticket.raisedBy, ticket.assigneeId].includes(id),
         title: `${context.user.name} ${CHANGE_VERBS[getItemAction(context.item)]} ticket #${ticket.number}`,
     });
 };
@@ -113,25 +141,40 @@ const completeChange = context => {
 const completeAssignment = context => {
     const ticket = completeTicket(context);
     const assignee = context.database.getRecord("users", ticket.assigneeId);
-    const previousAssigneeId = ticket.events.filter(event => event.type === "assignment").at(-2)?.assigneeId;
-    sendAlert(context, ticket, {
-        isRecipient: ({ id }) => id !== ticket.assigneeId && [ticket.raisedBy, previousAssigneeId].includes(id),
+    const previousAssigneeId = ticket.events
+        .filter(event => event.type === "assignment")
+        .at(-2)?.assigneeId;
+    notifyUsers(context, ticket, {
+        isRecipient: ({ id }) =>
+            id !== ticket.assigneeId &&
+            [ticket.raisedBy, previousAssigneeId].includes(id),
         title: `Ticket #${ticket.number} is now ${assignee ? `assigned to ${assignee.name}` : "unassigned"}`,
     });
-    sendAlert(context, ticket, {
+    notifyUsers(context, ticket, {
         isRecipient: ({ id }) => id === ticket.assigneeId,
         kind: "assignment",
         title: `Ticket #${ticket.number} is assigned to you`,
     });
 };
 
-const CHANGE_RULE = { modules: ["tickets"], checkItem: checkChange, completeItem: completeChange };
+const CHANGE_RULE = {
+    modules: ["tickets"],
+    checkItem: checkChange,
+    completeItem: completeChange,
+};
 
 export const TICKET_RULES = {
-    "ticket/create": { ...CHANGE_RULE, checkItem: checkCreate, completeItem: completeCreate },
+    "ticket/create": {
+        ...CHANGE_RULE,
+        checkItem: checkCreate,
+        completeItem: completeCreate,
+    },
     "ticket/update": CHANGE_RULE,
     "ticketArchive/update": CHANGE_RULE,
-    "ticketAssignment/update": { ...CHANGE_RULE, completeItem: completeAssignment },
+    "ticketAssignment/update": {
+        ...CHANGE_RULE,
+        completeItem: completeAssignment,
+    },
     "ticketComment/create": CHANGE_RULE,
     "ticketStatus/update": CHANGE_RULE,
 };

@@ -8,15 +8,27 @@ const EQUALITY_FILTER_NAMES = ["status", "storeId", "auditorId"];
 const listAudits = ({ query, state: { database }, user }) => {
     const audits = database
         .getRecords("audits")
-        .filter(audit => canReadAudit(user, audit) && EQUALITY_FILTER_NAMES.every(name => !query.has(name) || query.get(name) === audit[name]));
+        .filter(
+            audit =>
+                canReadAudit(user, audit) &&
+                EQUALITY_FILTER_NAMES.every(
+                    name => !query.has(name) || query.get(name) === audit[name],
+                ),
+        );
     const searchAudits = createTextSearch(audits, audit => {
         const store = database.getRecord("stores", audit.storeId);
         return `${store.name} ${store.code} ${database.getRecord("users", audit.auditorId).name}`;
     });
     return {
-        items: sortBy(searchAudits(query.get("search") ?? ""), audit => audit.submittedAt, { descending: true }),
+        items: sortBy(
+            searchAudits(query.get("search") ?? ""),
+            audit => audit.submittedAt,
+            { descending: true },
+        ),
         nextCursor: null,
     };
 };
 
-export const AUDIT_HISTORY_ROUTE = { method: "GET", pattern: /^\/audits$/, handleRequest: listAudits };
+export const AUDIT_HISTORY_ROUTES = [
+    { method: "GET", pattern: /^\/audits$/, handleRequest: listAudits },
+];

@@ -2,7 +2,9 @@ import { createChangeSet } from "./scopes";
 
 const pullChanges = ({ query, state: { database }, user }) => {
     const accessKey = [user.role, ...user.modules].join();
-    const [cursorAccessKey, cursorRevision] = (query.get("since") ?? "").split("@");
+    const [cursorAccessKey, cursorRevision] = (query.get("since") ?? "").split(
+        "@",
+    );
     const startsFullPull = cursorAccessKey !== accessKey;
     const rows = database.listRows(startsFullPull ? 0 : Number(cursorRevision));
     const { records, removedIds } = createChangeSet(rows, user);
@@ -16,4 +18,6 @@ const pullChanges = ({ query, state: { database }, user }) => {
     };
 };
 
-export const PULL_ROUTE = { method: "GET", pattern: /^\/sync$/, handleRequest: pullChanges };
+export const PULL_ROUTES = [
+    { method: "GET", pattern: /^\/sync$/, handleRequest: pullChanges },
+];

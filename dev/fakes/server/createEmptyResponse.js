@@ -1,0 +1,1 @@
+export const createEmptyResponse = () => new Response(null, { status: 204 });
