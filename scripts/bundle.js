@@ -4,8 +4,7 @@ const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 const path = require("node:path");
 const { findDevelopmentSources } = require("./bundleSources");
-
-const ROOT_DIRECTORY = path.join(__dirname, "..");
+const { ROOT_DIRECTORY } = require("./environment");
 
 const HERMESC_PATHS = {
     darwin: "osx-bin/hermesc",

@@ -2,8 +2,8 @@
 const fs = require("node:fs");
 const path = require("node:path");
 const sharp = require("sharp");
+const { ROOT_DIRECTORY } = require("./environment");
 
-const ROOT_DIRECTORY = path.join(__dirname, "..");
 const ANDROID_DIRECTORY = "android/app/src/main/res";
 const IOS_DIRECTORY = "ios/Aislemark/Images.xcassets";
 

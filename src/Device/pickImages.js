@@ -15,9 +15,7 @@ export const pickImages = async (
             status === "unavailable" ? "camera_unavailable" : "permission";
         throw new AppError(code, `The ${source} permission is ${status}.`);
     }
-    const images = await (source === "camera"
+    return source === "camera"
         ? imagePicker.takePhoto()
-        : imagePicker.pickPhotos({ limit }));
-    // The gallery of older Android versions ignores the limit.
-    return images.slice(0, limit);
+        : imagePicker.pickPhotos({ limit });
 };

@@ -32,3 +32,11 @@ export const hasModule = (user, ...modules) =>
 /** True for managers and admins. */
 export const isManager = user =>
     user.role === "manager" || user.role === "admin";
+
+/** Only a phone with the `users` module has the accounts. Any other assumes the role's defaults. */
+export const isActiveWithModule = (view, user, moduleName) => {
+    const modules =
+        view.getRecord("userAccounts", user.id)?.modules ??
+        DEFAULT_MODULES[user.role];
+    return user.active && modules.includes(moduleName);
+};

@@ -13,6 +13,10 @@ export const sortBy = (items, getKey, { descending = false } = {}) => {
 export const sortByName = items =>
     sortBy(items, item => item.name.toLowerCase());
 
+/** Orders `items` by the ISO instant in `fieldName`. */
+export const sortByTime = (items, fieldName, options) =>
+    sortBy(items, item => Date.parse(item[fieldName]), options);
+
 /** Returns `values` without `value` if it is present, and with it otherwise. */
 export const toggleValue = (values, value) =>
     values.includes(value)
@@ -38,3 +42,10 @@ export const moveItem = (items, fromIndex, toIndex) => {
     movedItems.splice(toIndex, 0, items[fromIndex]);
     return movedItems;
 };
+
+/** Returns a Map from each item's `fieldName` to the item. A later item replaces an earlier one. */
+export const indexBy = (items, fieldName) =>
+    new Map(items.map(item => [item[fieldName], item]));
+
+/** Returns one item per `id`. A later item replaces an earlier one. */
+export const deduplicateById = items => [...indexBy(items, "id").values()];

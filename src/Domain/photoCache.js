@@ -1,5 +1,5 @@
 import { isManager } from "./access";
-import { sortBy } from "./arrays";
+import { sortByTime } from "./arrays";
 import { sortQueueEntries } from "./review/queue";
 import { isAwaitingReview } from "./review/rules";
 import { isUnresolved } from "./tickets/rules";
@@ -31,14 +31,14 @@ const listReviewAudits = (audits, user) => {
 };
 
 const listAssignedTickets = (tickets, user) =>
-    sortBy(
+    sortByTime(
         tickets.filter(
             ticket =>
                 !ticket.isRemoved &&
                 ticket.assigneeId === user.id &&
                 isUnresolved(ticket),
         ),
-        ticket => Date.parse(ticket.dueAt),
+        "dueAt",
     );
 
 /** Returns the IDs of the photos that `user` needs for offline work, most urgent first. */

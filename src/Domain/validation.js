@@ -5,22 +5,29 @@ const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN =
     /^[\p{L}\p{N}_!#$%&'*+/=?^`{|}~-]+(\.[\p{L}\p{N}_!#$%&'*+/=?^`{|}~-]+)*@([\p{L}\d]([\p{L}\p{M}\d-]{0,61}[\p{L}\p{M}\d])?\.)+[\p{L}\p{M}\d-]{2,}$/u;
 
+export const isIntegerInRange = (value, min, max) =>
+    Number.isInteger(value) && value >= min && value <= max;
+
+export const formatMaxLengthRule = maxLength =>
+    `Use at most ${formatNumber(maxLength)} characters.`;
+
 // Each validator returns the user's error message, or undefined for a valid value.
+
+export const validateLength = (length, minLength, maxLength) => {
+    if (length < minLength) {
+        return `Use at least ${minLength} characters.`;
+    }
+    return length > maxLength ? formatMaxLengthRule(maxLength) : undefined;
+};
 
 /** Without `requiredMessage`, empty text is valid. */
 export const createTextValidator =
     ({ requiredMessage, minLength = 1, maxLength = MAX_NAME_LENGTH }) =>
     text => {
         const length = countCharacters(text ?? "");
-        if (length === 0) {
-            return requiredMessage;
-        }
-        if (length < minLength) {
-            return `Use at least ${minLength} characters.`;
-        }
-        return length > maxLength
-            ? `Use at most ${formatNumber(maxLength)} characters.`
-            : undefined;
+        return length === 0
+            ? requiredMessage
+            : validateLength(length, minLength, maxLength);
     };
 
 export const validateEmail = email =>

@@ -1,5 +1,4 @@
 import { AppError } from "../Domain/AppError";
-import { sortBy } from "../Domain/arrays";
 import {
     createAuditDraft,
     createFixDraft,
@@ -7,21 +6,15 @@ import {
     isDraftObsolete,
 } from "../Domain/audits/draft";
 import { createSubmissionItem } from "../Domain/audits/submission";
+import { isDraftSubmitted } from "../Domain/drafts";
 import { getLatestPublishedTemplates } from "../Domain/templates/versions";
+import { findPassedCheckIn } from "../Domain/visits/checkIn";
 import { createAuditEditorStore } from "../State/auditEditorStore";
 import { useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";
 
 // Another upload of the same file cannot succeed.
 const UNUSABLE_PHOTO_CODES = ["photo_missing", "invalid_photo"];
-
-const listPassedCheckIns = (view, visitId) =>
-    sortBy(
-        view
-            .getRecords("checkIns")
-            .filter(checkIn => checkIn.visitId === visitId && checkIn.passed),
-        checkIn => Date.parse(checkIn.at),
-    );
 
 const getPhotoErrors = (view, photoIds) =>
     Object.fromEntries(
@@ -49,7 +42,7 @@ export const useCreateAuditDraft = () => {
         ) {
             return auditId;
         }
-        const [checkIn] = listPassedCheckIns(view, visit.id);
+        const checkIn = findPassedCheckIn(view, visit.id);
         if (!checkIn) {
             throw new AppError(
                 "check_in_required",
@@ -102,10 +95,7 @@ export const useDraftRecords = auditId =>
         read: view => {
             const draft = view.getRecord("drafts", auditId);
             const audit = view.getRecord("audits", auditId);
-            if (
-                !draft ||
-                view.getRecords("outbox").some(item => item.draftId === auditId)
-            ) {
+            if (!draft || isDraftSubmitted(view, auditId)) {
                 return (draft || audit) && { isSubmitted: true };
             }
             return {
@@ -139,7 +129,7 @@ export const useSubmitAuditDraft = () => {
     return async draft => {
         const view = await recordView.openView(["checkIns"]);
         // The user may have discarded the draft's check-in, and checked in again.
-        const [checkIn] = listPassedCheckIns(view, draft.visitId);
+        const checkIn = findPassedCheckIn(view, draft.visitId);
         await outbox.enqueueItem(
             createSubmissionItem(
                 { ...draft, checkInId: checkIn?.id ?? draft.checkInId },

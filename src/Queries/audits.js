@@ -1,6 +1,7 @@
 import { fetchAudit, fetchRecentAuditCount } from "../Api/audits";
 import { listAuditEntries } from "../Domain/audits/listEntries";
 import { findPreviousAudit } from "../Domain/audits/previousAudit";
+import { listUnsubmittedDrafts } from "../Domain/drafts";
 import { useCurrentUser, useSession } from "./session";
 import { useStoreHistory } from "./storeHistory";
 import { getSyncState } from "./sync";
@@ -28,21 +29,14 @@ export const useOwnAuditEntries = () => {
             "templates",
         ],
         read: view => {
-            const submittedDraftIds = view
-                .getRecords("outbox")
-                .map(item => item.draftId);
-            return listAuditEntries(
-                view
-                    .getRecords("drafts")
-                    .filter(
-                        draft =>
-                            draft.kind === "audit" &&
-                            !submittedDraftIds.includes(draft.id),
-                    ),
-                view
-                    .getRecords("audits")
-                    .filter(audit => audit.auditorId === user.id),
-                auditId => getSyncState(view, auditId),
+            const drafts = listUnsubmittedDrafts(view).filter(
+                draft => draft.kind === "audit",
+            );
+            const audits = view
+                .getRecords("audits")
+                .filter(audit => audit.auditorId === user.id);
+            return listAuditEntries(drafts, audits, auditId =>
+                getSyncState(view, auditId),
             ).map(entry => ({
                 ...entry,
                 store: view.getRecord("stores", entry.storeId),

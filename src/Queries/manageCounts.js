@@ -1,4 +1,4 @@
-import { getLatestPublishedTemplates } from "../Domain/templates/versions";
+import { getActiveTemplates } from "../Domain/templates/versions";
 import { useLocalQuery } from "./useLocalQuery";
 
 // Each hook returns its count, or undefined while it loads.
@@ -19,11 +19,7 @@ export const useActiveUserCount = () =>
     useRecordCount("users", "active", selectActiveRecords);
 
 export const usePublishedTemplateCount = () =>
-    useRecordCount("templates", "published", templates =>
-        getLatestPublishedTemplates(templates).filter(
-            template => !template.archivedAt,
-        ),
-    );
+    useRecordCount("templates", "published", getActiveTemplates);
 
 /** Counts the plans that have a visit on or after `calendarDate`. */
 export const useUpcomingPlanCount = calendarDate =>

@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { sortBy } from "../Domain/arrays";
+import { sortByTime } from "../Domain/arrays";
 import { useCurrentUser, useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";
 
@@ -9,11 +9,9 @@ export const useNotifications = () =>
         queryKey: ["notifications", "list"],
         collections: ["notifications"],
         read: view =>
-            sortBy(
-                view.getRecords("notifications"),
-                ({ createdAt }) => Date.parse(createdAt),
-                { descending: true },
-            ),
+            sortByTime(view.getRecords("notifications"), "createdAt", {
+                descending: true,
+            }),
     });
 
 export const useUnreadNotificationCount = () =>

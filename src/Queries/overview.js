@@ -1,5 +1,5 @@
 import { fetchOverview } from "../Api/overview";
-import { sortBy } from "../Domain/arrays";
+import { sortByTime } from "../Domain/arrays";
 import { isAwaitingReview } from "../Domain/review/rules";
 import { useLocalQuery } from "./useLocalQuery";
 import { useSnapshotQuery } from "./useServerQuery";
@@ -52,8 +52,8 @@ export const useReviewBacklog = () =>
         queryKey: ["audits", "reviewBacklog"],
         collections: ["audits"],
         read: view =>
-            sortBy(
+            sortByTime(
                 view.getRecords("audits").filter(isAwaitingReview),
-                audit => audit.receivedAt,
+                "receivedAt",
             ),
     });

@@ -2,7 +2,7 @@ import { sortBy, sortByName } from "../Domain/arrays";
 import { joinVisitRecords } from "../Domain/plans/planProgress";
 import { canTakeVisits } from "../Domain/plans/planRefusals";
 import { findSelectableVisits } from "../Domain/plans/visitSelection";
-import { getLatestPublishedTemplates } from "../Domain/templates/versions";
+import { getActiveTemplates } from "../Domain/templates/versions";
 import { useHasModule, useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 
@@ -136,9 +136,8 @@ export const useSetUpProgress = () =>
         ],
         read: view => ({
             hasStores: view.getRecords("stores").some(store => store.active),
-            hasTemplates: getLatestPublishedTemplates(
-                view.getRecords("templates"),
-            ).some(template => !template.archivedAt),
+            hasTemplates:
+                getActiveTemplates(view.getRecords("templates")).length > 0,
             hasAssignees: view
                 .getRecords("users")
                 .some(user => canTakeVisits(view, user)),

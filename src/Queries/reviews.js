@@ -1,3 +1,4 @@
+import { findSubmissionItem } from "../Domain/drafts";
 import { isConflicted } from "../Domain/outboxOrder";
 import {
     createFinishItem,
@@ -37,11 +38,11 @@ const readEntry = (view, audit, user) => ({
     ),
 });
 
-const findFinishItem = (view, draft) =>
-    view.getRecords("outbox").find(item => item.draftId === draft.id);
+const listReviewableAudits = (view, user) =>
+    view.getRecords("audits").filter(audit => canReviewAudit(user, audit));
 
 const getDraftState = (view, draft) => {
-    const finishItem = findFinishItem(view, draft);
+    const finishItem = findSubmissionItem(view, draft.id);
     if (finishItem) {
         return isConflicted(finishItem) ? "superseded" : "closed";
     }
@@ -60,10 +61,9 @@ export const useReviewQueue = () => {
         queryKey: ["audits", "reviewQueue"],
         collections: ENTRY_COLLECTIONS,
         read: view =>
-            view
-                .getRecords("audits")
-                .filter(audit => canReviewAudit(user, audit))
-                .map(audit => readEntry(view, audit, user)),
+            listReviewableAudits(view, user).map(audit =>
+                readEntry(view, audit, user),
+            ),
     });
 };
 
@@ -72,10 +72,7 @@ export const useReviewQueueCount = () => {
     return useLocalQuery({
         queryKey: ["audits", "reviewQueueCount"],
         collections: ["audits"],
-        read: view =>
-            view
-                .getRecords("audits")
-                .filter(audit => canReviewAudit(user, audit)).length,
+        read: view => listReviewableAudits(view, user).length,
     });
 };
 
@@ -122,7 +119,7 @@ export const useReviewState = auditId => {
     });
 };
 
-/** The first decision creates the draft, so that only opening a review leaves nothing behind. */
+/** The first decision creates the draft, so that opening a review stores nothing. */
 const writeReviewDraft = async (
     { database, drafts, outbox, recordView },
     draft,
@@ -165,9 +162,9 @@ export const useFinishReview = () => {
 export const useDismissReview = () => {
     const { drafts, outbox, recordView } = useSession();
     return async draft => {
-        const finishItem = findFinishItem(
+        const finishItem = findSubmissionItem(
             await recordView.openView(["outbox"]),
-            draft,
+            draft.id,
         );
         if (finishItem) {
             await outbox.discardItem(finishItem.id);

@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { listUnsubmittedDrafts } from "../Domain/drafts";
 import { getOutboxEntity } from "../Domain/outboxEntities";
 import {
     findBlockingItem,
@@ -8,7 +9,7 @@ import {
 import { useSession } from "./session";
 import { useLocalQuery, useLocalRecord } from "./useLocalQuery";
 
-export const getItemPhotos = (item, view) =>
+const getItemPhotos = (item, view) =>
     item.photoIds.map(id => view.getRecord("photos", id)).filter(Boolean);
 
 export const useSyncStatus = selector =>
@@ -38,16 +39,12 @@ export const useUnsyncedCounts = () =>
         collections: ["outbox", "photos", "drafts"],
         read: view => {
             const items = view.getRecords("outbox");
-            const isSubmitted = draft =>
-                items.some(item => item.draftId === draft.id);
             return {
                 itemCount: items.length,
                 failedCount: items.filter(item =>
                     needsAttention(item, getItemPhotos(item, view)),
                 ).length,
-                draftCount: view
-                    .getRecords("drafts")
-                    .filter(draft => !isSubmitted(draft)).length,
+                draftCount: listUnsubmittedDrafts(view).length,
             };
         },
     });

@@ -2,7 +2,7 @@ import { selectFindingTickets } from "../Domain/tickets/findings";
 import { useStoreHistory } from "./storeHistory";
 import { keepPreviousData } from "@tanstack/react-query";
 import { fetchTicket, fetchTicketPage } from "../Api/tickets";
-import { DEFAULT_MODULES } from "../Domain/access";
+import { isActiveWithModule } from "../Domain/access";
 import { sortBy, sortByName } from "../Domain/arrays";
 import { sortItems } from "../Domain/outboxOrder";
 import { findTickets } from "../Domain/tickets/filters";
@@ -94,15 +94,9 @@ export const useAssignableUsers = () =>
         queryKey: ["tickets", "assignableUsers"],
         collections: ["users", "userAccounts"],
         read: view => {
-            // Only those who manage users receive the accounts, which list the modules.
-            const getModules = user =>
-                view.getRecord("userAccounts", user.id)?.modules ??
-                DEFAULT_MODULES[user.role];
             const users = view
                 .getRecords("users")
-                .filter(
-                    user => user.active && getModules(user).includes("tickets"),
-                );
+                .filter(user => isActiveWithModule(view, user, "tickets"));
             return sortBy(sortByName(users), user =>
                 user.role === "resolver" ? 0 : 1,
             );

@@ -8,6 +8,7 @@ import {
     updateDraftAnswer,
 } from "../../../src/Domain/audits/draft";
 import { createSubmissionItem } from "../../../src/Domain/audits/submission";
+import { isDraftSubmitted } from "../../../src/Domain/drafts";
 import {
     createFinishItem,
     createReviewDraft,
@@ -15,15 +16,10 @@ import {
     getReviewDraftId,
 } from "../../../src/Domain/review/draft";
 import { canReviewAudit } from "../../../src/Domain/review/rules";
-import { createCheckInPayload } from "../../../src/Domain/visits/checkIn";
-
-const isSubmitted = (view, draftId) =>
-    view.getRecords("outbox").some(item => item.draftId === draftId);
-
-const findPassedCheckIn = (view, visit) =>
-    view
-        .getRecords("checkIns")
-        .find(checkIn => checkIn.visitId === visit.id && checkIn.passed);
+import {
+    createCheckInPayload,
+    findPassedCheckIn,
+} from "../../../src/Domain/visits/checkIn";
 
 const listOwnVisits = ({ listRecords, user }, status) =>
     listRecords("visits").filter(
@@ -89,7 +85,7 @@ const runDraft = async (context, draft) => {
 // Two approvals of one submission are equal inputs, which the ledger could not tell apart.
 const canStartReview = ({ ledger, view }, audit) =>
     view.getRecord("drafts", getReviewDraftId(audit.id))
-        ? !isSubmitted(view, getReviewDraftId(audit.id))
+        ? !isDraftSubmitted(view, getReviewDraftId(audit.id))
         : !ledger
               .listEntries()
               .some(
@@ -132,7 +128,7 @@ export const AUDIT_ACTIONS = [
         listTargets: context =>
             listOwnVisits(context, "checked_in").filter(
                 visit =>
-                    findPassedCheckIn(context.view, visit) &&
+                    findPassedCheckIn(context.view, visit.id) &&
                     !context.view.getRecord("drafts", getAuditId(visit.id)),
             ),
         runAction: (context, visit) =>
@@ -140,7 +136,7 @@ export const AUDIT_ACTIONS = [
                 context,
                 createAuditDraft({
                     visit,
-                    checkIn: findPassedCheckIn(context.view, visit),
+                    checkIn: findPassedCheckIn(context.view, visit.id),
                     template: context.view.getRecord(
                         "templates",
                         visit.templateId,
@@ -154,7 +150,8 @@ export const AUDIT_ACTIONS = [
         weight: 6,
         listTargets: ({ listRecords, view }) =>
             listRecords("drafts").filter(
-                draft => draft.kind === "audit" && !isSubmitted(view, draft.id),
+                draft =>
+                    draft.kind === "audit" && !isDraftSubmitted(view, draft.id),
             ),
         runAction: completeDraft,
     },

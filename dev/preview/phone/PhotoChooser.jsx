@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { toggleValue } from "../../../src/Domain/arrays";
 import brokenLightUrl from "../../seed/photos/broken-light.jpg";
 import checkoutUrl from "../../seed/photos/checkout.jpg";
 import chillerUrl from "../../seed/photos/chiller.jpg";
@@ -28,9 +29,7 @@ const PhotoChooser = ({ limit, onClose }) => {
         onClose(await Promise.all(urls.map(readBlob)));
 
     const togglePhoto = url => {
-        const urls = selectedUrls.includes(url)
-            ? selectedUrls.filter(selectedUrl => selectedUrl !== url)
-            : [...selectedUrls, url];
+        const urls = toggleValue(selectedUrls, url);
         setSelectedUrls(urls);
         if (urls.length === limit) {
             submitUrls(urls);

@@ -1,4 +1,4 @@
-import { sortBy } from "../arrays";
+import { sortBy, sortByTime } from "../arrays";
 import {
     formatDraftProgress,
     isDraftObsolete,
@@ -60,8 +60,6 @@ export const listAuditEntries = (drafts, audits, getSyncState) => {
         ...listedDrafts.map(createDraftEntry),
         ...audits.map(audit => createAuditEntry(audit, getSyncState(audit.id))),
     ];
-    const newestFirst = sortBy(entries, entry => Date.parse(entry.time), {
-        descending: true,
-    });
+    const newestFirst = sortByTime(entries, "time", { descending: true });
     return sortBy(newestFirst, entry => (isPendingEntry(entry) ? 0 : 1));
 };

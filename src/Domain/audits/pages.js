@@ -1,4 +1,5 @@
 import { MAX_NOTE_LENGTH } from "../../Config/limits";
+import { indexBy } from "../arrays";
 import { getErrorMessage } from "../errorMessages";
 import { formatCount } from "../text";
 import { createTextValidator } from "../validation";
@@ -48,9 +49,7 @@ export const validateAnswer = (question, answer, photoErrors) => {
 
 /** Returns, for each page, the indexes of its questions that block submission. */
 export const listInvalidIndexesByPage = (pages, answers, photoErrors) => {
-    const answersByQuestionId = new Map(
-        answers.map(answer => [answer.questionId, answer]),
-    );
+    const answersByQuestionId = indexBy(answers, "questionId");
     return pages.map(({ questions }) =>
         questions.flatMap((question, index) =>
             validateAnswer(

@@ -1,4 +1,4 @@
-import { sortBy } from "../arrays";
+import { deduplicateById, sortBy } from "../arrays";
 
 const getSubmissionTime = audit => Date.parse(audit.submittedAt);
 
@@ -11,11 +11,11 @@ export const findPreviousAudit = (audit, knownAudits, getFamilyId) => {
     const storeAudits = knownAudits.filter(
         other => other.storeId === audit.storeId,
     );
-    const auditsById = new Map(
-        [...embeddedAudits, ...storeAudits].map(other => [other.id, other]),
-    );
     const endTime = audit.submittedAt ? getSubmissionTime(audit) : Infinity;
-    const earlierAudits = [...auditsById.values()].filter(
+    const earlierAudits = deduplicateById([
+        ...embeddedAudits,
+        ...storeAudits,
+    ]).filter(
         other =>
             other.id !== audit.id &&
             !other.archivedAt &&

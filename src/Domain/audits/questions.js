@@ -1,3 +1,5 @@
+import { indexBy } from "../arrays";
+
 /** Returns the questions of `template` in order, each with its `number`, `categoryId` and `categoryName`. */
 export const listQuestions = template =>
     template.categories
@@ -12,9 +14,7 @@ export const listQuestions = template =>
 
 /** Returns `{ id, question, answer }` for each question of `template`, in order. */
 export const listAnsweredQuestions = (template, answers) => {
-    const answersByQuestionId = new Map(
-        answers.map(answer => [answer.questionId, answer]),
-    );
+    const answersByQuestionId = indexBy(answers, "questionId");
     return listQuestions(template).map(question => ({
         id: question.id,
         question,

@@ -1,6 +1,6 @@
 import { MAX_TICKET_DUE_HOURS } from "../../Config/limits";
 import { formatNumber } from "../text";
-import { createTextValidator } from "../validation";
+import { createTextValidator, isIntegerInRange } from "../validation";
 
 const validateCategoryText = createTextValidator({
     requiredMessage: "Enter a name, or remove this category.",
@@ -19,11 +19,7 @@ export const validateTicketCategory = (name, allNames) => {
     );
 };
 
-export const validateDueHours = text => {
-    const hourCount = Number(text);
-    return Number.isInteger(hourCount) &&
-        hourCount >= 1 &&
-        hourCount <= MAX_TICKET_DUE_HOURS
+export const validateDueHours = text =>
+    isIntegerInRange(Number(text), 1, MAX_TICKET_DUE_HOURS)
         ? undefined
         : `Enter a whole number of hours, from 1 to ${formatNumber(MAX_TICKET_DUE_HOURS)}.`;
-};

@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from "../arrays";
+import { groupBy, sortByTime } from "../arrays";
 import { getVisitStatus } from "../visits/visitStatus";
 
 /** Returns `visits` with their `store`, `template`, `assignee` and `checkIns` (oldest first). */
@@ -12,10 +12,7 @@ export const joinVisitRecords = (view, visits) => {
         store: view.getRecord("stores", visit.storeId),
         template: view.getRecord("templates", visit.templateId),
         assignee: view.getRecord("users", visit.assigneeId),
-        checkIns: sortBy(
-            checkInsByVisitId.get(visit.id) ?? [],
-            checkIn => checkIn.at,
-        ),
+        checkIns: sortByTime(checkInsByVisitId.get(visit.id) ?? [], "at"),
     }));
 };
 

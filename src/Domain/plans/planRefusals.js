@@ -1,15 +1,9 @@
 import { MAX_PLAN_VISIT_COUNT } from "../../Config/limits";
-import { hasModule } from "../access";
+import { isActiveWithModule } from "../access";
 import { formatShortDate } from "../dates";
 
-/** Without the `users` module the phone has no accounts, so the role stands in for the modules. */
-export const canTakeVisits = (view, user) => {
-    const account = view.getRecord("userAccounts", user.id);
-    return (
-        user.active &&
-        (account ? hasModule(account, "visits") : user.role === "auditor")
-    );
-};
+export const canTakeVisits = (view, user) =>
+    isActiveWithModule(view, user, "visits");
 
 const findRequestRefusal = (view, request) => {
     const assignee = view.getRecord("users", request.assigneeId);

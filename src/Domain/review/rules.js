@@ -1,4 +1,5 @@
 import { hasModule } from "../access";
+import { indexBy } from "../arrays";
 import { isRejectedAnswer } from "../audits/draft";
 
 export const isAwaitingReview = audit =>
@@ -33,9 +34,7 @@ export const getReviewOutcome = decisions => {
 };
 
 export const applyDecisions = (answers, decisions) => {
-    const decisionsByQuestionId = new Map(
-        decisions.map(decision => [decision.questionId, decision]),
-    );
+    const decisionsByQuestionId = indexBy(decisions, "questionId");
     return answers.map(answer => ({
         ...answer,
         ...decisionsByQuestionId.get(answer.questionId),

@@ -1,9 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from "../../Config/limits";
-import { formatNumber } from "../text";
+import { formatMaxLengthRule } from "../validation";
 import { RADIUS_M, RADIUS_RANGE_TEXT } from "./storeForm";
-
-const describeLengthRule = maxLength =>
-    `Use at most ${formatNumber(maxLength)} characters.`;
 
 /**
  * The fields that an import can set, in display order. `defaultText` says what a new store gets
@@ -13,19 +10,19 @@ export const IMPORT_FIELDS = {
     code: {
         label: "Store code",
         defaultText: "Needed for every store",
-        rule: describeLengthRule(MAX_NAME_LENGTH),
+        rule: formatMaxLengthRule(MAX_NAME_LENGTH),
     },
     name: {
         label: "Name",
         joinsColumns: true,
         defaultText: "New stores are named by town and code",
-        rule: describeLengthRule(MAX_NAME_LENGTH),
+        rule: formatMaxLengthRule(MAX_NAME_LENGTH),
     },
     addressText: {
         label: "Address",
         joinsColumns: true,
         defaultText: "New stores have no address",
-        rule: describeLengthRule(MAX_NOTE_LENGTH),
+        rule: formatMaxLengthRule(MAX_NOTE_LENGTH),
     },
     lat: {
         label: "Latitude",
@@ -45,7 +42,7 @@ export const IMPORT_FIELDS = {
     region: {
         label: "Region",
         defaultText: "New stores have no region",
-        rule: describeLengthRule(MAX_NAME_LENGTH),
+        rule: formatMaxLengthRule(MAX_NAME_LENGTH),
     },
     timeZone: {
         label: "Time zone",

@@ -1,6 +1,6 @@
 import { MAX_NOTE_LENGTH } from "../../Config/limits";
 import { formatNumber } from "../text";
-import { createTextValidator } from "../validation";
+import { createTextValidator, isIntegerInRange } from "../validation";
 import { formatCoordinates, parseCoordinates } from "./coordinates";
 
 // contract/vectors/stores.json keeps these equal to the server's.
@@ -47,14 +47,10 @@ export const validateCoordinates = text => {
         : undefined;
 };
 
-export const validateRadius = text => {
-    const radiusM = Number(text);
-    return Number.isInteger(radiusM) &&
-        radiusM >= RADIUS_M.min &&
-        radiusM <= RADIUS_M.max
+export const validateRadius = text =>
+    isIntegerInRange(Number(text), RADIUS_M.min, RADIUS_M.max)
         ? undefined
         : `Enter a whole number from ${RADIUS_RANGE_TEXT}.`;
-};
 
 /** `store` is empty for a new store. */
 export const createFormValues = store => ({

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from "../../Config/limits";
+import { indexBy } from "../arrays";
 import { listQuestions } from "../audits/questions";
 import { formatCount, joinDetails } from "../text";
 import { countQuestions } from "./rules";
@@ -36,9 +37,7 @@ export const formatQuestionSettings = ({ weight, photoRequired, maxPhotos }) =>
     );
 
 const compareQuestions = (template, baseTemplate) => {
-    const baseQuestionsById = new Map(
-        listQuestions(baseTemplate).map(question => [question.id, question]),
-    );
+    const baseQuestionsById = indexBy(listQuestions(baseTemplate), "id");
     const questions = listQuestions(template);
     const keptQuestions = questions.filter(({ id }) =>
         baseQuestionsById.has(id),

@@ -10,3 +10,9 @@ export const getLatestPublishedTemplates = templates => {
     }
     return [...latestByFamilyId.values()];
 };
+
+/** Returns the version of each unarchived questionnaire that a new visit uses. */
+export const getActiveTemplates = templates =>
+    getLatestPublishedTemplates(templates).filter(
+        template => !template.archivedAt,
+    );

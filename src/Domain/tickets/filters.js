@@ -1,5 +1,5 @@
 import { isManager } from "../access";
-import { sortBy } from "../arrays";
+import { sortByTime } from "../arrays";
 import { createTextSearch } from "../text";
 import { isOverdue, isUnresolved } from "./rules";
 
@@ -53,9 +53,9 @@ export const findTickets = (view, { search, ...filters }, now) => {
                 FILTER_PREDICATES[name](ticket, value, { getStore, now }),
             ),
         );
-    return sortBy(
+    return sortByTime(
         search ? createTextSearch(tickets, getSearchText)(search) : tickets,
-        ticket => Date.parse(ticket.createdAt),
+        "createdAt",
         { descending: true },
     );
 };

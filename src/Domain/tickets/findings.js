@@ -1,3 +1,4 @@
+import { deduplicateById } from "../arrays";
 import { isUnresolved } from "./rules";
 import { validateDescription } from "./validation";
 
@@ -22,7 +23,7 @@ export const prefillFromFinding = ({ auditId, storeId, question, answer }) => {
  * A later copy of a ticket replaces an earlier one.
  */
 export const selectFindingTickets = (tickets, { auditId, questionId }) =>
-    [...new Map(tickets.map(ticket => [ticket.id, ticket])).values()].filter(
+    deduplicateById(tickets).filter(
         ticket =>
             ticket.questionId === questionId &&
             (isUnresolved(ticket) ||

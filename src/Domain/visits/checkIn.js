@@ -1,3 +1,4 @@
+import { sortByTime } from "../arrays";
 import { evaluateGeofence } from "./geofence";
 
 /** @returns {import("../../Api/schema").components["schemas"]["CheckInCreate"]} */
@@ -22,3 +23,12 @@ export const evaluateCheckIn = payload => ({
         radiusM: payload.storeRadiusM,
     }),
 });
+
+/** Returns the earliest passed check-in of `visitId`. */
+export const findPassedCheckIn = (view, visitId) =>
+    sortByTime(
+        view
+            .getRecords("checkIns")
+            .filter(checkIn => checkIn.visitId === visitId && checkIn.passed),
+        "at",
+    )[0];

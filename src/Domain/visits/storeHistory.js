@@ -1,6 +1,6 @@
 import { DAY_MS } from "../../Config/durations";
 import { MAX_HISTORY_AUDIT_COUNT } from "../../Config/limits";
-import { sortBy } from "../arrays";
+import { deduplicateById, sortBy, sortByTime } from "../arrays";
 import { isUnresolved } from "../tickets/rules";
 
 const PREFETCH_HORIZON_MS = 7 * DAY_MS;
@@ -36,14 +36,12 @@ export const readStoreRecords = (view, storeId) => {
     };
 };
 
-const mergeRecords = (records, timeKey) => {
-    const recordsById = new Map(records.map(record => [record.id, record]));
-    return sortBy(
-        [...recordsById.values()].filter(record => !record.archivedAt),
-        record => Date.parse(record[timeKey]),
+const mergeRecords = (records, timeFieldName) =>
+    sortByTime(
+        deduplicateById(records).filter(record => !record.archivedAt),
+        timeFieldName,
         { descending: true },
     );
-};
 
 /**
  * Returns the recent audits and the unresolved tickets among `histories`, newest first. A record in

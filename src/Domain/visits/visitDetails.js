@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from "../arrays";
+import { groupBy, indexBy, sortBy } from "../arrays";
 import { getVisitStatus, isVisitToday } from "./visitStatus";
 
 export const VISIT_DETAIL_COLLECTIONS = [
@@ -10,23 +10,22 @@ export const VISIT_DETAIL_COLLECTIONS = [
     "drafts",
 ];
 
-const indexByVisitId = records =>
-    new Map(records.map(record => [record.visitId, record]));
-
 /**
  * Returns the visits of `userId`, each date's in planned order. Each also has its `store`,
  * `templateName`, `stopNumber` (from 1), `checkIn` (the passed one, or else the latest attempt),
  * `auditId` (once submitted) and `hasDraft`.
  */
 export const readVisitDetails = (view, userId) => {
-    const checkInsByVisitId = indexByVisitId(
+    const checkInsByVisitId = indexBy(
         sortBy(view.getRecords("checkIns"), checkIn =>
             checkIn.passed ? Infinity : Date.parse(checkIn.at),
         ),
+        "visitId",
     );
-    const auditsByVisitId = indexByVisitId(view.getRecords("audits"));
-    const draftsByVisitId = indexByVisitId(
+    const auditsByVisitId = indexBy(view.getRecords("audits"), "visitId");
+    const draftsByVisitId = indexBy(
         view.getRecords("drafts").filter(draft => draft.kind === "audit"),
+        "visitId",
     );
     // A pull in progress can deliver a visit before a store that changed during that pull.
     const visits = view
