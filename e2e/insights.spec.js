@@ -34,11 +34,11 @@ test("a manager exports the findings of one region", async () => {
     await app.getByRole("radio", "North & East").click();
     await app.pressButton("Apply");
     await app.pressButton("Export");
-    const downloadPromise = app.page.waitForEvent("download");
-    await app.pressButton(/Findings/);
+    const { path } = await app.phone.captureSharedFile(() =>
+        app.pressButton(/Findings/),
+    );
 
-    const download = await downloadPromise;
-    const content = await fs.readFile(await download.path(), "utf8");
+    const content = await fs.readFile(path, "utf8");
 
     expect(content).toContain('"\t007","கோயில் தெரு","North & East"');
     expect(content).toContain('"Safety","Are all fire exits clear?","Major"');

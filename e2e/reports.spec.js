@@ -20,12 +20,11 @@ test("an auditor with no connection shares the report of a queued audit", async 
     await run.addPhoto(2);
     await run.submitAudit();
 
-    const [download] = await Promise.all([
-        run.page.waitForEvent("download"),
+    const { path } = await run.phone.captureSharedFile(() =>
         run.pressButton("Share PDF report"),
-    ]);
+    );
 
-    await reportPage.setContent(await readFile(await download.path(), "utf8"));
+    await reportPage.setContent(await readFile(path, "utf8"));
     const finding = reportPage.getByRole("article");
     await expect(finding).toContainText(COMMENT);
     await expect(finding.getByRole("img")).not.toHaveJSProperty(

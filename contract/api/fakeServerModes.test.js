@@ -1,3 +1,4 @@
+import { installFakeTimers } from "../../dev/testing/fakeTimers";
 import { fetchProfile } from "../../src/Api/auth";
 import {
     createScenario,
@@ -12,7 +13,7 @@ let client;
 beforeEach(async () => {
     scenario = await createScenario("the fake server");
     client = scenario.clients.auditor;
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] });
+    installFakeTimers();
 });
 
 afterEach(() => jest.useRealTimers());

@@ -6,7 +6,7 @@ export const activeStore = buildStore({
     code: "MDU-1",
     region: "North",
 });
-export const otherStore = buildStore({
+const otherStore = buildStore({
     name: "Airport Road",
     code: "MDU-2",
     region: "South",

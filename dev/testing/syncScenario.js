@@ -1,11 +1,10 @@
 // Drives the production sync engine against the fake server, without screens.
 import { v4 as createUuid } from "uuid";
 import { buildStore } from "./factories";
+import { installFakeTimers } from "./fakeTimers";
 import { createTestPhone, signInAndSync, startController } from "./testPhone";
 
-beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }),
-);
+beforeEach(() => installFakeTimers());
 
 /** Advances the fake clock, and lets the requests and writes that it starts finish. */
 export const advanceTime = async (durationMs = 0) => {
@@ -96,19 +95,18 @@ export const enqueueTicket = async (
     return photoIds;
 };
 
+export const getServerRecords = ({ server }, collection) =>
+    server.database.getRecords(collection);
+
 export const getOutboxItems = session => session.database.getRecords("outbox");
 
 /** Resolves the records that a screen would show. */
 export const getVisibleRecords = async (session, collection) =>
     (await session.recordView.openView([collection])).getRecords(collection);
 
-export const createErrorResponse = (
-    status,
-    code = "test_error",
-    details = undefined,
-) =>
+export const createErrorResponse = status =>
     Response.json(
-        { code, message: "Injected by a test.", details },
+        { code: "test_error", message: "Injected by a test." },
         { status },
     );
 

@@ -31,11 +31,6 @@ export class Phone {
         await dialog.waitFor({ state: "detached" });
     }
 
-    /** Answers the open camera or gallery with `files`, as `setInputFiles` takes them. */
-    chooseImageFiles(files) {
-        return this.page.getByLabel("Choose a file").setInputFiles(files);
-    }
-
     /** Calls `openPicker`, and answers the document picker with `file`. */
     async chooseDocument(openPicker, file) {
         const [fileChooser] = await Promise.all([

@@ -1,3 +1,4 @@
+import { installFakeTimers } from "../../dev/testing/fakeTimers";
 import { createHttpClient } from "./httpClient";
 
 const createClient = (fetch, onUnauthenticated) =>
@@ -18,15 +19,13 @@ const fetchUntilAborted = request =>
         ),
     );
 
-beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }),
-);
+beforeEach(() => installFakeTimers());
 
 it.each([
     ["HTML", "<html>Sign in to Wi-Fi</html>"],
     ["an empty body", ""],
     ["other JSON", '{"portal": true}'],
-])("rejects a 200 response with %s", async (description, body) => {
+])("rejects a 200 response with %s", async (_, body) => {
     const client = createClient(async () => new Response(body));
 
     await expect(requestProfile(client)).rejects.toMatchObject({

@@ -14,15 +14,23 @@ const connectPushService = fetchNotifications => {
     return { messages, connection: push.connect({ fetchNotifications }) };
 };
 
-it("requests the permission once and keeps its token across restarts", async () => {
+it("keeps its token across restarts", async () => {
     const services = createFakeServices();
-    services.permissions.setStatus("notifications", "denied");
 
     const firstToken = await createPollingPushService(services).register();
     const secondToken = await createPollingPushService(services).register();
 
     expect(firstToken).toEqual(expect.any(String));
     expect(secondToken).toBe(firstToken);
+});
+
+it("requests a denied permission only once across restarts", async () => {
+    const services = createFakeServices();
+    services.permissions.setStatus("notifications", "denied");
+
+    await createPollingPushService(services).register();
+    await createPollingPushService(services).register();
+
     expect(services.permissions.requestedNames).toEqual(["notifications"]);
 });
 
@@ -54,7 +62,7 @@ it("keeps polling after a failed request", async () => {
     expect(messages).toEqual(items);
 });
 
-it("stops polling when closed, and drops a response that arrives later", async () => {
+it("has no further effect when closed during a poll", async () => {
     const fetchNotifications = jest.fn(
         () =>
             new Promise(resolve =>

@@ -4,6 +4,7 @@ import {
     buildUser,
     buildVisit,
 } from "../../dev/testing/factories";
+import { installFakeTimers } from "../../dev/testing/fakeTimers";
 import { createTestPhone, signInAndSync } from "../../dev/testing/testPhone";
 import { MINUTE_MS } from "../Config/durations";
 
@@ -12,12 +13,7 @@ const template = buildTemplate();
 const buildVisitOn = date =>
     buildVisit({ assignee: user, store: buildStore(), template, date });
 
-beforeEach(() =>
-    jest.useFakeTimers({
-        now: new Date(2027, 0, 8, 9),
-        doNotFake: ["nextTick", "queueMicrotask"],
-    }),
-);
+beforeEach(() => installFakeTimers({ now: new Date(2027, 0, 8, 9) }));
 
 /** Signs in, and records the `storeIds` of each history request. */
 const startSession = async (visits, { status } = {}) => {

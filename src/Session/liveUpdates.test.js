@@ -1,10 +1,9 @@
 import { buildStore } from "../../dev/testing/factories";
+import { installFakeTimers } from "../../dev/testing/fakeTimers";
 import { createTestPhone, signInAndSync } from "../../dev/testing/testPhone";
 import { MINUTE_MS, SECOND_MS } from "../Config/durations";
 
-beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }),
-);
+beforeEach(() => installFakeTimers());
 
 /** Signs in, and then adds a store on the server. */
 const startWithUnpulledChange = async () => {
@@ -36,20 +35,29 @@ it("polls after 30 seconds while the socket is lost", async () => {
     expect(socket.getOpenConnectionCount()).toBe(1);
 });
 
-it("polls after 2 minutes while the socket is connected", async () => {
+it.each([
+    ["does not poll after 1 minute", MINUTE_MS, false],
+    ["polls after 2 minutes", 2 * MINUTE_MS, true],
+])("%s while the socket is connected", async (_, durationMs, expected) => {
     const { hasChangeAfter } = await startWithUnpulledChange();
 
-    expect(await hasChangeAfter(MINUTE_MS)).toBe(false);
-    expect(await hasChangeAfter(MINUTE_MS)).toBe(true);
+    expect(await hasChangeAfter(durationMs)).toBe(expected);
 });
 
-it("has no socket and does not poll in the background", async () => {
-    const { appState, socket, hasChangeAfter } =
-        await startWithUnpulledChange();
+it("does not poll in the background", async () => {
+    const { appState, hasChangeAfter } = await startWithUnpulledChange();
 
     appState.setActive(false);
 
     expect(await hasChangeAfter(10 * MINUTE_MS)).toBe(false);
+});
+
+it("keeps the socket closed in the background", async () => {
+    const { appState, socket } = await startWithUnpulledChange();
+
+    appState.setActive(false);
+    await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+
     expect(socket.getOpenConnectionCount()).toBe(0);
 });
 

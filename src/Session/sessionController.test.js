@@ -3,6 +3,7 @@ import {
     advanceTime,
     createSyncScenario,
     enqueueTicket,
+    getServerRecords,
     getVisibleRecords,
 } from "../../dev/testing/syncScenario";
 import { signInAndSync, startController } from "../../dev/testing/testPhone";
@@ -14,8 +15,6 @@ let phone;
 beforeEach(async () => {
     phone = await createSyncScenario({ otherUsers: [secondUser] });
 });
-
-const getServerTickets = () => phone.server.database.getRecords("tickets");
 
 const getStateAfterRestart = async () => {
     await phone.controller.suspendSession();
@@ -30,7 +29,7 @@ it("sends queued work after a revoked user signs in again", async () => {
     await signInAndSync(phone);
     await advanceTime();
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("caches changed modules for an offline start", async () => {
@@ -91,7 +90,7 @@ describe("when a second user signs in while the first has queued work", () => {
     });
 
     it("does not send that work", () => {
-        expect(getServerTickets()).toEqual([]);
+        expect(getServerRecords(phone, "tickets")).toEqual([]);
     });
 
     it("sends that work when the first user returns", async () => {
@@ -100,6 +99,8 @@ describe("when a second user signs in while the first has queued work", () => {
         await signInAndSync(phone);
         await advanceTime();
 
-        expect(getServerTickets()).toMatchObject([{ raisedBy: phone.user.id }]);
+        expect(getServerRecords(phone, "tickets")).toMatchObject([
+            { raisedBy: phone.user.id },
+        ]);
     });
 });

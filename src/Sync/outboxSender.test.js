@@ -7,6 +7,7 @@ import {
     enqueueStoreUpdate,
     enqueueTicket,
     getOutboxItems,
+    getServerRecords,
     startSession,
     waitForAbort,
 } from "../../dev/testing/syncScenario";
@@ -21,16 +22,12 @@ beforeEach(async () => {
     ({ server, session } = phone);
 });
 
-const getServerTickets = () => server.database.getRecords("tickets");
-
 it("removes an item once the server has its record", async () => {
     await enqueueTicket(phone);
     await advanceTime();
 
-    expect([await getOutboxItems(session), getServerTickets().length]).toEqual([
-        [],
-        1,
-    ]);
+    expect(await getOutboxItems(session)).toEqual([]);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it.each([401, 408, 429, 500, 503])(
@@ -83,10 +80,8 @@ it("creates one record when the response to a committed item is lost", async () 
     await enqueueTicket(phone);
     await advanceTime(2000);
 
-    expect([await getOutboxItems(session), getServerTickets().length]).toEqual([
-        [],
-        1,
-    ]);
+    expect(await getOutboxItems(session)).toEqual([]);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("sends by the retry timer when the server recovers with no connectivity event", async () => {
@@ -97,7 +92,7 @@ it("sends by the retry timer when the server recovers with no connectivity event
     server.setMode("online");
     await advanceTime(32_000);
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("sends on reconnect", async () => {
@@ -108,7 +103,7 @@ it("sends on reconnect", async () => {
     phone.services.network.setConnected(true);
     await advanceTime();
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("sends an item queued during a sync with no further trigger", async () => {
@@ -120,7 +115,7 @@ it("sends an item queued during a sync with no further trigger", async () => {
     await enqueueTicket(phone);
     await advanceTime(3000);
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it.each(["/outbox", "/photos"])(
@@ -133,7 +128,7 @@ it.each(["/outbox", "/photos"])(
 
         await startSession(phone);
 
-        expect(getServerTickets()).toHaveLength(1);
+        expect(getServerRecords(phone, "tickets")).toHaveLength(1);
     },
 );
 
@@ -150,7 +145,7 @@ it.each([422, 500])(
         await enqueueTicket(phone);
         await advanceTime();
 
-        expect(getServerTickets()).toHaveLength(1);
+        expect(getServerRecords(phone, "tickets")).toHaveLength(1);
     },
 );
 

@@ -4,6 +4,7 @@ import {
     createSyncScenario,
     enqueueTicket,
     getOutboxItems,
+    getServerRecords,
     startSession,
 } from "../../dev/testing/syncScenario";
 import { DAY_MS, HOUR_MS } from "../Config/durations";
@@ -20,7 +21,6 @@ beforeEach(async () => {
 });
 
 const getPhotos = () => phone.session.database.getRecords("photos");
-const getServerTickets = () => server.database.getRecords("tickets");
 
 const exhaustUploadAttempts = async () => {
     server.setInterceptor("/photos", () => createErrorResponse(500));
@@ -86,7 +86,7 @@ it("sends other items while a photo has failed", async () => {
     await enqueueTicket(phone, { photoCount: 1 });
     await advanceTime();
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("consumes no attempts while offline", async () => {
@@ -104,7 +104,7 @@ it("queues a transiently failed photo again on reconnect", async () => {
 
     await reconnectPhone();
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("queues a transiently failed photo again when a pull succeeds after a failed one", async () => {
@@ -114,7 +114,7 @@ it("queues a transiently failed photo again when a pull succeeds after a failed 
     server.setInterceptor("/sync", null);
     await advanceTime(32_000);
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("does not queue a refused photo again on reconnect", async () => {
@@ -175,7 +175,7 @@ it("uploads a photo again when the server no longer has it", async () => {
     await enqueueTicket(phone, { photoCount: 1 });
     await advanceTime();
 
-    expect(getServerTickets()).toHaveLength(1);
+    expect(getServerRecords(phone, "tickets")).toHaveLength(1);
 });
 
 it("deletes the file of an acknowledged photo after 7 days", async () => {

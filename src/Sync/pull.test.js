@@ -116,7 +116,7 @@ it("keeps drafts through a full pull", async () => {
 it.each([
     ["drops a closed", new Date().toISOString(), 0],
     ["keeps an open", null, 1],
-])("%s ticket after 31 days", async (description, closedAt, expectedCount) => {
+])("%s ticket after 31 days", async (_, closedAt, expectedCount) => {
     const { session } = await createTicketScenario({ closedAt });
     jest.setSystemTime(Date.now() + 31 * DAY_MS);
 

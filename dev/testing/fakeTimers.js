@@ -1,0 +1,6 @@
+/** Microtasks stay real, because Node's `fetch` classes need them to read a body. */
+export const installFakeTimers = options =>
+    jest.useFakeTimers({
+        doNotFake: ["nextTick", "queueMicrotask"],
+        ...options,
+    });
