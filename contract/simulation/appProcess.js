@@ -62,7 +62,7 @@ export const createAppProcess = (device, takeStorageFault) => {
         if (path === "/auth/login") {
             return fetch(request);
         }
-        // The other routes carry no work, and would double the cost of a seed.
+        // The other routes transfer no user input, and would double the cost of a seed.
         if (!SCHEDULED_PATHS.includes(path)) {
             throw createNetworkError();
         }

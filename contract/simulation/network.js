@@ -31,7 +31,7 @@ export const NETWORK_FAULT_NAMES = Object.keys(FAULT_HANDLERS).filter(
     name => name !== "none",
 );
 
-/** Carries the phones' requests to Flask one at a time, so that a seed fixes their order. */
+/** Forwards the phones' requests to Flask one at a time, so that a seed fixes their order. */
 export const createNetwork = logEvent => {
     // Every `{ item, records }` that the server accepted, whether or not the phone received it.
     const acknowledgements = [];

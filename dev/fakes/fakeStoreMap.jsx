@@ -11,7 +11,7 @@ import StreetMapDrawing from "./StreetMapDrawing";
 
 const MARGIN_PERCENT = 14;
 
-const toPercentOffset = (value, values) => {
+const calculatePercentOffset = (value, values) => {
     const minimum = Math.min(...values);
     const range = Math.max(...values) - minimum;
     const fraction = range === 0 ? 0.5 : (value - minimum) / range;
@@ -19,11 +19,11 @@ const toPercentOffset = (value, values) => {
 };
 
 const getPinOffsets = (pin, pins) => ({
-    left: toPercentOffset(
+    left: calculatePercentOffset(
         pin.lng,
         pins.map(({ lng }) => lng),
     ),
-    bottom: toPercentOffset(
+    bottom: calculatePercentOffset(
         pin.lat,
         pins.map(({ lat }) => lat),
     ),

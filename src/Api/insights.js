@@ -2,7 +2,7 @@ import { createQuerySerializer } from "openapi-fetch";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */
 
-const serializeQuery = createQuerySerializer();
+const serialiseQuery = createQuerySerializer();
 
 /** @returns {Promise<Schemas["InsightSummary"]>} */
 export const fetchInsightSummary = (client, query) =>
@@ -20,4 +20,4 @@ export const fetchInsightPage = (client, listName, query) =>
 
 /** `exportName` is "audits", "findings" or "tickets". */
 export const describeExportDownload = (client, exportName, query) =>
-    client.describeDownload(`/exports/${exportName}?${serializeQuery(query)}`);
+    client.describeDownload(`/exports/${exportName}?${serialiseQuery(query)}`);

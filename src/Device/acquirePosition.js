@@ -3,12 +3,12 @@ import { AppError } from "../Domain/AppError";
 import { sortBy } from "../Domain/arrays";
 
 const MAX_POSITION_AGE_MS = 30 * SECOND_MS;
-const TIMEOUT_MS = 20 * SECOND_MS;
+const POSITION_TIMEOUT_MS = 20 * SECOND_MS;
 // The first position often comes from Wi-Fi or a cell tower, a few seconds before a GPS position.
-const GOOD_ACCURACY_M = 50;
-const ACCURACY_WAIT_MS = 4 * SECOND_MS;
+const TARGET_ACCURACY_M = 50;
+const ACCURACY_TIMEOUT_MS = 4 * SECOND_MS;
 // Android can report "unavailable" just before its first position.
-const UNAVAILABLE_WAIT_MS = 4 * SECOND_MS;
+const UNAVAILABLE_TIMEOUT_MS = 4 * SECOND_MS;
 
 const PERMISSION_ERROR_CODES = {
     denied: "location_denied",
@@ -50,7 +50,7 @@ const watchForPosition = (location, signal) => {
                     reject(
                         new AppError(
                             errorCode,
-                            `No fresh position arrived within ${delayMs} ms.`,
+                            `No usable position arrived within ${delayMs} ms.`,
                         ),
                     );
                 }
@@ -61,10 +61,10 @@ const watchForPosition = (location, signal) => {
                 return;
             }
             positions.push(position);
-            if (position.accuracyM <= GOOD_ACCURACY_M) {
+            if (position.accuracyM <= TARGET_ACCURACY_M) {
                 resolve(position);
             } else {
-                startTimer(resolveBestPosition, ACCURACY_WAIT_MS);
+                startTimer(resolveBestPosition, ACCURACY_TIMEOUT_MS);
             }
         };
         const handleError = error => {
@@ -75,12 +75,12 @@ const watchForPosition = (location, signal) => {
                     }),
                 );
             } else if (error.code === "unavailable") {
-                setDeadline("location_off", UNAVAILABLE_WAIT_MS);
+                setDeadline("location_off", UNAVAILABLE_TIMEOUT_MS);
             }
         };
         const handleAbort = () => reject(createCancellationError());
 
-        setDeadline("location_timeout", TIMEOUT_MS);
+        setDeadline("location_timeout", POSITION_TIMEOUT_MS);
         signal?.addEventListener("abort", handleAbort);
         cleanupFunctions.push(
             () => signal?.removeEventListener("abort", handleAbort),

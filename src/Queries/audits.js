@@ -50,7 +50,7 @@ export const useOwnAuditEntries = () => {
 /** Returns the summary of the audit before `audit`, which may be a draft, if the phone knows one. */
 export const usePreviousAudit = audit => {
     const { data: history } = useStoreHistory(audit.storeId);
-    const { data: local } = useLocalQuery({
+    const { data: localRecords } = useLocalQuery({
         queryKey: ["audits", "byStore", audit.storeId],
         collections: ["audits", "templates"],
         read: view => ({
@@ -65,11 +65,11 @@ export const usePreviousAudit = audit => {
         }),
     });
     return (
-        local &&
+        localRecords &&
         findPreviousAudit(
             audit,
-            [...(history?.audits ?? []), ...local.audits],
-            templateId => local.familyIds[templateId],
+            [...(history?.audits ?? []), ...localRecords.audits],
+            templateId => localRecords.familyIds[templateId],
         )
     );
 };

@@ -38,7 +38,7 @@ export const createPollingPushService = ({ createStorage, permissions }) => {
             previousIds = new Set(items.map(({ id }) => id));
         };
 
-        // The next poll covers a failed one.
+        // A failed poll is ignored: the next one fetches the same list.
         const timer = setInterval(
             () => fetchNotifications().then(emitNewMessages, () => {}),
             POLL_INTERVAL_MS,

@@ -81,7 +81,7 @@ export const startPhotoCache = ({
 
     // After a failure the next pull tries again, so no retry timer is needed.
     const scheduler = createScheduler(() => updateCache().catch(() => false));
-    syncEngine.subscribeToPulls(scheduler.requestSync);
+    syncEngine.subscribeToPulls(scheduler.requestRun);
 
     return () => {
         isStopped = true;

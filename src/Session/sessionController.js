@@ -28,7 +28,7 @@ export const createSessionController = services => {
         }
     };
 
-    // If the keychain fails, the next start meets the same 401 and removes the token then.
+    // If the keychain fails, the next start gets the same 401 and removes the token then.
     const expireSession = () =>
         Promise.allSettled([
             endSession("expired"),

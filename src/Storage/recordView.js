@@ -114,15 +114,18 @@ export const createRecordView = database => {
             ),
         );
 
-    /** Resolves `{ items, overlay }`. While the outbox starts with the items of `earlier`, only later ones are applied. */
-    const applyOutbox = async earlier => {
+    /**
+     * Resolves `{ items, overlay }`. If the outbox starts with the items of `previousResult`, only
+     * later ones are applied.
+     */
+    const applyOutbox = async previousResult => {
         const items = sortItems(await database.getRecords("outbox"));
         queuedItems = items;
         queuedCollections = new Set(items.flatMap(getItemCollections));
-        const { items: appliedItems, overlay } = earlier?.items.every(
+        const { items: appliedItems, overlay } = previousResult?.items.every(
             (item, index) => hasSameEffect(item, items[index]),
         )
-            ? earlier
+            ? previousResult
             : createInitialResult();
         const view = createView(
             await loadCollections(queuedCollections),

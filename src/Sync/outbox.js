@@ -30,7 +30,7 @@ export const createOutbox = ({
     requestSync,
 }) => {
     // Items that the user discarded or corrected. Any other absent item was acknowledged.
-    const withdrawnItemIds = new Set();
+    const removedItemIds = new Set();
 
     /** Resolves the item, and rejects if the server has it or may still receive it. */
     const getFailedItem = async itemId => {
@@ -94,7 +94,7 @@ export const createOutbox = ({
             const items = await database.getRecords("outbox");
             // A failed photo can upload, and release its item, while the correction form is open.
             const replacedItem =
-                replacedItemId && !withdrawnItemIds.has(replacedItemId)
+                replacedItemId && !removedItemIds.has(replacedItemId)
                     ? await getFailedItem(replacedItemId)
                     : null;
             if (
@@ -104,7 +104,7 @@ export const createOutbox = ({
             ) {
                 return {};
             }
-            // A conflicted item has lost its index: later items did not wait for it.
+            // A conflicted item's `sequence` is not reused: it did not block later items.
             const sequence =
                 replacedItem && !isConflicted(replacedItem)
                     ? replacedItem.sequence
@@ -117,7 +117,7 @@ export const createOutbox = ({
                 removedIds: { outbox: replacedItem ? [replacedItem.id] : [] },
             });
         });
-        withdrawnItemIds.add(replacedItemId);
+        removedItemIds.add(replacedItemId);
         requestSync();
     };
 
@@ -150,7 +150,7 @@ export const createOutbox = ({
                 removedIds: { outbox: [itemId] },
             });
         });
-        withdrawnItemIds.add(itemId);
+        removedItemIds.add(itemId);
         requestSync();
     };
 

@@ -25,7 +25,7 @@ export const createOutboxSender = ({
             lastError: serialiseError(error),
         });
 
-    // The updates behind `item` were made on top of it, so they fail with it.
+    // The later updates of the record are based on `item`, so they fail with it.
     const recordConflict = async (item, error) => {
         const itemIds = (await database.getRecords("outbox"))
             .filter(
@@ -110,7 +110,7 @@ export const createOutboxSender = ({
             const error =
                 item && (await canSendItem(item)) ? await sendItem(item) : null;
             needsRetry ||= error !== null;
-            // Any other failure may be specific to this item, and must not hold up the rest.
+            // Any other failure may be specific to this item, and must not block later items.
             if (error?.code === "network_error") {
                 break;
             }

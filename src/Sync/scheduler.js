@@ -1,10 +1,10 @@
 import { getBackoffMs } from "./backoff";
 
 /**
- * Runs `runSync` one call at a time. `runSync` never rejects, and resolves whether to retry after a
+ * Runs `runTask` one call at a time. `runTask` never rejects, and resolves whether to retry after a
  * backoff.
  */
-export const createScheduler = runSync => {
+export const createScheduler = runTask => {
     let activeLoop = null;
     let isRequested = false;
     let isStopped = false;
@@ -14,16 +14,16 @@ export const createScheduler = runSync => {
     const runLoop = async () => {
         while (isRequested && !isStopped) {
             isRequested = false;
-            failureCount = (await runSync()) ? failureCount + 1 : 0;
+            failureCount = (await runTask()) ? failureCount + 1 : 0;
         }
         activeLoop = null;
         if (failureCount > 0 && !isStopped) {
-            retryTimer = setTimeout(requestSync, getBackoffMs(failureCount));
+            retryTimer = setTimeout(requestRun, getBackoffMs(failureCount));
         }
     };
 
-    /** Resolves after a sync that started after this call has ended. */
-    const requestSync = async () => {
+    /** Resolves after a run that started after this call has ended. */
+    const requestRun = async () => {
         if (!isStopped) {
             clearTimeout(retryTimer);
             isRequested = true;
@@ -38,5 +38,5 @@ export const createScheduler = runSync => {
         await activeLoop;
     };
 
-    return { requestSync, stopScheduler };
+    return { requestRun, stopScheduler };
 };

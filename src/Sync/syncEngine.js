@@ -42,7 +42,7 @@ export const createSyncEngine = ({
 
     const runSync = async () => {
         syncStatus.setState({ isSyncing: true });
-        // Sending rejects only when storage fails. The items stay queued, so a retry covers it.
+        // Sending rejects only when storage fails. The items stay queued, so a retry sends them.
         const needsRetry = await sendOutbox().catch(() => true);
         try {
             await pullAndCleanUp();
@@ -59,7 +59,7 @@ export const createSyncEngine = ({
         return needsRetry;
     };
 
-    const { requestSync, stopScheduler } = createScheduler(runSync);
+    const { requestRun: requestSync, stopScheduler } = createScheduler(runSync);
     const { files } = services;
     const photoUploader = createPhotoUploader({
         client,

@@ -1,4 +1,4 @@
-"""Who may do what to a ticket. `contract/vectors/ticket-transitions.json` keeps the app equal."""
+"""Who may do what to a ticket. `contract/vectors/ticketTransitions.json` keeps the app equal."""
 
 from enum import StrEnum, auto
 

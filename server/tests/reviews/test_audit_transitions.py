@@ -14,7 +14,7 @@ from tests.support.factories import (
 from tests.support.reviews import build_decisions, finish_review, start_review
 from tests.support.vectors import load_vectors
 
-VECTORS = load_vectors("audit-transitions")
+VECTORS = load_vectors("auditTransitions")
 CASES = [(actor, item) for actor in VECTORS["actors"] for item in VECTORS["transitions"]]
 PERMITTED_CASES = [(actor, item) for actor, item in CASES if item["action"] in actor["actions"]]
 FORBIDDEN_CASES = [case for case in CASES if case not in PERMITTED_CASES]

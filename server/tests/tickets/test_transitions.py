@@ -8,7 +8,7 @@ from tests.support.factories import TicketFactory, UserFactory, reload_record
 from tests.support.tickets import assign_ticket, change_status, update_ticket
 from tests.support.vectors import load_vectors
 
-VECTORS = load_vectors("ticket-transitions")
+VECTORS = load_vectors("ticketTransitions")
 TRANSITIONS = {(item["action"], item["fromStatus"]): item for item in VECTORS["transitions"]}
 ACTORS = {actor["name"]: actor for actor in VECTORS["actors"]}
 ACTIONS = list(dict.fromkeys(action for action, _ in TRANSITIONS))

@@ -7,7 +7,7 @@ import { canCancelVisit } from "./visitSelection";
 
 export const getPlanKey = ({ assigneeId, date }) => `${assigneeId}/${date}`;
 
-// The phone's time zone stands in for the store's until the server's record arrives.
+// The phone's time zone replaces the store's until the server's record arrives.
 const getLocalDayBounds = date => ({
     startsAt: parseDate(date).toISOString(),
     endsAt: parseDate(addCalendarDays(date, 1)).toISOString(),

@@ -1,5 +1,5 @@
 import { v4 as createUuid } from "uuid";
-import vectors from "../../../contract/vectors/audit-transitions.json";
+import vectors from "../../../contract/vectors/auditTransitions.json";
 import {
     buildAnswer,
     buildAudit,

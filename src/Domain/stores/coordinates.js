@@ -56,7 +56,7 @@ const parsePair = text => {
     if (text.length > MAX_TEXT_LENGTH || parseAngle(text, "NS") !== null) {
         return null;
     }
-    const readings = [...text.matchAll(/[ ,;/]+/g)]
+    const candidates = [...text.matchAll(/[ ,;/]+/g)]
         .map(separator => ({
             lat: parseAngle(text.slice(0, separator.index), "NS"),
             lng: parseAngle(
@@ -65,7 +65,7 @@ const parsePair = text => {
             ),
         }))
         .filter(({ lat, lng }) => lat !== null && lng !== null);
-    return readings.length === 1 ? readings[0] : null;
+    return candidates.length === 1 ? candidates[0] : null;
 };
 
 const parseLink = text => {

@@ -1,4 +1,4 @@
-// contract/vectors/ticket-transitions.json keeps these rules equal to the server's.
+// contract/vectors/ticketTransitions.json keeps these rules equal to the server's.
 import { isManager } from "../access";
 
 const UNRESOLVED_STATUSES = ["open", "in_progress"];
@@ -8,33 +8,33 @@ const isRaiser = (user, ticket) => ticket.raisedBy === user.id;
 const isAssigneeOrManager = (user, ticket) =>
     isManager(user) || ticket.assigneeId === user.id;
 
-// The one authority of a manager that an admin lacks.
-const canJudgeResolution = (user, ticket) =>
+// The only permission of a manager that an admin lacks.
+const canCloseOrReopen = (user, ticket) =>
     user.role === "manager" || isRaiser(user, ticket);
 
 const ACTION_RULES = {
-    assign: { statuses: UNRESOLVED_STATUSES, hasAuthority: isManager },
+    assign: { statuses: UNRESOLVED_STATUSES, isAuthorised: isManager },
     take: {
         statuses: UNRESOLVED_STATUSES,
-        hasAuthority: (user, ticket) =>
+        isAuthorised: (user, ticket) =>
             user.role === "resolver" && !ticket.assigneeId,
     },
     unassign: {
         statuses: UNRESOLVED_STATUSES,
-        hasAuthority: isAssigneeOrManager,
+        isAuthorised: isAssigneeOrManager,
     },
     edit: {
         statuses: UNRESOLVED_STATUSES,
-        hasAuthority: (user, ticket) =>
+        isAuthorised: (user, ticket) =>
             isManager(user) || isRaiser(user, ticket),
     },
-    start: { statuses: ["open"], hasAuthority: isAssigneeOrManager },
-    resolve: { statuses: ["in_progress"], hasAuthority: isAssigneeOrManager },
-    close: { statuses: ["resolved"], hasAuthority: canJudgeResolution },
-    reopen: { statuses: ["resolved"], hasAuthority: canJudgeResolution },
+    start: { statuses: ["open"], isAuthorised: isAssigneeOrManager },
+    resolve: { statuses: ["in_progress"], isAuthorised: isAssigneeOrManager },
+    close: { statuses: ["resolved"], isAuthorised: canCloseOrReopen },
+    reopen: { statuses: ["resolved"], isAuthorised: canCloseOrReopen },
     archive: {
         statuses: [...UNRESOLVED_STATUSES, "resolved", "closed"],
-        hasAuthority: (user, ticket) =>
+        isAuthorised: (user, ticket) =>
             isManager(user) ||
             (isRaiser(user, ticket) && ticket.status === "open"),
     },
@@ -53,7 +53,7 @@ export const isActionApplicable = (ticket, action) =>
 
 export const canPerformAction = (user, ticket, action) =>
     isActionApplicable(ticket, action) &&
-    ACTION_RULES[action].hasAuthority(user, ticket);
+    ACTION_RULES[action].isAuthorised(user, ticket);
 
 export const isUnresolved = ticket =>
     !ticket.archivedAt && UNRESOLVED_STATUSES.includes(ticket.status);

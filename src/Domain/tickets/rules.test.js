@@ -1,4 +1,4 @@
-import vectors from "../../../contract/vectors/ticket-transitions.json";
+import vectors from "../../../contract/vectors/ticketTransitions.json";
 import { canPerformAction, TARGET_STATUSES } from "./rules";
 
 const { actors, statuses, transitions } = vectors;

@@ -57,7 +57,7 @@ const describeAssignment = (event, author, getUserName) => {
         : {
               icon: assign.icon,
               title: `Assigned to ${getUserName(event.assigneeId)}`,
-              byline: author,
+              captionPrefix: author,
           };
 };
 
@@ -77,7 +77,7 @@ const EVENT_DESCRIBERS = {
     comment: (event, author) => ({
         icon: comment.icon,
         title: event.text,
-        byline: author,
+        captionPrefix: author,
         photoIds: event.photoIds,
     }),
     assignment: describeAssignment,
@@ -96,7 +96,7 @@ const EVENT_DESCRIBERS = {
 /** Returns `{ icon, tone?, title, note?, photoIds?, caption }` for a row of the timeline. */
 export const describeEvent = (event, getUserName, now) => {
     const author = getUserName(event.userId);
-    const { byline, ...description } = EVENT_DESCRIBERS[event.type](
+    const { captionPrefix, ...description } = EVENT_DESCRIBERS[event.type](
         event,
         author,
         getUserName,
@@ -104,7 +104,7 @@ export const describeEvent = (event, getUserName, now) => {
     return {
         ...description,
         caption: joinDetails(
-            byline,
+            captionPrefix,
             formatDateTime(event.at, now),
             isEventQueued(event) && "Waiting to sync",
         ),
@@ -113,12 +113,12 @@ export const describeEvent = (event, getUserName, now) => {
 
 /** Says who changed `ticket` before the conflicted `item` arrived, and what its state is now. */
 export const describeConflict = (ticket, item, getUserName) => {
-    const winningEvent = ticket.events.findLast(
+    const conflictingEvent = ticket.events.findLast(
         event =>
             event.userId !== item.userId &&
             CONFLICTING_EVENT_TYPES.includes(event.type),
     );
-    const author = getUserName(winningEvent?.userId);
+    const author = getUserName(conflictingEvent?.userId);
     if (ticket.archivedAt) {
         return `${author} archived this ticket first.`;
     }

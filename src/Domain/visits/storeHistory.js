@@ -3,7 +3,7 @@ import { MAX_HISTORY_AUDIT_COUNT } from "../../Config/limits";
 import { deduplicateById, sortBy, sortByTime } from "../arrays";
 import { isUnresolved } from "../tickets/rules";
 
-const PREFETCH_HORIZON_MS = 7 * DAY_MS;
+const PREFETCH_PERIOD_MS = 7 * DAY_MS;
 
 /** A user needs one of these modules to see a store's audit summaries. */
 export const AUDIT_HISTORY_MODULES = ["audits", "qc", "insights"];
@@ -16,7 +16,7 @@ export const listUpcomingStoreIds = (visits, userId, now) => {
         visit =>
             visit.assigneeId === userId &&
             Date.parse(visit.endsAt) > now &&
-            Date.parse(visit.startsAt) <= now + PREFETCH_HORIZON_MS,
+            Date.parse(visit.startsAt) <= now + PREFETCH_PERIOD_MS,
     );
     return [
         ...new Set(
