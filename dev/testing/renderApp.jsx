@@ -9,9 +9,18 @@ const SAFE_AREA_METRICS = {
 // One round renders the result of a read, and that render can start the next read.
 const SETTLE_ROUND_COUNT = 8;
 
-beforeEach(() =>
-    jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask"] }),
-);
+// Friday 8 January at local noon, which has the same date in UTC, the fake organisation's time zone.
+const START_TIME = new Date(2027, 0, 8, 12);
+
+const resetClock = () =>
+    jest.useFakeTimers({
+        now: START_TIME,
+        doNotFake: ["nextTick", "queueMicrotask"],
+    });
+
+// The first call covers the fixtures that are built at import time.
+resetClock();
+beforeEach(resetClock);
 
 /** Advances the fake clock by `durationMs`, then lets pending reads, writes and renders finish. */
 export const settleApp = async (durationMs = 0) => {
@@ -52,8 +61,28 @@ export const pressElement = async element => {
     await settleApp();
 };
 
-export const pressButton = name =>
-    pressElement(screen.getByRole("button", { name }));
+export const getButton = name => screen.getByRole("button", { name });
+
+export const getHeading = name => screen.getByRole("heading", { name });
+
+export const pressButton = name => pressElement(getButton(name));
+
+export const pressRadio = name =>
+    pressElement(screen.getByRole("radio", { name }));
+
+export const pressSwitch = name =>
+    pressElement(screen.getByRole("switch", { name }));
+
+/** Opens the sheet of a select field or a filter chip, and selects an option. */
+export const selectOption = async (buttonName, optionName) => {
+    await pressButton(buttonName);
+    await pressRadio(optionName);
+};
+
+export const openLink = async ({ services }, path) => {
+    act(() => services.links.openUrl(`aislemark://${path}`));
+    await settleApp();
+};
 
 export const openTab = name => pressElement(screen.getByRole("tab", { name }));
 

@@ -1,12 +1,11 @@
-import { act } from "@testing-library/react-native";
 import { auditor, pressQuestionButton, store, template } from "./auditScenario";
 import { buildAudit, buildUser } from "./factories";
 import {
     enterText,
+    openLink,
     pressButton,
     renderSignedInApp,
     resumeApp,
-    settleApp,
 } from "./renderApp";
 
 export const reviewer = buildUser({ role: "qc", name: "Meena Iyer" });
@@ -39,11 +38,6 @@ export const renderReviewerApp = (records, user = reviewer) =>
         otherUsers: [auditor, otherReviewer],
         records: { stores: [store], templates: [template], ...records },
     });
-
-export const openLink = async ({ services }, path) => {
-    act(() => services.links.openUrl(`aislemark://${path}`));
-    await settleApp();
-};
 
 /** Resolves the reviewer's phone with the review of one audit open. */
 export const renderReview = async ({ flags = [], ...overrides } = {}) => {

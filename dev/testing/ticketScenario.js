@@ -1,11 +1,5 @@
-import { screen } from "@testing-library/react-native";
 import { buildStore, buildTicket, buildUser } from "./factories";
-import {
-    openTab,
-    pressButton,
-    pressElement,
-    renderSignedInApp,
-} from "./renderApp";
+import { openTab, pressButton, renderSignedInApp } from "./renderApp";
 
 export const raiser = buildUser();
 export const resolver = buildUser({ role: "resolver", name: "Arun Kumar" });
@@ -39,11 +33,6 @@ export const renderTicketDetail = async (user, overrides) => {
     const phone = await renderTicketsTab(user, [ticket]);
     await pressButton(ticket.description);
     return phone;
-};
-
-export const chooseOption = async (buttonName, optionName) => {
-    await pressButton(buttonName);
-    await pressElement(screen.getByRole("radio", { name: optionName }));
 };
 
 export const takePhoto = async () => {

@@ -1,4 +1,3 @@
-import { screen } from "@testing-library/react-native";
 import { DEFAULT_POSITION, offsetPosition } from "../fakes/fakeLocation";
 import { buildStore, buildTemplate, buildUser, buildVisit } from "./factories";
 import { openTab, pressButton, renderSignedInApp } from "./renderApp";
@@ -11,9 +10,6 @@ export const farStore = buildStore({
     name: "Airport Road",
     ...offsetPosition(DEFAULT_POSITION, 4800),
 });
-
-// Friday 8 January, far enough from midnight that a test can advance the clock.
-beforeEach(() => jest.setSystemTime(new Date(2027, 0, 8, 9)));
 
 export const buildOwnVisit = overrides =>
     buildVisit({ assignee: auditor, store: nearStore, template, ...overrides });
@@ -39,5 +35,3 @@ export const openVisit = async store => {
     await openTab("Plan");
     await pressButton(new RegExp(store.name));
 };
-
-export const getHeading = name => screen.getByRole("heading", { name });

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import {
     enterText,
+    getHeading,
     pressButton,
     renderSignedInApp,
 } from "../../../dev/testing/renderApp";
@@ -19,7 +20,7 @@ it("returns to Account after a change", async () => {
     await submitPasswordChange(user.password);
 
     expect(screen.getByText("Password changed")).toBeOnTheScreen();
-    expect(screen.getByRole("heading", { name: "Account" })).toBeOnTheScreen();
+    expect(getHeading("Account")).toBeOnTheScreen();
 });
 
 it("keeps the session and the input after a wrong current password", async () => {

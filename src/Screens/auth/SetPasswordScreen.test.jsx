@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { FAKE_PASSWORD_CODE } from "../../../dev/fakes/server/passwordRoutes";
 import {
     enterText,
+    getHeading,
     pressButton,
     renderApp,
     setConnected,
@@ -26,9 +27,7 @@ it("signs in with a code that was pasted with its label", async () => {
 
     await submitCode(`Your code: ${FAKE_PASSWORD_CODE} `);
 
-    expect(
-        screen.getByRole("heading", { name: "Hello, Priya" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Hello, Priya")).toBeOnTheScreen();
 });
 
 it("signs in after Forgot password", async () => {
@@ -37,9 +36,7 @@ it("signs in after Forgot password", async () => {
 
     await submitCode(FAKE_PASSWORD_CODE);
 
-    expect(
-        screen.getByRole("heading", { name: "Hello, Priya" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Hello, Priya")).toBeOnTheScreen();
 });
 
 it.each([

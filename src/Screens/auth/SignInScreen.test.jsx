@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import {
     enterText,
+    getButton,
+    getHeading,
     pressButton,
     renderApp,
     renderSignedInApp,
@@ -27,9 +29,7 @@ it("opens Home after a valid sign-in", async () => {
 
     await submitCredentials(user);
 
-    expect(
-        screen.getByRole("heading", { name: "Hello, Priya" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Hello, Priya")).toBeOnTheScreen();
 });
 
 it("shows an error for a wrong password", async () => {
@@ -57,9 +57,7 @@ it("opens Home offline from a cached session", async () => {
 
     await restartApp(phone);
 
-    expect(
-        screen.getByRole("heading", { name: "Hello, Priya" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Hello, Priya")).toBeOnTheScreen();
 });
 
 it("asks the same user to sign in again when the session is revoked", async () => {
@@ -78,9 +76,7 @@ it("uses a changed server address", async () => {
 
     await submitServerAddress("Audits.Example.com/");
 
-    expect(
-        screen.getByRole("button", { name: /^Server: audits.example.com/ }),
-    ).toBeOnTheScreen();
+    expect(getButton(/^Server: audits.example.com/)).toBeOnTheScreen();
 });
 
 it("rejects an HTTP server address in a release build", async () => {

@@ -1,5 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { pressButton, restartApp } from "../../../dev/testing/renderApp";
+import {
+    getButton,
+    pressButton,
+    restartApp,
+} from "../../../dev/testing/renderApp";
 import {
     rejectAnswer,
     renderReview,
@@ -48,6 +52,6 @@ it("offers no correction of a refused Finish after qc is lost", async () => {
     await restartWithModules(phone, ["audits"]);
     await pressButton(/^Sync center/);
 
-    expect(screen.getByRole("button", { name: "Discard" })).toBeVisible();
+    expect(getButton("Discard")).toBeVisible();
     expect(screen.queryByRole("button", { name: "Correct" })).toBeNull();
 });

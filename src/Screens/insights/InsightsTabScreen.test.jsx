@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { buildStore, buildUser } from "../../../dev/testing/factories";
 import {
+    getButton,
     openTab,
     pressButton,
-    pressElement,
     renderSignedInApp,
     restartApp,
+    selectOption,
 } from "../../../dev/testing/renderApp";
 import { HOUR_MS } from "../../Config/durations";
 import { getErrorMessage } from "../../Domain/errorMessages";
@@ -103,24 +104,17 @@ const openInsights = async (summary = SUMMARY) => {
     return { phone, queriesByPath };
 };
 
-const selectOption = name => pressElement(screen.getByRole("radio", { name }));
-
 const applyRegionFilter = async () => {
     await pressButton("Filters");
-    await pressButton(/^Region/);
-    await selectOption(STORE.region);
+    await selectOption(/^Region/, STORE.region);
     await pressButton("Apply");
 };
 
 it("shows the average score and the lowest-scoring stores", async () => {
     await openInsights();
 
-    expect(
-        screen.getByRole("button", { name: /Average score/ }),
-    ).toHaveTextContent(/87\.2%/);
-    expect(screen.getByRole("button", { name: /मंडी चौक/ })).toHaveTextContent(
-        /007 · 3 repeat findings/,
-    );
+    expect(getButton(/Average score/)).toHaveTextContent(/87\.2%/);
+    expect(getButton(/मंडी चौक/)).toHaveTextContent(/007 · 3 repeat findings/);
 });
 
 it("states how many audits the scores leave out", async () => {
@@ -157,8 +151,7 @@ it("opens the audits of one point of the trend", async () => {
 it("opens the missed visits behind the completion rate", async () => {
     const { queriesByPath } = await openInsights();
 
-    await pressButton("Visits done: 90%");
-    await selectOption("Missed");
+    await selectOption("Visits done: 90%", "Missed");
 
     expect(queriesByPath["/insights/visits"]).toEqual({
         ...PERIOD,
@@ -181,8 +174,7 @@ it("requests and names the selected region", async () => {
 it("requires the dates of a custom period", async () => {
     await openInsights();
 
-    await pressButton("Filters");
-    await selectOption("Choose dates");
+    await selectOption("Filters", "Choose dates");
     await pressButton("Apply");
 
     expect(screen.getByText("Choose the first day.")).toBeOnTheScreen();
@@ -199,9 +191,7 @@ it("shows the last result with its age after an offline restart", async () => {
     expect(
         screen.getByText("These figures are from 3 h ago."),
     ).toBeOnTheScreen();
-    expect(
-        screen.getByRole("button", { name: "Major fails: 17" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Major fails: 17")).toBeOnTheScreen();
 });
 
 it.each([

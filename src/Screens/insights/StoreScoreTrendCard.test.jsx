@@ -1,11 +1,15 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
     buildAudit,
     buildStore,
     buildTemplate,
     buildUser,
 } from "../../../dev/testing/factories";
-import { renderSignedInApp, settleApp } from "../../../dev/testing/renderApp";
+import {
+    getButton,
+    openLink,
+    renderSignedInApp,
+} from "../../../dev/testing/renderApp";
 import { DAY_MS } from "../../Config/durations";
 
 /** Opens a store that has one audit for each of `auditOverrides`, newest first. */
@@ -22,13 +26,12 @@ const openStore = async auditOverrides => {
             ...overrides,
         }),
     );
-    const { services } = await renderSignedInApp({
+    const phone = await renderSignedInApp({
         user: buildUser({ role: "manager" }),
         otherUsers: [auditor],
         records: { stores: [store], templates: [template], audits },
     });
-    act(() => services.links.openUrl(`aislemark://stores/${store.id}`));
-    await settleApp();
+    await openLink(phone, `stores/${store.id}`);
 };
 
 it("calculates the change without rejected and inapplicable audits", async () => {
@@ -45,6 +48,6 @@ it("calculates the change without rejected and inapplicable audits", async () =>
 it("shows no trend for a single audit", async () => {
     await openStore([{ scorePct: 80 }]);
 
-    expect(screen.getByRole("button", { name: /80\.0%/ })).toBeOnTheScreen();
+    expect(getButton(/80\.0%/)).toBeOnTheScreen();
     expect(screen.queryByRole("heading", { name: "Score trend" })).toBeNull();
 });

@@ -1,6 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { buildStore, buildUser } from "../../../dev/testing/factories";
-import { openTab, renderSignedInApp } from "../../../dev/testing/renderApp";
+import {
+    getButton,
+    openTab,
+    renderSignedInApp,
+} from "../../../dev/testing/renderApp";
 
 it("has no tab without a management module", async () => {
     await renderSignedInApp();
@@ -16,9 +20,7 @@ it("lists only the user's modules, with the count of active records", async () =
 
     await openTab("Manage");
 
-    expect(screen.getByRole("button", { name: /Addresses/ })).toHaveTextContent(
-        /import1/,
-    );
+    expect(getButton(/Addresses/)).toHaveTextContent(/import1/);
     expect(screen.queryByText("Users")).toBeNull();
 });
 

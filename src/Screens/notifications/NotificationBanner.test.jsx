@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { buildNotification } from "../../../dev/testing/buildNotification";
 import { buildUser } from "../../../dev/testing/factories";
 import {
+    getButton,
     pressButton,
     renderSignedInApp,
     restartApp,
@@ -90,9 +91,7 @@ it("leaves a dismissed alert unread", async () => {
     await pressButton("Dismiss alert");
 
     expect(queryBanner()).toBeNull();
-    expect(
-        screen.getByRole("button", { name: "Notifications, 1 unread" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Notifications, 1 unread")).toBeOnTheScreen();
 });
 
 it("lists an alert without a banner when the permission is denied", async () => {
@@ -103,7 +102,7 @@ it("lists an alert without a banner when the permission is denied", async () => 
     await pressButton("Notifications, 1 unread");
 
     expect(queryBanner()).toBeNull();
-    expect(screen.getByRole("button", { name: /^Unread/ })).toBeOnTheScreen();
+    expect(getButton(/^Unread/)).toBeOnTheScreen();
 });
 
 it("stores the push token after a failed attempt", async () => {

@@ -7,15 +7,16 @@ import {
 import { buildAnswer } from "../../../dev/testing/factories";
 import {
     enterText,
+    getButton,
+    openLink,
     pressButton,
-    pressElement,
+    pressRadio,
     restartApp,
     setConnected,
 } from "../../../dev/testing/renderApp";
 import {
     buildSubmittedAudit,
     getServerAudit,
-    openLink,
     otherReviewer,
     rejectAnswer,
     renderReview,
@@ -31,16 +32,13 @@ const buildAnswers = (firstValues, secondValues) => [
     buildAnswer(firstQuestion, firstValues),
     buildAnswer(secondQuestion, secondValues),
 ];
-const selectFilter = name => pressElement(screen.getByRole("radio", { name }));
 
 describe("decisions", () => {
     it("leaves the audit submitted and Finish disabled before a decision", async () => {
         const phone = await renderReview();
 
         expect(getServerAudit(phone).status).toBe("submitted");
-        expect(
-            screen.getByRole("button", { name: "Finish review" }),
-        ).toBeDisabled();
+        expect(getButton("Finish review")).toBeDisabled();
         expect(screen.getByText(/To finish, approve all/)).toBeVisible();
     });
 
@@ -103,9 +101,7 @@ describe("decisions", () => {
 
         await restartApp(phone);
 
-        expect(
-            screen.getByRole("button", { name: "Sync center: 1 to sync" }),
-        ).toBeVisible();
+        expect(getButton("Sync center: 1 to sync")).toBeVisible();
         await pressButton("Continue review");
         expect(screen.getByText("2 of 2 reviewed")).toBeVisible();
         expect(getQuestion(1).getByText(REASON)).toBeOnTheScreen();
@@ -181,7 +177,7 @@ describe("filters", () => {
     it("lists only failed answers", async () => {
         await renderReview({ answers: buildAnswers({}, { value: "no" }) });
 
-        await selectFilter("Failed");
+        await pressRadio("Failed");
 
         expect(screen.getByLabelText(/^Question \d$/)).toHaveAccessibleName(
             "Question 2",
@@ -191,7 +187,7 @@ describe("filters", () => {
     it("keeps an answer in the undecided list after its decision", async () => {
         await renderReview();
         await pressQuestionButton(1, "Approve");
-        await selectFilter("Undecided");
+        await pressRadio("Undecided");
 
         await pressQuestionButton(2, "Approve");
 

@@ -13,20 +13,19 @@ import {
 } from "../../../dev/testing/auditScenario";
 import { buildTicket, buildUser } from "../../../dev/testing/factories";
 import {
+    getButton,
     pressButton,
     resumeApp,
+    selectOption,
     setConnected,
 } from "../../../dev/testing/renderApp";
-import {
-    chooseOption,
-    listServerTickets,
-} from "../../../dev/testing/ticketScenario";
+import { listServerTickets } from "../../../dev/testing/ticketScenario";
 
 const [, question] = template.categories[0].questions;
 
 const raiseTicket = async () => {
     await pressButton("Raise ticket");
-    await chooseOption("Category: Choose", "Other");
+    await selectOption("Category: Choose", "Other");
     await pressButton("Raise ticket");
 };
 
@@ -100,9 +99,7 @@ it("shows another user's open ticket for the question first", async () => {
     await answerQuestion(2, "No");
 
     expect(getQuestion(2).getByText(/Already raised/)).toBeOnTheScreen();
-    expect(
-        screen.getByRole("button", { name: "Raise another ticket" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Raise another ticket")).toBeOnTheScreen();
 });
 
 it("offers no ticket to an auditor without the tickets module", async () => {

@@ -2,13 +2,14 @@ import { screen } from "@testing-library/react-native";
 import { buildUser } from "../../../dev/testing/factories";
 import {
     enterText,
+    getButton,
     pressButton,
-    pressElement,
+    pressRadio,
     resumeApp,
+    selectOption,
     setConnected,
 } from "../../../dev/testing/renderApp";
 import {
-    chooseOption,
     listServerTickets,
     manager,
     otherResolver,
@@ -92,7 +93,7 @@ it("sends both of two comments that were made offline", async () => {
 it("lets a manager assign the ticket", async () => {
     const phone = await renderTicketDetail(manager);
 
-    await chooseOption("Choose someone", resolver.name);
+    await selectOption("Choose someone", resolver.name);
 
     expect(listServerTickets(phone)).toMatchObject([
         { assigneeId: resolver.id },
@@ -103,7 +104,7 @@ it("lets a manager assign the ticket", async () => {
 it("offers Assign as a manager's primary action on an unassigned ticket", async () => {
     const phone = await renderTicketDetail(manager);
 
-    await chooseOption("Assign", resolver.name);
+    await selectOption("Assign", resolver.name);
 
     expect(listServerTickets(phone)).toMatchObject([
         { assigneeId: resolver.id },
@@ -131,7 +132,7 @@ it("lets the assignee unassign themselves", async () => {
 it("does not offer Resolve to the raiser", async () => {
     await renderTicketDetail(raiser, IN_PROGRESS);
 
-    expect(screen.getByRole("button", { name: "Comment" })).toBeOnTheScreen();
+    expect(getButton("Comment")).toBeOnTheScreen();
     expect(screen.queryByRole("button", { name: "Resolve" })).toBeNull();
 });
 
@@ -139,7 +140,7 @@ it("sends only the edited fields", async () => {
     const phone = await renderTicketDetail(raiser);
     await pressMenuAction("Edit");
 
-    await pressElement(screen.getByRole("radio", { name: "High" }));
+    await pressRadio("High");
     await pressButton("Save changes");
 
     expect(listServerTickets(phone)[0].events[0].changes).toEqual({

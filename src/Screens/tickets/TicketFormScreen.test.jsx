@@ -1,12 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import {
     enterText,
+    getButton,
+    getHeading,
     pressButton,
+    selectOption,
     setConnected,
     settleApp,
 } from "../../../dev/testing/renderApp";
 import {
-    chooseOption,
     listServerTickets,
     raiser,
     renderTicketsTab,
@@ -19,8 +21,8 @@ const DESCRIPTION = "The stockroom sink is leaking.";
 const renderFilledForm = async (description = DESCRIPTION) => {
     const phone = await renderTicketsTab(raiser);
     await pressButton("Raise ticket");
-    await chooseOption("Store: Choose", store.name);
-    await chooseOption("Category: Choose", "Plumbing");
+    await selectOption("Store: Choose", store.name);
+    await selectOption("Category: Choose", "Plumbing");
     await enterText("Description", description);
     return phone;
 };
@@ -31,9 +33,7 @@ it("sends the ticket with its photo and shows its number", async () => {
 
     await pressButton("Raise ticket");
 
-    expect(
-        screen.getByRole("heading", { name: "Ticket #1" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Ticket #1")).toBeOnTheScreen();
     expect(listServerTickets(phone)).toMatchObject([
         {
             storeId: store.id,
@@ -57,7 +57,7 @@ it("sends one item when Raise ticket is tapped twice", async () => {
     const { server } = await renderFilledForm();
     const receiveItem = jest.fn((request, respond) => respond(request));
     server.setInterceptor("/outbox", receiveItem);
-    const button = screen.getByRole("button", { name: "Raise ticket" });
+    const button = getButton("Raise ticket");
 
     fireEvent.press(button);
     fireEvent.press(button);
@@ -88,7 +88,7 @@ it("keeps the form usable when storage is full", async () => {
     expect(screen.getByLabelText("Description")).toHaveDisplayValue(
         DESCRIPTION,
     );
-    expect(screen.getByRole("button", { name: "Raise ticket" })).toBeEnabled();
+    expect(getButton("Raise ticket")).toBeEnabled();
 });
 
 it("labels a refused ticket as not sent in the list", async () => {
@@ -109,7 +109,7 @@ it("links a ticket whose photo was refused to the Sync center", async () => {
 
     await pressButton("Open Sync center");
 
-    expect(screen.getByRole("button", { name: "Retry" })).toBeOnTheScreen();
+    expect(getButton("Retry")).toBeOnTheScreen();
 });
 
 it("sends a refused ticket after its correction", async () => {

@@ -1,13 +1,14 @@
 import { screen } from "@testing-library/react-native";
 import {
     enterText,
+    getHeading,
     pressButton,
-    pressElement,
+    pressRadio,
+    selectOption,
     setConnected,
 } from "../../../dev/testing/renderApp";
 import {
     buildStoreTicket,
-    chooseOption,
     manager,
     raiser,
     renderTicketApp,
@@ -31,15 +32,12 @@ const listShownNumbers = () =>
         .queryAllByText(/^#\d/)
         .map(element => Number(element.props.children[1]));
 
-const showAllTickets = () =>
-    pressElement(screen.getByRole("radio", { name: "All" }));
+const showAllTickets = () => pressRadio("All");
 
 it('shows "No tickets" when there are none', async () => {
     await renderTicketsTab(raiser);
 
-    expect(
-        screen.getByRole("heading", { name: "No tickets" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("No tickets")).toBeOnTheScreen();
 });
 
 it("lists the user's tickets that are neither closed nor archived", async () => {
@@ -56,7 +54,7 @@ it.each([
 ])("filters by %s %s", async (filterName, optionName, expectedNumbers) => {
     await renderTicketsTab(raiser, tickets);
 
-    await chooseOption(filterName, optionName);
+    await selectOption(filterName, optionName);
 
     expect(listShownNumbers()).toEqual(expectedNumbers);
 });
@@ -82,9 +80,7 @@ it("explains that All needs a connection", async () => {
 
     await showAllTickets();
 
-    expect(
-        screen.getByRole("heading", { name: "You're offline" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("You're offline")).toBeOnTheScreen();
 });
 
 it("lists the unassigned tickets from a resolver's Home while offline", async () => {

@@ -1,22 +1,21 @@
 import { screen } from "@testing-library/react-native";
 import {
+    getButton,
+    getHeading,
+    openLink,
     openTab,
     pressButton,
-    pressElement,
+    pressRadio,
     resumeApp,
     setConnected,
 } from "../../../dev/testing/renderApp";
-import { openLink } from "../../../dev/testing/reviewScenario";
 import {
     buildOwnVisit,
     farStore,
-    getHeading,
     renderAuditorApp,
 } from "../../../dev/testing/visitScenario";
 
 const listVisitRows = () => screen.getAllByRole("button", { name: /Road/ });
-
-const pressRadio = name => pressElement(screen.getByRole("radio", { name }));
 
 const openPlan = async options => {
     const phone = await renderAuditorApp(options);
@@ -64,9 +63,7 @@ describe("Beat plan", () => {
 
         await pressRadio("Sunday 10 January, has visits");
 
-        expect(screen.getByRole("button", { name: /Road/ })).toHaveTextContent(
-            /Airport Road/,
-        );
+        expect(getButton(/Road/)).toHaveTextContent(/Airport Road/);
     });
 
     it("explains a link to a plan that has left the phone", async () => {

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { offsetPosition } from "../../../dev/fakes/fakeLocation";
 import {
+    getButton,
+    getHeading,
     pressButton,
     restartApp,
     resumeApp,
@@ -8,7 +10,6 @@ import {
     settleApp,
 } from "../../../dev/testing/renderApp";
 import {
-    getHeading,
     nearStore,
     renderAuditorApp,
 } from "../../../dev/testing/visitScenario";
@@ -38,9 +39,7 @@ describe("Check-in", () => {
         const phone = await checkInFrom(nearStore);
 
         expect(getHeading("You're checked in")).toBeOnTheScreen();
-        expect(
-            screen.getByRole("button", { name: "Start audit" }),
-        ).toBeEnabled();
+        expect(getButton("Start audit")).toBeEnabled();
         expect(listServerCheckIns(phone)).toMatchObject([{ passed: true }]);
     });
 
@@ -136,9 +135,7 @@ describe("Check-in", () => {
 
         await restartApp(phone);
 
-        expect(
-            screen.getByRole("button", { name: "Start audit" }),
-        ).toBeEnabled();
+        expect(getButton("Start audit")).toBeEnabled();
     });
 
     it("shows an error instead of success when storage is full", async () => {

@@ -1,16 +1,17 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { buildAudit, buildUser } from "../../../dev/testing/factories";
 import {
+    getButton,
+    getHeading,
+    openLink,
     pressButton,
     resumeApp,
     setConnected,
-    settleApp,
 } from "../../../dev/testing/renderApp";
 import {
     auditor,
     buildOwnVisit,
     farStore,
-    getHeading,
     nearStore,
     openVisit,
     renderAuditorApp,
@@ -18,12 +19,7 @@ import {
 } from "../../../dev/testing/visitScenario";
 import { DAY_MS } from "../../Config/durations";
 
-const getButton = name => screen.getByRole("button", { name });
-
-const openStoreLink = async ({ services }, store) => {
-    act(() => services.links.openUrl(`aislemark://stores/${store.id}`));
-    await settleApp();
-};
+const openStoreLink = (phone, store) => openLink(phone, `stores/${store.id}`);
 
 describe("Store detail", () => {
     it("disables Start audit, with the reason, before a passed check-in", async () => {
@@ -44,7 +40,7 @@ describe("Store detail", () => {
         await pressButton("Check in");
         await pressButton("Go back");
 
-        expect(screen.getByText("Checked in at 09:00")).toBeOnTheScreen();
+        expect(screen.getByText("Checked in at 12:00")).toBeOnTheScreen();
         expect(getButton("Start audit")).toBeEnabled();
     });
 

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { getButton } from "../../../dev/testing/renderApp";
 import {
     buildOwnVisit,
     farStore,
@@ -16,9 +17,9 @@ describe("Today's visits on Home", () => {
 
         expect(screen.getByText("1/2")).toBeOnTheScreen();
         expect(screen.getByText("1 store to go")).toBeOnTheScreen();
-        expect(
-            screen.getByRole("button", { name: /Airport Road/ }),
-        ).toHaveTextContent(/Next stop · 4\.8 km away/);
+        expect(getButton(/Airport Road/)).toHaveTextContent(
+            /Next stop · 4\.8 km away/,
+        );
     });
 
     it("links to the plan for the visits that do not fit", async () => {
@@ -28,9 +29,7 @@ describe("Today's visits on Home", () => {
             ),
         });
 
-        expect(
-            screen.getByRole("button", { name: "2 more visits" }),
-        ).toBeOnTheScreen();
+        expect(getButton("2 more visits")).toBeOnTheScreen();
     });
 
     it("says when every visit is audited", async () => {
@@ -47,9 +46,9 @@ describe("Today's visits on Home", () => {
             visits: [buildOwnVisit({ date: "2027-01-09" })],
         });
 
-        expect(
-            screen.getByRole("button", { name: /No visits planned today/ }),
-        ).toHaveTextContent(/Next visits: Tomorrow/);
+        expect(getButton(/No visits planned today/)).toHaveTextContent(
+            /Next visits: Tomorrow/,
+        );
     });
 
     it("counts the unfinished visits of seven days in the tile", async () => {
@@ -59,8 +58,6 @@ describe("Today's visits on Home", () => {
             visits: dates.map(date => buildOwnVisit({ date })),
         });
 
-        expect(
-            screen.getByRole("button", { name: "Visits in 7 days: 2" }),
-        ).toBeOnTheScreen();
+        expect(getButton("Visits in 7 days: 2")).toBeOnTheScreen();
     });
 });

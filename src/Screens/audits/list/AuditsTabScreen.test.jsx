@@ -9,6 +9,7 @@ import {
 import { buildAudit, buildUser } from "../../../../dev/testing/factories";
 import {
     enterText,
+    getButton,
     openTab,
     pressButton,
     restartApp,
@@ -62,16 +63,12 @@ it("leaves an archived rejection out of the pending work", async () => {
         audits: [{ ...audits[1], archivedAt: new Date().toISOString() }],
     });
 
-    expect(
-        screen.getByRole("button", { name: "Pending audits: 0" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Pending audits: 0")).toBeOnTheScreen();
     expect(screen.queryByText("Needs your attention")).toBeNull();
 });
 
 it("shows a manager the organisation's recent audit count", async () => {
     await renderAuditApp({ audits, user: buildUser({ role: "manager" }) });
 
-    expect(
-        screen.getByRole("button", { name: "Audits in 7 days: 3" }),
-    ).toBeOnTheScreen();
+    expect(getButton("Audits in 7 days: 3")).toBeOnTheScreen();
 });

@@ -21,6 +21,8 @@ import {
     buildUser,
 } from "../../../../dev/testing/factories";
 import {
+    getButton,
+    getHeading,
     pressButton,
     restartApp,
     setConnected,
@@ -82,9 +84,7 @@ describe("after the last error is corrected on an earlier page", () => {
     it("does not replace Next with Submit", async () => {
         await correctLastError();
 
-        expect(
-            screen.getByRole("button", { name: "Next: Checkout" }),
-        ).toBeEnabled();
+        expect(getButton("Next: Checkout")).toBeEnabled();
         expect(screen.queryByRole("button", { name: "Submit" })).toBeNull();
     });
 
@@ -108,7 +108,7 @@ it("hides the score bar and offers Done while the keyboard is open", async () =>
     );
 
     expect(screen.queryByLabelText("Score")).toBeNull();
-    expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen();
+    expect(getButton("Done")).toBeOnTheScreen();
 });
 
 it("blocks Submit on a comment over the limit", async () => {
@@ -126,7 +126,7 @@ it("opens a page from the overview", async () => {
     await pressButton("Page overview");
     await pressButton(/0 of 1 complete/);
 
-    expect(screen.getByRole("heading", { name: "Checkout" })).toBeOnTheScreen();
+    expect(getHeading("Checkout")).toBeOnTheScreen();
 });
 
 it("restores the page, answers and typed comment after the app is killed with the camera open", async () => {
@@ -242,9 +242,7 @@ it.each([
         await pressButton(decision);
         await restartApp(phone);
 
-        expect(
-            screen.getByRole("button", { name: expectedAction }),
-        ).toBeOnTheScreen();
+        expect(getButton(expectedAction)).toBeOnTheScreen();
     },
 );
 

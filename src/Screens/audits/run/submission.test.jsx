@@ -12,6 +12,8 @@ import {
 } from "../../../../dev/testing/auditScenario";
 import { buildTemplate } from "../../../../dev/testing/factories";
 import {
+    getButton,
+    getHeading,
     pressButton,
     pressElement,
     restartApp,
@@ -30,9 +32,7 @@ it("shows the summary of an audit that is waiting to sync", async () => {
     await pressButton("Submit");
 
     expect(screen.getByText("Waiting to sync")).toBeOnTheScreen();
-    expect(
-        screen.getByRole("heading", { name: "Minor findings" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Minor findings")).toBeOnTheScreen();
 });
 
 it("returns to the tabs when Done is tapped after the submission", async () => {
@@ -41,12 +41,12 @@ it("returns to the tabs when Done is tapped after the submission", async () => {
 
     await pressButton("Done");
 
-    expect(screen.getByRole("heading", { name: /^Hello/ })).toBeOnTheScreen();
+    expect(getHeading(/^Hello/)).toBeOnTheScreen();
 });
 
 it("queues one outbox item when Submit is tapped twice", async () => {
     await setConnected(await renderAnsweredRun(), false);
-    const button = screen.getByRole("button", { name: "Submit" });
+    const button = getButton("Submit");
 
     fireEvent.press(button);
     await pressElement(button);
@@ -229,11 +229,7 @@ it.each([
         await settleApp(30_000);
         await restartApp(phone);
 
-        expect(
-            screen.getByRole("button", {
-                name: `Sync center: ${expectedStatus}`,
-            }),
-        ).toBeOnTheScreen();
+        expect(getButton(`Sync center: ${expectedStatus}`)).toBeOnTheScreen();
         expect(phone.services.files.listPaths()).toHaveLength(1);
     },
 );

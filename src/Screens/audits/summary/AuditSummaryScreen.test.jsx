@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
     answerQuestion,
     auditor,
@@ -15,9 +15,10 @@ import {
 } from "../../../../dev/testing/factories";
 import {
     enterText,
+    getHeading,
+    openLink,
     pressButton,
     resumeApp,
-    settleApp,
 } from "../../../../dev/testing/renderApp";
 import { DAY_MS } from "../../../Config/durations";
 import { calculateScores } from "../../../Domain/audits/scoring";
@@ -58,10 +59,7 @@ const rejectedAudit = buildScoredAudit({
 
 const renderSummary = async (audits, options) => {
     const phone = await renderAuditApp({ audits, ...options });
-    act(() =>
-        phone.services.links.openUrl(`aislemark://audits/${audits[0].id}`),
-    );
-    await settleApp();
+    await openLink(phone, `audits/${audits[0].id}`);
     return phone;
 };
 
@@ -82,9 +80,7 @@ describe("a rejected audit", () => {
     it("shows the reviewer's note", async () => {
         await renderSummary([rejectedAudit]);
 
-        expect(
-            screen.getByRole("heading", { name: "1 answer to fix" }),
-        ).toBeOnTheScreen();
+        expect(getHeading("1 answer to fix")).toBeOnTheScreen();
         expect(screen.getByText("The floor is wet.")).toBeOnTheScreen();
     });
 

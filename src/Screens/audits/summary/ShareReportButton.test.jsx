@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import {
     addPhoto,
     auditor,
@@ -9,9 +9,9 @@ import {
 } from "../../../../dev/testing/auditScenario";
 import { buildAnswer, buildAudit } from "../../../../dev/testing/factories";
 import {
+    openLink,
     pressButton,
     setConnected,
-    settleApp,
 } from "../../../../dev/testing/renderApp";
 
 const SERVER_PHOTO_URI = `data:image/jpeg;base64,${btoa("server photo")}`;
@@ -24,8 +24,7 @@ const renderSyncedAudit = async () => {
     const audit = buildAudit({ auditor, store, template, answers });
     const phone = await renderAuditApp({ audits: [audit] });
     phone.server.photoFilesById.set("photo-1", "server photo");
-    act(() => phone.services.links.openUrl(`aislemark://audits/${audit.id}`));
-    await settleApp();
+    await openLink(phone, `audits/${audit.id}`);
     return phone;
 };
 

@@ -8,6 +8,7 @@ import {
 import { buildPlanScenario } from "../../../../dev/testing/planScenario";
 import {
     enterText,
+    getButton,
     pressButton,
     renderSignedInApp,
     restartApp,
@@ -70,18 +71,10 @@ it("shows the team's progress and each figure to follow up", async () => {
     await renderManagerHome();
 
     expect(screen.getByText("1 of 2 visits audited")).toBeVisible();
-    expect(
-        screen.getByRole("button", { name: /^New major findings: 3/ }),
-    ).toBeVisible();
-    expect(
-        screen.getByRole("button", { name: /^QC backlog: 1/ }),
-    ).toBeVisible();
-    expect(
-        screen.getByRole("button", { name: /^Unassigned tickets: 2/ }),
-    ).toBeVisible();
-    expect(
-        screen.getByRole("button", { name: /^Overdue tickets: 1/ }),
-    ).toBeVisible();
+    expect(getButton(/^New major findings: 3/)).toBeVisible();
+    expect(getButton(/^QC backlog: 1/)).toBeVisible();
+    expect(getButton(/^Unassigned tickets: 2/)).toBeVisible();
+    expect(getButton(/^Overdue tickets: 1/)).toBeVisible();
 });
 
 it("omits the figures of modules that the manager lacks", async () => {
@@ -134,11 +127,7 @@ describe("a new organisation", () => {
         await renderNewOrganisation();
 
         expect(screen.getByText("1 of 4 done")).toBeVisible();
-        expect(
-            screen.getByRole("button", {
-                name: "Next: publish a questionnaire",
-            }),
-        ).toBeVisible();
+        expect(getButton("Next: publish a questionnaire")).toBeVisible();
     });
 
     it("names the missing step in place of an empty plan list", async () => {

@@ -7,10 +7,11 @@ import {
 } from "../../../../dev/testing/factories";
 import {
     enterText,
+    getButton,
     openTab,
     pressButton,
-    pressElement,
     renderSignedInApp,
+    selectOption,
     settleApp,
 } from "../../../../dev/testing/renderApp";
 import { SECOND_MS } from "../../../Config/durations";
@@ -50,9 +51,7 @@ it.each(["manager", "qc"])(
     async role => {
         await openAuditsTab(role);
 
-        expect(
-            screen.getByRole("button", { name: /Old Town/ }),
-        ).toHaveTextContent(/Archived/);
+        expect(getButton(/Old Town/)).toHaveTextContent(/Archived/);
     },
 );
 
@@ -67,20 +66,15 @@ it("searches by store name", async () => {
 
     await searchAudits("market");
 
-    expect(
-        screen.getByRole("button", { name: /Arun Kumar/ }),
-    ).toHaveTextContent(/Market Square/);
+    expect(getButton(/Arun Kumar/)).toHaveTextContent(/Market Square/);
 });
 
 it("filters by status", async () => {
     await openAuditsTab();
 
-    await pressButton("Status: Any status");
-    await pressElement(screen.getByRole("radio", { name: "Approved" }));
+    await selectOption("Status: Any status", "Approved");
 
-    expect(
-        screen.getByRole("button", { name: /Arun Kumar/ }),
-    ).toHaveTextContent(/Old Town/);
+    expect(getButton(/Arun Kumar/)).toHaveTextContent(/Old Town/);
 });
 
 it("restores the list after a search without results", async () => {

@@ -4,7 +4,7 @@ import {
     enterText,
     openTab,
     pressButton,
-    pressElement,
+    pressRadio,
     renderSignedInApp,
 } from "../../../../dev/testing/renderApp";
 
@@ -39,7 +39,7 @@ it("saves a time zone that was found by its country", async () => {
     const phone = await openSettings();
     await pressButton("Time zone: UTC");
     await enterText("Search", "united kingdom");
-    await pressElement(screen.getByRole("radio", { name: /London/ }));
+    await pressRadio(/London/);
 
     await pressButton("Save");
 

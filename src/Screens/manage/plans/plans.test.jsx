@@ -1,17 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { buildPlanScenario } from "../../../../dev/testing/planScenario";
 import {
+    getHeading,
     pressButton,
-    pressElement,
+    pressSwitch,
     renderSignedInApp,
     resumeApp,
+    selectOption,
     setConnected,
 } from "../../../../dev/testing/renderApp";
 import { sortBy } from "../../../Domain/arrays";
 import { addCalendarDays, formatDate } from "../../../Domain/dates";
-
-const pressRole = (role, name) =>
-    pressElement(screen.getByRole(role, { name }));
 
 const openPlanDay = async statuses => {
     const scenario = buildPlanScenario(statuses);
@@ -33,8 +32,7 @@ const listServerStoreNames = (phone, assignee) =>
 const startNorthPlan = async () => {
     await pressButton(/^Karthik Iyer/);
     await pressButton("Add stores");
-    await pressButton("Region: All regions");
-    await pressRole("radio", "North");
+    await selectOption("Region: All regions", "North");
     await pressButton("Select all");
     await pressButton("Add 2 stores");
 };
@@ -64,7 +62,7 @@ describe("a new plan", () => {
         await openPlanDay();
         await startNorthPlan();
 
-        await pressRole("switch", "Repeat weekly");
+        await pressSwitch("Repeat weekly");
 
         expect(screen.getByText(/^8 visits on 4 days/)).toBeVisible();
     });
@@ -123,8 +121,7 @@ describe("editing a plan", () => {
         ]);
         await openEditForm();
 
-        await pressButton(/^Questionnaire for all/);
-        await pressRole("radio", "Food safety");
+        await selectOption(/^Questionnaire for all/, "Food safety");
         await pressButton("Save plan");
 
         expect(
@@ -144,9 +141,7 @@ describe("editing a plan", () => {
 
         await resumeApp(phone);
 
-        expect(
-            screen.getByRole("heading", { name: "No longer available" }),
-        ).toBeVisible();
+        expect(getHeading("No longer available")).toBeVisible();
     });
 
     it("keeps the input when another manager edited first", async () => {
@@ -188,8 +183,7 @@ const reassignAllVisits = async () => {
     await pressButton("Select all");
     await pressButton(/^Change \d+ visit/);
     await pressButton(/^Reassign/);
-    await pressButton(/^To auditor/);
-    await pressRole("radio", "Karthik Iyer");
+    await selectOption(/^To auditor/, "Karthik Iyer");
     await pressButton("Reassign");
 };
 
@@ -229,8 +223,7 @@ describe("a selection", () => {
         const { phone, auditor } = await openPlanDay(["planned", "planned"]);
         await pressButton("Select visits");
         await pressButton("Select all");
-        await pressButton("Store: All stores");
-        await pressRole("radio", /Lake View/);
+        await selectOption("Store: All stores", /Lake View/);
 
         await pressButton("Change 1 visit");
         await pressButton(/^Cancel visits/);

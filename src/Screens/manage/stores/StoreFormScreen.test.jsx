@@ -6,8 +6,9 @@ import {
 } from "../../../../dev/testing/factories";
 import {
     enterText,
+    getButton,
     pressButton,
-    pressElement,
+    pressRadio,
     resumeApp,
     setConnected,
 } from "../../../../dev/testing/renderApp";
@@ -106,9 +107,7 @@ describe("Use my location", () => {
 
         await pressButton("Use my location");
 
-        expect(
-            screen.getByRole("button", { name: "Open Settings" }),
-        ).toBeOnTheScreen();
+        expect(getButton("Open Settings")).toBeOnTheScreen();
     });
 });
 
@@ -130,7 +129,7 @@ describe("deactivation", () => {
 
     it("is undone by Restore", async () => {
         const phone = await openForm("Status: Active");
-        await pressElement(screen.getByRole("radio", { name: "Inactive" }));
+        await pressRadio("Inactive");
         await pressButton("Edit Old Town");
 
         await pressButton("Restore store");
@@ -170,9 +169,7 @@ describe("a failed check-in", () => {
     it("cannot become the pin when it is inaccurate", async () => {
         await openFormWithCheckIn(400);
 
-        expect(
-            screen.getByRole("button", { name: /^Move pin here/ }),
-        ).toBeDisabled();
+        expect(getButton(/^Move pin here/)).toBeDisabled();
     });
 });
 

@@ -1,12 +1,13 @@
-import { screen } from "@testing-library/react-native";
 import {
     enterText,
+    getButton,
+    getHeading,
     pressButton,
-    pressElement,
+    selectOption,
 } from "../../../../dev/testing/renderApp";
 import { openStoreList } from "../../../../dev/testing/storeScenario";
 
-const getOnlyEditButton = () => screen.getByRole("button", { name: /^Edit / });
+const getOnlyEditButton = () => getButton(/^Edit /);
 
 it("finds a store by its code in any letter case", async () => {
     await openStoreList();
@@ -24,8 +25,7 @@ it.each([
     async (chipName, optionName, expectedName) => {
         await openStoreList();
 
-        await pressButton(chipName);
-        await pressElement(screen.getByRole("radio", { name: optionName }));
+        await selectOption(chipName, optionName);
 
         expect(getOnlyEditButton()).toHaveAccessibleName(expectedName);
     },
@@ -36,7 +36,7 @@ it("offers the import when there are no stores", async () => {
 
     await pressButton("Import a spreadsheet");
 
-    expect(screen.getByRole("button", { name: "Choose a file" })).toBeEnabled();
+    expect(getButton("Choose a file")).toBeEnabled();
 });
 
 it("returns from an edit to Store detail, which shows the change", async () => {
@@ -47,7 +47,5 @@ it("returns from an edit to Store detail, which shows the change", async () => {
     await enterText("Name", "Temple Square");
     await pressButton("Save store");
 
-    expect(
-        screen.getByRole("heading", { name: "Temple Square" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Temple Square")).toBeOnTheScreen();
 });

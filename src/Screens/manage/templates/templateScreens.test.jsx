@@ -10,6 +10,7 @@ import {
     enterText,
     pressButton,
     pressElement,
+    pressRadio,
 } from "../../../../dev/testing/renderApp";
 import {
     buildSecondVersion,
@@ -40,7 +41,7 @@ describe("list", () => {
     it("filters by status", async () => {
         await openTemplateList({ templates });
 
-        await pressElement(screen.getByRole("radio", { name: "Archived" }));
+        await pressRadio("Archived");
 
         expect(screen.getByText("Old promotion")).toBeOnTheScreen();
         expect(screen.queryByText("Daily standards")).toBeNull();

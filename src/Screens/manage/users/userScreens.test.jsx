@@ -8,11 +8,12 @@ import {
 } from "../../../../dev/testing/factories";
 import {
     enterText,
+    getButton,
     pressButton,
-    pressElement,
     renderSignedInApp,
     restartApp,
     resumeApp,
+    selectOption,
     setConnected,
 } from "../../../../dev/testing/renderApp";
 
@@ -31,8 +32,6 @@ const openUserList = async ({ user = manager, records } = {}) => {
     await pressButton("Users: 4");
     return phone;
 };
-
-const selectOption = name => pressElement(screen.getByRole("radio", { name }));
 
 const getServerAccount = ({ server }, email) =>
     server.database
@@ -61,8 +60,7 @@ describe("the list", () => {
     it("filters by role", async () => {
         await openUserList();
 
-        await pressButton("Role: All roles");
-        await selectOption(/Maintenance resolver/);
+        await selectOption("Role: All roles", /Maintenance resolver/);
 
         expect(screen.getByText("Ravi Kumar")).toBeOnTheScreen();
         expect(screen.queryByText("Karthik Iyer")).toBeNull();
@@ -147,8 +145,7 @@ describe("an edit", () => {
     it("applies the default modules of a new role", async () => {
         const phone = await openUserList();
         await openAuditorForm();
-        await pressButton("Role: Field auditor");
-        await selectOption(/QC reviewer/);
+        await selectOption("Role: Field auditor", /QC reviewer/);
 
         await pressButton("Save");
 
@@ -172,9 +169,7 @@ describe("an edit", () => {
 
         await pressButton(/Asha Rao/);
 
-        expect(
-            screen.getByRole("button", { name: "Edit user" }),
-        ).toBeDisabled();
+        expect(getButton("Edit user")).toBeDisabled();
     });
 
     it("keeps its baseUpdatedAt when a pull arrives under the open form", async () => {
@@ -216,9 +211,7 @@ describe("deactivation", () => {
 
         await deactivateAuditor();
 
-        expect(
-            screen.getByRole("button", { name: /1 open visit/ }),
-        ).toBeOnTheScreen();
+        expect(getButton(/1 open visit/)).toBeOnTheScreen();
     });
 
     it("reassigns the user's checked-in visit, but not their audited one", async () => {
@@ -242,8 +235,7 @@ describe("deactivation", () => {
         await pressButton(/1 open visit/);
         await pressButton("Change 1 visit");
         await pressButton(/^Reassign/);
-        await pressButton(/^To auditor/);
-        await selectOption("Meena Das");
+        await selectOption(/^To auditor/, "Meena Das");
         await pressButton("Reassign");
 
         expect(phone.server.database.getRecords("visits")).toMatchObject([
@@ -266,8 +258,7 @@ describe("deactivation", () => {
         });
         await deactivateAuditor();
 
-        await pressButton(/2 open tickets/);
-        await selectOption(/Ravi Kumar/);
+        await selectOption(/2 open tickets/, /Ravi Kumar/);
 
         expect(
             server.database

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { buildUser } from "../../../../dev/testing/factories";
 import {
+    getButton,
     openTab,
     pressButton,
     restartApp,
@@ -40,9 +41,7 @@ it("shows the waiting time, flags and marks offline", async () => {
 
     await openTab("Review");
 
-    expect(
-        screen.getByRole("button", { name: /Waiting 3 h/ }),
-    ).toHaveTextContent(
+    expect(getButton(/Waiting 3 h/)).toHaveTextContent(
         /1 flag.*Resubmitted.*Being reviewed by Ravi Kumar.*simulated location/,
     );
 });

@@ -2,9 +2,10 @@
 import { screen } from "@testing-library/react-native";
 import { buildStore } from "../../../../../dev/testing/factories";
 import {
+    getButton,
     pressButton,
-    pressElement,
     resumeApp,
+    selectOption,
     setConnected,
 } from "../../../../../dev/testing/renderApp";
 import { openStoreList } from "../../../../../dev/testing/storeScenario";
@@ -47,8 +48,6 @@ const PREVIEW = {
     sampleStores: [],
 };
 
-const getButton = name => screen.getByRole("button", { name });
-
 const openPreview = async ({
     content = "file",
     body = PREVIEW,
@@ -86,8 +85,7 @@ it("gives a rejection's row number and cause", async () => {
 it("previews again with a changed column", async () => {
     const { sentForms } = await openPreview();
 
-    await pressButton("Region: No column");
-    await pressElement(screen.getByRole("radio", { name: /State/ }));
+    await selectOption("Region: No column", /State/);
 
     expect(JSON.parse(sentForms.at(-1).get("mapping")).region).toEqual([2]);
 });
@@ -95,8 +93,7 @@ it("previews again with a changed column", async () => {
 it("previews again with another sheet", async () => {
     const { sentForms } = await openPreview();
 
-    await pressButton("Sheet: North");
-    await pressElement(screen.getByRole("radio", { name: "South" }));
+    await selectOption("Sheet: North", "South");
 
     expect(sentForms.at(-1).get("sheetName")).toBe("South");
 });
@@ -116,8 +113,7 @@ it("previews an undecodable file again with the selected encoding", async () => 
         status: 422,
     });
 
-    await pressButton(/^Text encoding/);
-    await pressElement(screen.getByRole("radio", { name: /^Cyrillic/ }));
+    await selectOption(/^Text encoding/, /^Cyrillic/);
 
     expect(sentForms.at(-1).get("encoding")).toBe("cp1251");
 });

@@ -5,8 +5,10 @@ import {
 } from "../../../../../dev/testing/factories";
 import {
     enterText,
+    getHeading,
     pressButton,
-    pressElement,
+    pressRadio,
+    pressSwitch,
     setConnected,
 } from "../../../../../dev/testing/renderApp";
 import {
@@ -48,8 +50,8 @@ it("keeps the ID of an edited question in the new version", async () => {
 
     await pressButton(/Exits clear/);
     await enterText("Question", "Exits unlocked?");
-    await pressElement(screen.getByRole("radio", { name: "Major finding" }));
-    await pressElement(screen.getByRole("switch", { name: "Photo required" }));
+    await pressRadio("Major finding");
+    await pressSwitch("Photo required");
     await pressButton("Increase weight");
     await pressButton("Decrease photo limit");
     await pressButton("Done");
@@ -81,7 +83,7 @@ it("moves a question to another category", async () => {
     const phone = await openTemplateEditor();
 
     await selectRowAction("Question 1", /Move to another category/);
-    await pressElement(screen.getByRole("radio", { name: /Checkout/ }));
+    await pressRadio(/Checkout/);
 
     expect(await saveCategories(phone)).toMatchObject([
         { questions: [floorQuestion] },
@@ -119,9 +121,7 @@ it("opens the correction of a publish problem", async () => {
     await pressButton("Publish");
     await pressButton(/Add a question, or delete this category/);
 
-    expect(
-        screen.getByRole("heading", { name: "Add to General" }),
-    ).toBeOnTheScreen();
+    expect(getHeading("Add to General")).toBeOnTheScreen();
 });
 
 it("sends a draft and its publication from offline as one version", async () => {
