@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from "react-native";
 import { radii, space, textStyles, tones } from "../Config/theme";
+import { formatNumber } from "../Domain/text";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 import { useIsLargeText } from "./useIsLargeText";
@@ -9,11 +10,13 @@ const MetricTile = ({ icon, value, label, tone = "info", onPress }) => {
     const Container = onPress ? Touchable : View;
     const isLargeText = useIsLargeText();
     const { color, tint } = tones[tone];
-    const hasValue = value !== undefined;
+    const valueText = typeof value === "number" ? formatNumber(value) : value;
 
     return (
         <Container
-            aria-label={onPress && (hasValue ? `${label}: ${value}` : label)}
+            aria-label={
+                onPress && (valueText ? `${label}: ${valueText}` : label)
+            }
             onPress={onPress}
             style={[
                 styles.tile,
@@ -24,7 +27,7 @@ const MetricTile = ({ icon, value, label, tone = "info", onPress }) => {
         >
             <View style={styles.figure}>
                 <Text style={[textStyles.title, { color }]}>
-                    {hasValue ? value : "–"}
+                    {valueText ?? "–"}
                 </Text>
                 {icon && <Icon name={icon} color={color} />}
             </View>

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import MetricTile from "../../Components/MetricTile";
 import { hasModule } from "../../Domain/access";
 import { ENTRY_FILTERS } from "../../Domain/audits/listEntries";
-import { formatNumber } from "../../Domain/text";
 import { useOwnAuditEntries, useRecentAuditCount } from "../../Queries/audits";
 import { useCurrentUser } from "../../Queries/session";
 
@@ -42,7 +41,7 @@ const RecentAuditsTile = () => {
             icon="clipboard-check-outline"
             tone="success"
             label="Audits in 7 days"
-            value={data && formatNumber(data.auditCount)}
+            value={data?.auditCount}
             onPress={() => navigation.navigate("Audits")}
         />
     );

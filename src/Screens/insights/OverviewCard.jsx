@@ -46,7 +46,7 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
                 />
                 <MetricTile
                     label="Major fails"
-                    value={formatNumber(scores.majorFails)}
+                    value={scores.majorFails}
                     tone={scores.majorFails > 0 ? "error" : "neutral"}
                     onPress={linkToAudits("Audits with major fails", {
                         hasMajorFails: true,
@@ -54,7 +54,7 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
                 />
                 <MetricTile
                     label="Overdue tickets"
-                    value={formatNumber(ticketBacklog.overdueCount)}
+                    value={ticketBacklog.overdueCount}
                     tone={
                         ticketBacklog.overdueCount > 0 ? "warning" : "neutral"
                     }

@@ -1,7 +1,6 @@
 import Card from "../../Components/Card";
 import MetricTile from "../../Components/MetricTile";
 import Row from "../../Components/Row";
-import { formatNumber } from "../../Domain/text";
 import { useDrillDown } from "./useDrillDown";
 
 const BACKLOG_TILES = [
@@ -39,7 +38,7 @@ const TicketBacklogCard = ({ backlog, scope }) => {
                         <MetricTile
                             key={countKey}
                             label={label}
-                            value={formatNumber(backlog[countKey])}
+                            value={backlog[countKey]}
                             tone={tone}
                             onPress={linkToTickets(title, filters)}
                         />

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import MetricTile from "../../Components/MetricTile";
-import { formatNumber } from "../../Domain/text";
 import { useCurrentUser } from "../../Queries/session";
 import { useLocalTickets } from "../../Queries/tickets";
 
@@ -12,7 +11,7 @@ const OpenTicketsTile = () => {
             icon="wrench-outline"
             tone="warning"
             label="Open tickets"
-            value={tickets && formatNumber(tickets.length)}
+            value={tickets?.length}
             onPress={() => navigation.navigate("Tickets")}
         />
     );
@@ -28,7 +27,7 @@ const OverdueTicketsTile = ({ assigneeId }) => {
             icon="clock-alert-outline"
             tone={tickets?.length > 0 ? "error" : "neutral"}
             label="Overdue"
-            value={tickets && formatNumber(tickets.length)}
+            value={tickets?.length}
             onPress={() =>
                 navigation.navigate("TicketList", {
                     title: "Your overdue tickets",

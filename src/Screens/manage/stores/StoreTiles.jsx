@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import MetricTile from "../../../Components/MetricTile";
-import { formatNumber } from "../../../Domain/text";
 import { useActiveStoreCount } from "../../../Queries/manageCounts";
 
 const StoreTiles = () => {
@@ -10,7 +9,7 @@ const StoreTiles = () => {
         <MetricTile
             icon="storefront-outline"
             label="Stores"
-            value={storeCount && formatNumber(storeCount)}
+            value={storeCount}
             onPress={() => navigation.navigate("StoreList")}
         />
     );

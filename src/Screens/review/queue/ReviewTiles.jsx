@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import MetricTile from "../../../Components/MetricTile";
-import { formatNumber } from "../../../Domain/text";
 import { useReviewQueueCount } from "../../../Queries/reviews";
 
 const ReviewTiles = () => {
@@ -11,9 +10,7 @@ const ReviewTiles = () => {
             icon="clipboard-search-outline"
             tone="indigo"
             label="To review"
-            value={
-                auditCount === undefined ? undefined : formatNumber(auditCount)
-            }
+            value={auditCount}
             onPress={() => navigation.navigate("Review")}
         />
     );

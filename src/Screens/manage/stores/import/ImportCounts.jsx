@@ -2,27 +2,19 @@ import { Text } from "react-native";
 import MetricTile from "../../../../Components/MetricTile";
 import Row from "../../../../Components/Row";
 import { textStyles } from "../../../../Config/theme";
-import { formatCount, formatNumber } from "../../../../Domain/text";
+import { formatCount } from "../../../../Domain/text";
 
 const ImportCounts = ({
     summary: { newCount, updatedCount, unchangedCount, rejections },
 }) => (
     <>
         <Row>
-            <MetricTile
-                tone="success"
-                label="New"
-                value={formatNumber(newCount)}
-            />
-            <MetricTile
-                tone="info"
-                label="Updated"
-                value={formatNumber(updatedCount)}
-            />
+            <MetricTile tone="success" label="New" value={newCount} />
+            <MetricTile tone="info" label="Updated" value={updatedCount} />
             <MetricTile
                 tone={rejections.length > 0 ? "error" : "neutral"}
                 label="Rejected"
-                value={formatNumber(rejections.length)}
+                value={rejections.length}
             />
         </Row>
         {unchangedCount > 0 && (
