@@ -18,3 +18,6 @@ export const MAX_TICKET_DUE_HOURS = 8760;
 export const PASSWORD_CODE_LENGTH = 8;
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
+
+// A plan is removed from the phone this many days after its date.
+export const PLAN_RETENTION_DAY_COUNT = 7;

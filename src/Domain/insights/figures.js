@@ -42,3 +42,20 @@ export const formatResolutionTime = durationSeconds => {
         ? formatDuration(durationMs)
         : formatCount(Math.round((10 * durationMs) / DAY_MS) / 10, "day");
 };
+
+/** Returns whether Insights includes `audit` in its scores. */
+export const isCountedAudit = audit =>
+    audit.hasApplicableAnswers &&
+    audit.status !== "rejected" &&
+    !audit.archivedAt;
+
+export const hasActivity = ({
+    organisationHasAudits,
+    visits,
+    ticketBacklog,
+    resolutionTimes,
+}) =>
+    organisationHasAudits ||
+    visits.dueCount > 0 ||
+    resolutionTimes.length > 0 ||
+    Object.values(ticketBacklog).some(count => count > 0);

@@ -1,4 +1,6 @@
+import { MAX_SELECTED_VISIT_COUNT } from "../../Config/limits";
 import { groupBy, sortBy } from "../arrays";
+import { formatNumber } from "../text";
 import { getVisitStatus } from "../visits/visitStatus";
 
 // A deactivated `assignee` cannot finish a checked-in visit, so it counts as planned.
@@ -48,3 +50,12 @@ export const sortVisitsBySchedule = (view, visits) =>
         ([{ date, assigneeId }]) =>
             `${date} ${view.getRecord("users", assigneeId)?.name}`,
     ).flatMap(planVisits => sortBy(planVisits, visit => visit.order));
+
+export const validateVisitCount = visitCount => {
+    if (visitCount === 0) {
+        return "Select at least one visit.";
+    }
+    return visitCount > MAX_SELECTED_VISIT_COUNT
+        ? `Select at most ${formatNumber(MAX_SELECTED_VISIT_COUNT)} visits at a time.`
+        : undefined;
+};

@@ -1,5 +1,6 @@
 import { DAYS_PER_WEEK } from "../../Config/durations";
 import { addCalendarDays, countDaysBetween, getCalendarDate } from "../dates";
+import { isVisitUnfinished } from "./visitDetails";
 import { isVisitToday } from "./visitStatus";
 
 /** Returns the calendar dates of the week that contains `date`. Weeks start on the weekday of `today`. */
@@ -23,3 +24,12 @@ export const findNextPlanDate = (visits, date) =>
         .map(visit => visit.date)
         .filter(visitDate => visitDate > date)
         .sort()[0];
+
+export const countUnfinishedWeekVisits = (visits, now) => {
+    const today = getPlanToday(visits, now);
+    const weekDates = listWeekDates(today, today);
+    return visits.filter(
+        visit =>
+            weekDates.includes(visit.date) && isVisitUnfinished(visit, now),
+    ).length;
+};

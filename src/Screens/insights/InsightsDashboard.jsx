@@ -1,4 +1,5 @@
 import EmptyState from "../../Components/states/EmptyState";
+import { hasActivity } from "../../Domain/insights/figures";
 import CountedAuditsCard from "./CountedAuditsCard";
 import OverviewCard from "./OverviewCard";
 import RankingCard from "./rankings/RankingCard";
@@ -6,17 +7,6 @@ import { RANKINGS } from "./rankings/rankings";
 import ResolutionTimeCard from "./ResolutionTimeCard";
 import TicketBacklogCard from "./TicketBacklogCard";
 import { usePlanVisitsAction } from "./usePlanVisitsAction";
-
-const hasActivity = ({
-    organisationHasAudits,
-    visits,
-    ticketBacklog,
-    resolutionTimes,
-}) =>
-    organisationHasAudits ||
-    visits.dueCount > 0 ||
-    resolutionTimes.length > 0 ||
-    Object.values(ticketBacklog).some(count => count > 0);
 
 const InsightsDashboard = ({ insights, scope, onEditFilters }) => {
     const planVisitsAction = usePlanVisitsAction();

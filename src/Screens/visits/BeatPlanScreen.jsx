@@ -3,6 +3,7 @@ import IconButton from "../../Components/IconButton";
 import Screen from "../../Components/Screen";
 import EmptyState from "../../Components/states/EmptyState";
 import QueryView from "../../Components/states/QueryView";
+import { PLAN_RETENTION_DAY_COUNT } from "../../Config/limits";
 import {
     addCalendarDays,
     formatDate,
@@ -17,9 +18,6 @@ import { useCurrentTime } from "../common/useCurrentTime";
 import PlanVisits from "./PlanVisits";
 import WeekStrip from "./WeekStrip";
 
-// Older plans are not kept on the phone, and would look like days without visits.
-const PAST_DAY_COUNT = 7;
-
 const BeatPlanScreen = ({ navigation, route }) => {
     const visitsQuery = useOwnVisits();
     const now = useCurrentTime();
@@ -33,7 +31,7 @@ const BeatPlanScreen = ({ navigation, route }) => {
     const selectDate = value =>
         navigation.setParams({ date: value === today ? undefined : value });
 
-    const oldestDate = addCalendarDays(today, -PAST_DAY_COUNT);
+    const oldestDate = addCalendarDays(today, -PLAN_RETENTION_DAY_COUNT);
 
     // An alert or a link can open a date that the picker does not offer.
     const emptyState =
@@ -41,7 +39,7 @@ const BeatPlanScreen = ({ navigation, route }) => {
             <EmptyState
                 icon="history"
                 title="This plan is no longer on your phone"
-                message={`Plans are kept here for ${PAST_DAY_COUNT} days after their date.`}
+                message={`Plans are kept here for ${PLAN_RETENTION_DAY_COUNT} days after their date.`}
             />
         ) : (
             <EmptyState

@@ -1,18 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import MetricTile from "../../Components/MetricTile";
-import { getPlanToday, listWeekDates } from "../../Domain/visits/planDates";
-import { isVisitUnfinished } from "../../Domain/visits/visitDetails";
+import { countUnfinishedWeekVisits } from "../../Domain/visits/planDates";
 import { useOwnVisits } from "../../Queries/visits";
 import { useCurrentTime } from "../common/useCurrentTime";
-
-const countWeekVisits = (visits, now) => {
-    const today = getPlanToday(visits, now);
-    const weekDates = listWeekDates(today, today);
-    return visits.filter(
-        visit =>
-            weekDates.includes(visit.date) && isVisitUnfinished(visit, now),
-    ).length;
-};
 
 const VisitTiles = () => {
     const navigation = useNavigation();
@@ -21,7 +11,7 @@ const VisitTiles = () => {
     return (
         <MetricTile
             icon="map-marker-path"
-            value={visits && countWeekVisits(visits, now)}
+            value={visits && countUnfinishedWeekVisits(visits, now)}
             label="Visits in 7 days"
             onPress={() => navigation.navigate("Plan", { date: undefined })}
         />

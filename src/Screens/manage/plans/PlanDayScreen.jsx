@@ -3,6 +3,7 @@ import FloatingButton from "../../../Components/FloatingButton";
 import IconButton from "../../../Components/IconButton";
 import Screen from "../../../Components/Screen";
 import QueryView from "../../../Components/states/QueryView";
+import { PLAN_RETENTION_DAY_COUNT } from "../../../Config/limits";
 import {
     addCalendarDays,
     formatDate,
@@ -68,7 +69,10 @@ const PlanDayScreen = ({ navigation, route }) => {
             {isPickerOpen && (
                 <CalendarDatePicker
                     value={date}
-                    minimumDate={addCalendarDays(today, -7)}
+                    minimumDate={addCalendarDays(
+                        today,
+                        -PLAN_RETENTION_DAY_COUNT,
+                    )}
                     onSelect={setDate}
                     onClose={() => setIsPickerOpen(false)}
                 />

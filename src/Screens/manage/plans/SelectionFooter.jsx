@@ -4,8 +4,8 @@ import ActionSheet from "../../../Components/overlays/ActionSheet";
 import { useConfirm } from "../../../Components/overlays/ConfirmProvider";
 import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import ScreenFooter from "../../../Components/ScreenFooter";
-import { MAX_SELECTED_VISIT_COUNT } from "../../../Config/limits";
-import { formatCount, formatNumber } from "../../../Domain/text";
+import { validateVisitCount } from "../../../Domain/plans/visitSelection";
+import { formatCount } from "../../../Domain/text";
 import { listVisitDependencies } from "../../../Queries/plans";
 import SelectionTargetSheet from "./SelectionTargetSheet";
 
@@ -13,15 +13,6 @@ const RESULT_TEXTS = {
     cancel: "cancelled",
     reassign: "reassigned",
     copy: "copied",
-};
-
-const validateVisitCount = visitCount => {
-    if (visitCount === 0) {
-        return "Select at least one visit.";
-    }
-    return visitCount > MAX_SELECTED_VISIT_COUNT
-        ? `Select at most ${formatNumber(MAX_SELECTED_VISIT_COUNT)} visits at a time.`
-        : undefined;
 };
 
 /** The actions on the selected `visits`, which are in date order. */
