@@ -7,7 +7,7 @@ const SCOPE_OPTIONS = [
     { value: "all", label: "All" },
 ];
 
-/** Leads a `FilterBar`, and chooses between the user's records and the organisation's. */
+/** The first child of a `FilterBar`. Switches between the user's records and the organisation's. */
 const ScopeSelector = chipGroupProps => (
     <>
         <ChipGroup options={SCOPE_OPTIONS} {...chipGroupProps} />

@@ -39,7 +39,7 @@ export const SnackbarOverlayContext = createContext(null);
 /** Returns `showSnackbar(message, { isError? })`. */
 export const useSnackbar = () => useContext(SnackbarContext);
 
-/** Returns `showError(error)`, which shows the user's words for `error.code`. */
+/** Returns `showError(error)`, which shows the message for `error.code`. */
 export const useShowError = () => {
     const showSnackbar = useSnackbar();
     return useCallback(

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { palette, radii, space } from "../../Config/theme";
 import Card from "../Card";
 
-/** Stands in for `rowCount` cards while they load, or for rows with `isInsideCard`. */
+/** A placeholder for `rowCount` cards while they load, or for rows with `isInsideCard`. */
 const Skeleton = ({ rowCount = 4, isInsideCard = false }) => {
     const RowContainer = isInsideCard ? View : Card;
     return (

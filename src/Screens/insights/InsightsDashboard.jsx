@@ -1,7 +1,7 @@
 import EmptyState from "../../Components/states/EmptyState";
 import { hasActivity } from "../../Domain/insights/figures";
 import CountedAuditsCard from "./CountedAuditsCard";
-import OverviewCard from "./OverviewCard";
+import KeyMetricsCard from "./KeyMetricsCard";
 import RankingCard from "./rankings/RankingCard";
 import { RANKINGS } from "./rankings/rankings";
 import ResolutionTimeCard from "./ResolutionTimeCard";
@@ -24,7 +24,7 @@ const InsightsDashboard = ({ insights, scope, onEditFilters }) => {
 
     return (
         <>
-            <OverviewCard
+            <KeyMetricsCard
                 insights={insights}
                 scope={scope}
                 onEditFilters={onEditFilters}

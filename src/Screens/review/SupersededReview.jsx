@@ -16,7 +16,7 @@ import { useStoreRecord } from "../../Queries/stores";
 import { useTemplateRecord } from "../../Queries/templates";
 import { useUserRecord } from "../../Queries/users";
 
-// Offline, the phone knows only that the audit has left the queue.
+// Offline, `audit` is undefined once a pull has removed it from the queue.
 const describeCause = (draft, audit, reviewer) => {
     if (audit?.archivedAt) {
         return "A manager archived this audit.";

@@ -10,7 +10,7 @@ import {
     useRetryItem,
 } from "../../Queries/sync";
 import OutboxEntryCard from "./OutboxEntryCard";
-import SyncSummaryCard from "./SyncSummaryCard";
+import SyncStatusCard from "./SyncStatusCard";
 
 const SyncCenterScreen = () => {
     const entriesQuery = useOutboxEntries();
@@ -46,7 +46,7 @@ const SyncCenterScreen = () => {
                         items={entries}
                         keyExtractor={entry => entry.item.id}
                         renderItem={entry => <OutboxEntryCard entry={entry} />}
-                        header={<SyncSummaryCard itemCount={entries.length} />}
+                        header={<SyncStatusCard itemCount={entries.length} />}
                         emptyState={
                             <EmptyState
                                 icon="check-all"

@@ -37,7 +37,7 @@ const getRetryRoute = (item, ticket, user) => {
 };
 
 /** Returns the `{ label, route }` of each way to keep the input of `item`. */
-const listRecoveries = (item, ticket, user) =>
+const listCorrections = (item, ticket, user) =>
     [
         isConflicted(item)
             ? { label: "Try again", route: getRetryRoute(item, ticket, user) }
@@ -49,7 +49,7 @@ const listRecoveries = (item, ticket, user) =>
                 hasInput(item) &&
                 getNoteRoute(item, "comment"),
         },
-    ].filter(recovery => recovery.route);
+    ].filter(correction => correction.route);
 
 /** Explains why the server refused the outbox `item`, and shows what the user had entered. */
 const RefusedChangeCard = ({ item, ticket, getUserName }) => {
@@ -102,7 +102,7 @@ const RefusedChangeCard = ({ item, ticket, getUserName }) => {
                 <PhotoStrip photoIds={item.photoIds} />
             )}
             <CardActions>
-                {listRecoveries(item, ticket, user).map(({ label, route }) => (
+                {listCorrections(item, ticket, user).map(({ label, route }) => (
                     <Button
                         key={label}
                         variant="text"

@@ -12,7 +12,7 @@ import TicketRow from "./TicketRow";
 
 const COLLAPSED_ROW_COUNT = 3;
 
-// Until the server has answered, an empty list does not mean that the store has no tickets.
+// Until the server has responded, an empty list does not mean that the store has no tickets.
 const NoTicketsMessage = ({ fetchedAt, error }) =>
     fetchedAt || error ? (
         <Text style={textStyles.secondary}>

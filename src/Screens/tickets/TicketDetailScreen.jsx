@@ -13,18 +13,18 @@ import SyncStateNotice from "../sync/SyncStateNotice";
 import AssigneeSheet from "./AssigneeSheet";
 import RefusedChangeCard from "./RefusedChangeCard";
 import TicketLoader from "./TicketLoader";
-import TicketSummaryCard from "./TicketSummaryCard";
+import TicketDetailsCard from "./TicketDetailsCard";
 import TicketTimelineCard from "./TicketTimelineCard";
 import { useTicketActions } from "./useTicketActions";
 
 const TicketDetail = ({ ticket, getUserName }) => {
-    const [openSheet, setOpenSheet] = useState(null);
+    const [openSheetName, setOpenSheetName] = useState(null);
     const { data: store } = useStoreRecord(ticket.storeId);
     const { data: refusedItems } = useRefusedTicketItems(ticket.id);
     const { data: syncState } = useRecordSyncState(ticket.id);
     const requestSync = useRequestSync();
     const { take, start, resolve, close, reopen, comment, ...otherActions } =
-        useTicketActions(ticket, () => setOpenSheet("assignee"));
+        useTicketActions(ticket, () => setOpenSheetName("assignee"));
     // Starting an unassigned ticket leaves it without an assignee, so Assign takes precedence.
     const pendingAssignment = !ticket.assigneeId && otherActions.assign;
     const nextTransition = take ?? start ?? resolve ?? close;
@@ -34,7 +34,7 @@ const TicketDetail = ({ ticket, getUserName }) => {
         ...(pendingAssignment ? [nextTransition] : []),
         ...Object.values(otherActions),
     ].filter(action => action !== pendingAssignment);
-    const closeSheet = () => setOpenSheet(null);
+    const closeSheet = () => setOpenSheetName(null);
 
     return (
         <Screen
@@ -45,7 +45,7 @@ const TicketDetail = ({ ticket, getUserName }) => {
                     <IconButton
                         icon="dots-vertical"
                         label="More actions"
-                        onPress={() => setOpenSheet("menu")}
+                        onPress={() => setOpenSheetName("menu")}
                     />
                 )
             }
@@ -69,7 +69,7 @@ const TicketDetail = ({ ticket, getUserName }) => {
                         getUserName={getUserName}
                     />
                 ))}
-                <TicketSummaryCard
+                <TicketDetailsCard
                     ticket={ticket}
                     store={store}
                     getUserName={getUserName}
@@ -80,14 +80,14 @@ const TicketDetail = ({ ticket, getUserName }) => {
                     getUserName={getUserName}
                 />
             </ScreenScroll>
-            {openSheet === "menu" && (
+            {openSheetName === "menu" && (
                 <ActionSheet
                     title={formatTicketName(ticket)}
                     actions={menuActions}
                     onClose={closeSheet}
                 />
             )}
-            {openSheet === "assignee" && (
+            {openSheetName === "assignee" && (
                 <AssigneeSheet tickets={[ticket]} onClose={closeSheet} />
             )}
         </Screen>

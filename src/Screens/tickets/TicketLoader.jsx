@@ -6,7 +6,7 @@ import { useTicket } from "../../Queries/tickets";
 /** Renders the screen `children(ticket)`, or one with the ticket's loading or error state. */
 const TicketLoader = ({ ticketId, children }) => {
     const query = useTicket(ticketId);
-    // A reassignment can remove the ticket from the phone, which must not unmount an open form.
+    // A reassignment can remove the ticket from the local database, which must not unmount an open form.
     const [lastTicket, setLastTicket] = useState(query.data);
     if (query.data && query.data !== lastTicket) {
         setLastTicket(query.data);

@@ -38,7 +38,7 @@ const ServerResults = ({ filters, ...listProps }) => {
     );
 };
 
-/** Lists the tickets that match `filters`, from the phone with `isLocal` and otherwise from the server. */
+/** Lists the tickets that match `filters`, from the local database with `isLocal` and otherwise from the server. */
 const TicketResults = ({ isLocal, ...props }) =>
     isLocal ? <LocalResults {...props} /> : <ServerResults {...props} />;
 

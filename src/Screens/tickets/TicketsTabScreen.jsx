@@ -38,7 +38,7 @@ const TicketsTabScreen = ({ navigation }) => {
     const { data: openTickets } = useLocalTickets({ status: "unresolved" });
 
     const { status, storeId, priority } = selection;
-    const isNarrowed = Boolean(
+    const isFiltered = Boolean(
         searchText ||
         storeId ||
         priority ||
@@ -105,7 +105,7 @@ const TicketsTabScreen = ({ navigation }) => {
                         search: searchText,
                     }}
                     emptyState={
-                        isNarrowed ? (
+                        isFiltered ? (
                             <NoResultsState onClear={clearFilters} />
                         ) : (
                             <EmptyState

@@ -27,7 +27,7 @@ const tickets = [
     buildStoreTicket({ number: index + 1, createdAt: now, ...values }),
 );
 
-const listShownNumbers = () =>
+const listRenderedTicketNumbers = () =>
     screen
         .queryAllByText(/^#\d/)
         .map(element => Number(element.props.children[1]));
@@ -43,7 +43,7 @@ it('shows "No tickets" when there are none', async () => {
 it("lists the user's tickets that are neither closed nor archived", async () => {
     await renderTicketsTab(raiser, tickets);
 
-    expect(listShownNumbers()).toEqual([1, 2]);
+    expect(listRenderedTicketNumbers()).toEqual([1, 2]);
 });
 
 it.each([
@@ -56,7 +56,7 @@ it.each([
 
     await selectOption(filterName, optionName);
 
-    expect(listShownNumbers()).toEqual(expectedNumbers);
+    expect(listRenderedTicketNumbers()).toEqual(expectedNumbers);
 });
 
 it("searches the description and the store", async () => {
@@ -64,7 +64,7 @@ it("searches the description and the store", async () => {
 
     await enterText("Search tickets", "station SINK");
 
-    expect(listShownNumbers()).toEqual([2]);
+    expect(listRenderedTicketNumbers()).toEqual([2]);
 });
 
 it("lists other users' tickets under All", async () => {
@@ -72,7 +72,7 @@ it("lists other users' tickets under All", async () => {
 
     await showAllTickets();
 
-    expect(listShownNumbers()).toEqual([1, 2, 5]);
+    expect(listRenderedTicketNumbers()).toEqual([1, 2, 5]);
 });
 
 it("explains that All needs a connection", async () => {
@@ -88,7 +88,7 @@ it("lists the unassigned tickets from a resolver's Home while offline", async ()
 
     await pressButton("See all 3");
 
-    expect(listShownNumbers()).toEqual([1, 2, 5]);
+    expect(listRenderedTicketNumbers()).toEqual([1, 2, 5]);
 });
 
 it("lists only a resolver's own overdue tickets from the Overdue tile", async () => {
@@ -100,5 +100,5 @@ it("lists only a resolver's own overdue tickets from the Overdue tile", async ()
 
     await pressButton("Overdue: 1");
 
-    expect(listShownNumbers()).toEqual([1]);
+    expect(listRenderedTicketNumbers()).toEqual([1]);
 });

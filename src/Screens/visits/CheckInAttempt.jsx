@@ -3,13 +3,13 @@ import { getErrorMessage } from "../../Domain/errorMessages";
 import { useServices } from "../../Services/ServicesContext";
 import CheckInLayout from "./CheckInLayout";
 import CheckInResult from "./CheckInResult";
-import { LOCATION_PROBLEMS } from "./locationProblems";
+import { LOCATION_ERROR_STATES } from "./locationErrorStates";
 import { useCheckInAttempt } from "./useCheckInAttempt";
 
 const LOCATING_BUTTON = { label: "Checking in…", isBusy: true };
 
-const describeProblem = error =>
-    LOCATION_PROBLEMS[error.code] ?? {
+const describeError = error =>
+    LOCATION_ERROR_STATES[error.code] ?? {
         icon: "alert-circle-outline",
         title: "Couldn't check in",
         message: getErrorMessage(error),
@@ -38,8 +38,8 @@ const CheckInAttempt = ({ visit }) => {
         );
     }
 
-    const { offersSettings, requiresSettings, ...problem } =
-        describeProblem(error);
+    const { offersSettings, requiresSettings, ...errorStateProps } =
+        describeError(error);
     const settingsButton = offersSettings && {
         label: "Open Settings",
         onPress: permissions.openSettings,
@@ -49,7 +49,7 @@ const CheckInAttempt = ({ visit }) => {
         : [retryButton, settingsButton];
     return (
         <CheckInLayout visit={visit} primary={primary} secondary={secondary}>
-            <EmptyState tone="warning" {...problem} />
+            <EmptyState tone="warning" {...errorStateProps} />
         </CheckInLayout>
     );
 };

@@ -16,22 +16,22 @@ const LOCATING_DESCRIPTION = {
     title: "Finding your location…",
     message: "This takes a few seconds.",
 };
-const VERDICTS = {
+const RESULT_ICON_PROPS = {
     pending: { icon: "dots-horizontal", tone: "neutral", label: "measuring" },
     passed: { icon: "check", tone: "success", label: "passed" },
     failed: { icon: "close", tone: "error", label: "failed" },
 };
 
-const getVerdict = passed => {
+const getResultIconProps = passed => {
     if (passed === undefined) {
-        return VERDICTS.pending;
+        return RESULT_ICON_PROPS.pending;
     }
-    return passed ? VERDICTS.passed : VERDICTS.failed;
+    return passed ? RESULT_ICON_PROPS.passed : RESULT_ICON_PROPS.failed;
 };
 
 const MeasurementRow = ({ title, valueM, limitM, limitSuffix }) => {
     const isMeasured = valueM !== undefined;
-    const { icon, tone, label } = getVerdict(
+    const { icon, tone, label } = getResultIconProps(
         isMeasured ? valueM <= limitM : undefined,
     );
     const value = isMeasured ? formatMeters(valueM) : "–";
@@ -56,7 +56,7 @@ const CheckInResult = ({ store, checkIn }) => {
     const { title, message } = checkIn
         ? describeCheckIn(checkIn)
         : LOCATING_DESCRIPTION;
-    const { color } = tones[getVerdict(checkIn?.passed).tone];
+    const { color } = tones[getResultIconProps(checkIn?.passed).tone];
 
     return (
         <>

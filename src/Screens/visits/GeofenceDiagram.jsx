@@ -7,21 +7,21 @@ import { isAccurateEnough } from "../../Domain/visits/geofence";
 
 const WIDTH = 256;
 const HEIGHT = 196;
-const FENCE_MARGIN = 8;
-const FENCE_RADIUS = 68;
+const GEOFENCE_MARGIN = 8;
+const GEOFENCE_RADIUS = 68;
 const STORE_MARKER_SIZE = 44;
 const LABEL_WIDTH = 80;
 const BEARING_RADIANS = Math.PI / 6;
-// The diagram is schematic: the user's marker stays clear of the store's marker and of the fence.
+// The diagram is schematic: the user's marker stays clear of the store's marker and of the geofence.
 const MIN_INSIDE_OFFSET = 38;
 const MAX_INSIDE_OFFSET = 54;
 const OUTSIDE_OFFSET = 172;
 
 const calculateLayout = (radiusM, distanceM = 0) => {
     const isOutside = distanceM > radiusM;
-    const centerX = isOutside ? FENCE_RADIUS + FENCE_MARGIN : WIDTH / 2;
+    const centerX = isOutside ? GEOFENCE_RADIUS + GEOFENCE_MARGIN : WIDTH / 2;
     const centerY = isOutside
-        ? HEIGHT - FENCE_RADIUS - FENCE_MARGIN
+        ? HEIGHT - GEOFENCE_RADIUS - GEOFENCE_MARGIN
         : HEIGHT / 2;
     const offset = isOutside
         ? OUTSIDE_OFFSET
@@ -51,7 +51,7 @@ const GeofenceDiagram = ({ radiusM, checkIn }) => {
         checkIn?.distanceM,
     );
     const { color } = checkIn?.passed ? tones.success : tones.error;
-    const haloRadius = checkIn && isAccurateEnough(checkIn) ? 16 : 30;
+    const accuracyRadius = checkIn && isAccurateEnough(checkIn) ? 16 : 30;
 
     return (
         <View aria-hidden style={styles.diagram}>
@@ -59,7 +59,7 @@ const GeofenceDiagram = ({ radiusM, checkIn }) => {
                 <Circle
                     cx={centerX}
                     cy={centerY}
-                    r={FENCE_RADIUS}
+                    r={GEOFENCE_RADIUS}
                     fill={tones.info.tint}
                     stroke={palette.graphic}
                     strokeWidth={2}
@@ -79,7 +79,7 @@ const GeofenceDiagram = ({ radiusM, checkIn }) => {
                         <Circle
                             cx={userX}
                             cy={userY}
-                            r={haloRadius}
+                            r={accuracyRadius}
                             fill={color}
                             fillOpacity={0.2}
                         />

@@ -39,10 +39,10 @@ const StoreDetailScreen = ({ navigation, route }) => {
     const { data: visits } = useOwnVisits();
     const now = useCurrentTime();
     const requestSync = useRequestSync();
-    const makesVisits = useHasModule("visits");
-    const readsTickets = useHasModule("tickets");
-    const readsAudits = useHasModule(...AUDIT_HISTORY_MODULES);
-    const managesStores = useHasModule("stores");
+    const hasVisitsModule = useHasModule("visits");
+    const canReadTickets = useHasModule("tickets");
+    const canReadAudits = useHasModule(...AUDIT_HISTORY_MODULES);
+    const canEditStores = useHasModule("stores");
     const visit = visits && findStoreVisit(visits, route.params, now);
     const openStoreForm = () => navigation.navigate("StoreForm", { storeId });
 
@@ -54,7 +54,7 @@ const StoreDetailScreen = ({ navigation, route }) => {
                 storeQuery.data?.region,
             )}
             actions={
-                managesStores &&
+                canEditStores &&
                 storeQuery.data && (
                     <IconButton
                         icon="pencil-outline"
@@ -74,7 +74,7 @@ const StoreDetailScreen = ({ navigation, route }) => {
                                 message="This store has been deactivated."
                             />
                         )}
-                        {makesVisits && visits && !visit && (
+                        {hasVisitsModule && visits && !visit && (
                             <Notice
                                 message={
                                     visitId
@@ -83,7 +83,7 @@ const StoreDetailScreen = ({ navigation, route }) => {
                                 }
                             />
                         )}
-                        {managesStores && (
+                        {canEditStores && (
                             <FailedCheckInsNotice
                                 store={store}
                                 onReview={openStoreForm}
@@ -91,11 +91,15 @@ const StoreDetailScreen = ({ navigation, route }) => {
                         )}
                         <StoreLocationCard store={store} />
                         {visit && <StoreVisitCard visit={visit} now={now} />}
-                        {readsAudits && (
+                        {canReadAudits && (
                             <StoreScoreTrendCard storeId={storeId} />
                         )}
-                        {readsAudits && <RecentAuditsCard storeId={storeId} />}
-                        {readsTickets && <StoreTicketsCard storeId={storeId} />}
+                        {canReadAudits && (
+                            <RecentAuditsCard storeId={storeId} />
+                        )}
+                        {canReadTickets && (
+                            <StoreTicketsCard storeId={storeId} />
+                        )}
                     </ScreenScroll>
                 )}
             </QueryView>

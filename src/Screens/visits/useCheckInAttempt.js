@@ -3,7 +3,7 @@ import { acquirePosition } from "../../Device/acquirePosition";
 import { usePullBeforeRetry, useRecordCheckIn } from "../../Queries/checkIns";
 import { useServices } from "../../Services/ServicesContext";
 import { StoreFocusContext } from "../common/StoreFocusContext";
-import { LOCATION_PROBLEMS } from "./locationProblems";
+import { LOCATION_ERROR_STATES } from "./locationErrorStates";
 
 /**
  * Attempts to check in for `visit` on mount. Returns the attempt's `checkIn` or `error`, neither
@@ -43,7 +43,7 @@ export const useCheckInAttempt = visit => {
     // Android's permission prompt also changes the app state, so an unconditional attempt would loop.
     const resumeAfterSettings = useEffectEvent(async () => {
         if (
-            LOCATION_PROBLEMS[outcome.error?.code] &&
+            LOCATION_ERROR_STATES[outcome.error?.code] &&
             (await services.permissions.check("location")) === "granted"
         ) {
             attemptCheckIn();

@@ -8,7 +8,7 @@ const CHECK_IN_BUTTON = { label: "Check in", icon: "map-marker-check-outline" };
 
 /**
  * Returns `{ step, button, hint }`: the visit's next step, its `Button` props, and why that button
- * is disabled. With `replace`, the audit takes the place of the current screen.
+ * is disabled. With `replace`, the audit replaces the current screen.
  */
 export const useVisitAction = (visit, now, { replace = false } = {}) => {
     const navigation = useNavigation();

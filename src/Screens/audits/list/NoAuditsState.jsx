@@ -4,14 +4,14 @@ import { useHasModule } from "../../../Queries/session";
 
 const NoAuditsState = () => {
     const navigation = useNavigation();
-    const hasPlan = useHasModule("visits");
+    const hasVisitsModule = useHasModule("visits");
     return (
         <EmptyState
             icon="clipboard-check-outline"
             title="No audits yet"
             message="Your drafts and your audits of the last 30 days appear here."
             action={
-                hasPlan && {
+                hasVisitsModule && {
                     label: "View plan",
                     onPress: () => navigation.navigate("Plan"),
                 }

@@ -37,7 +37,7 @@ const renderEntry = entry =>
         <DraftCard entry={entry} />
     );
 
-/** The user's drafts and audits, from the phone. `filter` is a key of `ENTRY_FILTERS`, or undefined. */
+/** The user's drafts and audits, from the local database. `filter` is a key of `ENTRY_FILTERS`, or undefined. */
 const OwnAuditList = ({
     searchText,
     filter,

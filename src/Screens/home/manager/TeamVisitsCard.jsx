@@ -11,7 +11,7 @@ import { useCurrentTime } from "../../common/useCurrentTime";
 import ProgressSummary from "../../manage/plans/ProgressSummary";
 import OverviewRow from "./OverviewRow";
 
-/** Today's progress of every auditor. `SetUpCard` stands in for it until the first plan. */
+/** Today's progress of every auditor. `SetUpCard` replaces it until the first plan. */
 const TeamVisitsCard = () => {
     const navigation = useNavigation();
     const now = useCurrentTime();

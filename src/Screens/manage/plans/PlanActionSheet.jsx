@@ -16,7 +16,7 @@ const PlanActionSheet = ({ plan, now, onClose }) => {
         canCancelVisit(visit, visit.assignee, now),
     ).length;
 
-    const confirmDelete = async () => {
+    const confirmDeletion = async () => {
         const hasStartedVisits = cancellableCount < plan.visits.length;
         const isConfirmed = await requestConfirmation({
             title: "Delete this plan?",
@@ -57,7 +57,7 @@ const PlanActionSheet = ({ plan, now, onClose }) => {
         icon: "trash-can-outline",
         tone: "error",
         label: "Delete plan",
-        onPress: confirmDelete,
+        onPress: confirmDeletion,
     };
     return (
         <ActionSheet

@@ -3,26 +3,26 @@ import Row from "../../../Components/Row";
 import { formatNumber } from "../../../Domain/text";
 
 const BADGES = [
-    { countName: "checkedInCount", label: "checked in", tone: "info" },
+    { countKey: "checkedInCount", label: "checked in", tone: "info" },
     {
-        countName: "failedCheckInCount",
+        countKey: "failedCheckInCount",
         label: "couldn't check in",
         tone: "warning",
     },
-    { countName: "missedCount", label: "missed", tone: "error" },
+    { countKey: "missedCount", label: "missed", tone: "error" },
 ];
 
 /** The counts of `progress`, from `summariseProgress`, that a manager may need to act on. */
 const ProgressBadges = ({ progress }) => {
-    const badges = BADGES.filter(({ countName }) => progress[countName] > 0);
+    const badges = BADGES.filter(({ countKey }) => progress[countKey] > 0);
     return (
         badges.length > 0 && (
             <Row>
-                {badges.map(({ countName, label, tone }) => (
+                {badges.map(({ countKey, label, tone }) => (
                     <Badge
-                        key={countName}
+                        key={countKey}
                         tone={tone}
-                        label={`${formatNumber(progress[countName])} ${label}`}
+                        label={`${formatNumber(progress[countKey])} ${label}`}
                     />
                 ))}
             </Row>

@@ -8,7 +8,7 @@ const SelectAllBar = ({ label, selection }) => (
         <Text style={styles.label}>{label}</Text>
         <Button
             variant="text"
-            label={selection.isEverySelected ? "Clear selection" : "Select all"}
+            label={selection.areAllSelected ? "Clear selection" : "Select all"}
             onPress={selection.toggleAll}
         />
     </View>

@@ -28,7 +28,7 @@ const VisitListField = ({
 }) => {
     const showSnackbar = useSnackbar();
     const { data: publishedTemplates = [] } = usePublishedTemplates();
-    const [chosenTemplateId, setChosenTemplateId] = useState();
+    const [selectedTemplateId, setSelectedTemplateId] = useState();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const templates = publishedTemplates.filter(
         template => !template.archivedAt,
@@ -43,7 +43,7 @@ const VisitListField = ({
         )?.id;
     const usedTemplateIds = [...new Set(visits.map(findLatestTemplateId))];
     const newVisitTemplateId =
-        usedTemplateIds[0] ?? chosenTemplateId ?? templates[0]?.id;
+        usedTemplateIds[0] ?? selectedTemplateId ?? templates[0]?.id;
 
     const setTemplate = (changedVisits, templateId) => {
         const newVisits = visits.map(visit =>
@@ -66,7 +66,7 @@ const VisitListField = ({
     };
 
     const setTemplateForAll = templateId => {
-        setChosenTemplateId(templateId);
+        setSelectedTemplateId(templateId);
         setTemplate(
             visits.filter(visit => !findEqualVisit(view, startedVisits, visit)),
             templateId,

@@ -20,7 +20,7 @@ const VisitSelectionForm = ({ edit, view, initialFilters }) => {
     const requestSync = useRequestSync();
     const initialFilterNames = Object.keys(initialFilters);
     const isPreselected = initialFilterNames.length > 0;
-    // Fixed, so that a ticking clock does not filter and sort every visit again.
+    // Constant, so that an update of the time does not filter and sort every visit again.
     const [now] = useState(Date.now);
     const [filters, setFilters] = useState(
         isPreselected ? { status: "planned", ...initialFilters } : {},

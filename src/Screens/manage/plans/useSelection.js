@@ -3,7 +3,7 @@ import { useState } from "react";
 /** A set of record IDs in the order of their selection. `items` are the records that the list shows. */
 export const useSelection = (items, initialIds) => {
     const [selectedIds, setSelectedIds] = useState(() => new Set(initialIds));
-    const isEverySelected = items.every(({ id }) => selectedIds.has(id));
+    const areAllSelected = items.every(({ id }) => selectedIds.has(id));
 
     const setSelected = (changedItems, isSelected) => {
         const newIds = new Set(selectedIds);
@@ -15,8 +15,8 @@ export const useSelection = (items, initialIds) => {
 
     return {
         selectedIds,
-        isEverySelected,
+        areAllSelected,
         toggleItem: item => setSelected([item], !selectedIds.has(item.id)),
-        toggleAll: () => setSelected(items, !isEverySelected),
+        toggleAll: () => setSelected(items, !areAllSelected),
     };
 };

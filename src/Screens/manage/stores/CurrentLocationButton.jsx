@@ -24,7 +24,7 @@ const CurrentLocationButton = ({ onPosition }) => {
         },
     });
 
-    const locatePhone = async () => {
+    const readPosition = async () => {
         controllerRef.current = new AbortController();
         setNotice(null);
         try {
@@ -49,7 +49,7 @@ const CurrentLocationButton = ({ onPosition }) => {
                 variant="secondary"
                 icon="crosshairs-gps"
                 label="Use my location"
-                onPress={locatePhone}
+                onPress={readPosition}
             />
             {notice && <Notice tone="error" {...notice} />}
         </>

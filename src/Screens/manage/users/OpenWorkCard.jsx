@@ -40,15 +40,15 @@ const OpenWorkCard = ({ account }) => {
         status: "unresolved",
     });
     const lacksAccess = name => !account.active || !hasModule(account, name);
-    const offersVisits = visitCount > 0 && lacksAccess("visits");
-    const offersTickets = tickets.length > 0 && lacksAccess("tickets");
-    if (!offersVisits && !offersTickets) {
+    const showsVisits = visitCount > 0 && lacksAccess("visits");
+    const showsTickets = tickets.length > 0 && lacksAccess("tickets");
+    if (!showsVisits && !showsTickets) {
         return null;
     }
     return (
         <Card title="Hand over their work">
             <RowGroup>
-                {offersVisits && (
+                {showsVisits && (
                     <ListRow
                         icon="calendar-account-outline"
                         tone="warning"
@@ -62,7 +62,7 @@ const OpenWorkCard = ({ account }) => {
                         }
                     />
                 )}
-                {offersTickets && <TicketReassignmentRow tickets={tickets} />}
+                {showsTickets && <TicketReassignmentRow tickets={tickets} />}
             </RowGroup>
         </Card>
     );

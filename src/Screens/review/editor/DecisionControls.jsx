@@ -4,9 +4,9 @@ import ChoiceButton from "../../../Components/ChoiceButton";
 import Notice from "../../../Components/Notice";
 import { space } from "../../../Config/theme";
 
-const REJECT = { label: "Reject", icon: "close", tone: "error" };
-const APPROVE = { label: "Approve", icon: "check", tone: "success" };
-const UNDO = { label: "Undo", icon: "undo", tone: "neutral" };
+const REJECT_BUTTON = { label: "Reject", icon: "close", tone: "error" };
+const APPROVE_BUTTON = { label: "Approve", icon: "check", tone: "success" };
+const UNDO_BUTTON = { label: "Undo", icon: "undo", tone: "neutral" };
 
 /** Subscribes to the decision on `question`, so that a decision renders no other card. */
 const DecisionControls = ({ editor, question, onRequestReason }) => {
@@ -25,20 +25,26 @@ const DecisionControls = ({ editor, question, onRequestReason }) => {
                 setDecision({ qcState: "rejected", qcReason: reason }),
         });
 
-    const reject = { ...REJECT, onPress: requestReason };
-    const approve = {
-        ...APPROVE,
+    const rejectButton = { ...REJECT_BUTTON, onPress: requestReason };
+    const approveButton = {
+        ...APPROVE_BUTTON,
         onPress: () => setDecision({ qcState: "approved" }),
     };
-    const undo = {
-        ...UNDO,
+    const undoButton = {
+        ...UNDO_BUTTON,
         onPress: () => setDecision({ qcState: "pending" }),
     };
     // Undo replaces the button that was not pressed, so a double tap cannot undo a decision.
     const [leftButton, rightButton] = {
-        pending: [reject, approve],
-        approved: [undo, { ...approve, label: "Approved", isSelected: true }],
-        rejected: [{ ...reject, label: "Rejected", isSelected: true }, undo],
+        pending: [rejectButton, approveButton],
+        approved: [
+            undoButton,
+            { ...approveButton, label: "Approved", isSelected: true },
+        ],
+        rejected: [
+            { ...rejectButton, label: "Rejected", isSelected: true },
+            undoButton,
+        ],
     }[qcState];
 
     return (

@@ -38,7 +38,7 @@ const ReviewFooter = ({ editor }) => {
             "answer",
         );
 
-    const approveRest = async () => {
+    const approveUndecided = async () => {
         const isConfirmed = await requestConfirmation({
             title: "Approve the rest?",
             message:
@@ -80,7 +80,7 @@ const ReviewFooter = ({ editor }) => {
             secondary={
                 hasUndecided && {
                     label: "Approve the rest",
-                    onPress: approveRest,
+                    onPress: approveUndecided,
                 }
             }
             primary={{

@@ -35,14 +35,14 @@ const NextReviewsCard = () => {
         startedEntry ?? entries.find(entry => !entry.otherReviewer);
     const openReview = ({ id }) =>
         navigation.navigate("QcReview", { auditId: id });
-    const seeAll = {
+    const seeAllAction = {
         label: `See all ${formatNumber(entries.length)}`,
         onPress: () => navigation.navigate("Review"),
     };
     return (
         <Card
             title="QC queue"
-            action={entries.length > MAX_ROW_COUNT && seeAll}
+            action={entries.length > MAX_ROW_COUNT && seeAllAction}
         >
             {entries.length === 0 && <EmptyQueueState />}
             <RowGroup>

@@ -6,7 +6,7 @@ import BottomSheet from "../../../../Components/overlays/BottomSheet";
 import ScreenFooter from "../../../../Components/ScreenFooter";
 import QuestionSettingsField from "./QuestionSettingsField";
 
-// A pasted list scrolls inside the input, so the settings below it stay within reach.
+// A pasted list scrolls inside the input, so the settings below it stay in the viewport.
 const MAX_VISIBLE_LINE_COUNT = 5;
 
 const SubmitFooter = ({ control, getLabel, onPress }) => {

@@ -10,7 +10,7 @@ import { formatCount, formatNumber, joinDetails } from "../../Domain/text";
 import AverageScore from "./AverageScore";
 import { useDrillDown } from "./useDrillDown";
 
-const OverviewCard = ({ insights, scope, onEditFilters }) => {
+const KeyMetricsCard = ({ insights, scope, onEditFilters }) => {
     const { scores, trend, visits, ticketBacklog } = insights;
     const { linkToAudits, linkToTickets, linkToVisits } = useDrillDown(scope);
     const completionPct = calculateCompletionPct(visits);
@@ -75,4 +75,4 @@ const OverviewCard = ({ insights, scope, onEditFilters }) => {
     );
 };
 
-export default OverviewCard;
+export default KeyMetricsCard;

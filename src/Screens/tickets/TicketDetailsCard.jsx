@@ -36,7 +36,7 @@ const AuditLinkRow = ({ ticket }) => {
 };
 
 /** With `onChooseAssignee`, the assignee is a link that changes it. */
-const TicketSummaryCard = ({
+const TicketDetailsCard = ({
     ticket,
     store,
     getUserName,
@@ -88,4 +88,4 @@ const TicketSummaryCard = ({
     );
 };
 
-export default TicketSummaryCard;
+export default TicketDetailsCard;

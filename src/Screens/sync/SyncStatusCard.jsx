@@ -7,7 +7,7 @@ import { getErrorMessage } from "../../Domain/errorMessages";
 import { formatCount } from "../../Domain/text";
 import { useLastSyncTime, useSyncStatus } from "../../Queries/sync";
 
-const SyncSummaryCard = ({ itemCount }) => {
+const SyncStatusCard = ({ itemCount }) => {
     const { data: lastSyncTime } = useLastSyncTime();
     const pullError = useSyncStatus(status => status.pullError);
     const hasItems = itemCount > 0;
@@ -38,4 +38,4 @@ const SyncSummaryCard = ({ itemCount }) => {
     );
 };
 
-export default SyncSummaryCard;
+export default SyncStatusCard;

@@ -1,5 +1,5 @@
 /** What Check-in shows for each error code of `acquirePosition`. */
-export const LOCATION_PROBLEMS = {
+export const LOCATION_ERROR_STATES = {
     location_denied: {
         icon: "map-marker-question-outline",
         title: "Allow location to check in",
