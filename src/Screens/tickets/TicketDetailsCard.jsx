@@ -72,13 +72,13 @@ const TicketDetailsCard = ({
             <DetailRow label="Category" value={ticket.category} />
             <DetailRow label="Due" value={formatDateTime(ticket.dueAt)} />
             {store && (
-                <>
-                    <DetailRow
-                        label="Store"
-                        value={joinDetails(store.name, store.code)}
-                    />
-                    <DetailRow label="Address" value={store.addressText} />
-                </>
+                <DetailRow
+                    label="Store"
+                    value={joinDetails(store.name, store.code)}
+                />
+            )}
+            {Boolean(store?.addressText) && (
+                <DetailRow label="Address" value={store.addressText} />
             )}
             {Boolean(ticket.questionText) && (
                 <DetailRow label="Finding" value={ticket.questionText} />
