@@ -21,12 +21,19 @@ const openAccount = async (permissionStatus = "granted", options) => {
     return phone;
 };
 
-it("switches e-mail alerts off while offline, and sends the change later", async () => {
-    const phone = await openAccount();
-    await setConnected(phone, false);
+it("switches e-mail alerts off while offline", async () => {
+    await setConnected(await openAccount(), false);
 
     await pressElement(getEmailSwitch());
+
     expect(getEmailSwitch()).not.toBeChecked();
+});
+
+it("sends an offline change of e-mail alerts after reconnecting", async () => {
+    const phone = await openAccount();
+    await setConnected(phone, false);
+    await pressElement(getEmailSwitch());
+
     await setConnected(phone, true);
 
     expect(

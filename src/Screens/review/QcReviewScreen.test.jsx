@@ -93,15 +93,23 @@ describe("decisions", () => {
         });
     });
 
-    it("restores offline decisions after a restart, with one queued start", async () => {
+    const restartAfterOfflineDecisions = async () => {
         const phone = await renderReview();
         await setConnected(phone, false);
         await rejectAnswer(1, REASON);
         await pressQuestionButton(2, "Approve");
-
         await restartApp(phone);
+    };
+
+    it("queues one start for two offline decisions", async () => {
+        await restartAfterOfflineDecisions();
 
         expect(getButton("Sync center: 1 to sync")).toBeVisible();
+    });
+
+    it("restores offline decisions after a restart", async () => {
+        await restartAfterOfflineDecisions();
+
         await pressButton("Continue review");
         expect(screen.getByText("2 of 2 reviewed")).toBeVisible();
         expect(getQuestion(1).getByText(REASON)).toBeOnTheScreen();
@@ -253,12 +261,21 @@ describe("another reviewer", () => {
         expect(screen.getByText(REASON)).toBeOnTheScreen();
     });
 
-    it("leaves no draft or outbox item once a refused Finish is dismissed", async () => {
+    const openRefusedFinish = async () => {
         const phone = await rejectAuditOffline();
         await updateServerAudit(phone, approval);
         await setConnected(phone, true);
         await pressButton("See what happened");
+    };
+
+    it("shows the reasons of a refused Finish", async () => {
+        await openRefusedFinish();
+
         expect(screen.getByText(REASON)).toBeOnTheScreen();
+    });
+
+    it("leaves no draft or outbox item once a refused Finish is dismissed", async () => {
+        await openRefusedFinish();
 
         await pressButton("Dismiss");
 

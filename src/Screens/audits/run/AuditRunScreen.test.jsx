@@ -188,16 +188,25 @@ it("adds gallery photos up to the question's limit", async () => {
     ).toBeNull();
 });
 
-it("explains a denied camera and leaves the question answerable", async () => {
-    const phone = await renderAuditRun();
-    phone.services.permissions.setStatus("camera", "blocked");
+describe("after the camera permission is denied", () => {
+    beforeEach(async () => {
+        const phone = await renderAuditRun();
+        phone.services.permissions.setStatus("camera", "blocked");
+        await addPhoto(1);
+    });
 
-    await addPhoto(1);
-    expect(screen.getByText("Camera access is off")).toBeOnTheScreen();
-    await pressButton("Not now");
-    await answerQuestion(1, "Yes");
+    it("explains the denial", () => {
+        expect(screen.getByText("Camera access is off")).toBeOnTheScreen();
+    });
 
-    expect(getQuestion(1).getByRole("radio", { name: "Yes" })).toBeChecked();
+    it("leaves the question answerable", async () => {
+        await pressButton("Not now");
+        await answerQuestion(1, "Yes");
+
+        expect(
+            getQuestion(1).getByRole("radio", { name: "Yes" }),
+        ).toBeChecked();
+    });
 });
 
 it("marks a repeat of another auditor's finding offline, across template versions", async () => {

@@ -43,13 +43,22 @@ const openEditForm = async () => {
 };
 
 describe("a new plan", () => {
-    it("shows at once offline and is sent after reconnecting", async () => {
-        const { phone, colleague } = await openPlanDay();
+    it("shows at once offline", async () => {
+        const { phone } = await openPlanDay();
         await setConnected(phone, false);
         await startNorthPlan();
 
         await pressButton("Assign plan");
+
         expect(screen.getByText("0 of 2 audited")).toBeVisible();
+    });
+
+    it("is sent after reconnecting", async () => {
+        const { phone, colleague } = await openPlanDay();
+        await setConnected(phone, false);
+        await startNorthPlan();
+        await pressButton("Assign plan");
+
         await setConnected(phone, true);
 
         expect(listServerStoreNames(phone, colleague)).toEqual([
