@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import App from "../../src/App";
+import { installFakeTimers } from "./fakeTimers";
 import { createTestPhone, signInAndSync } from "./testPhone";
 
 const SAFE_AREA_METRICS = {
@@ -12,11 +13,7 @@ const SETTLE_ROUND_COUNT = 8;
 // Friday 8 January at local noon, which has the same date in UTC, the fake organisation's time zone.
 const START_TIME = new Date(2027, 0, 8, 12);
 
-const resetClock = () =>
-    jest.useFakeTimers({
-        now: START_TIME,
-        doNotFake: ["nextTick", "queueMicrotask"],
-    });
+const resetClock = () => installFakeTimers({ now: START_TIME });
 
 // The first call covers the fixtures that are built at import time.
 resetClock();

@@ -92,25 +92,20 @@ it("asks before signing out with unsent work", async () => {
 });
 
 it.each([
-    ["at 1970", 0],
-    ["3 days ahead", Date.now() + 3 * DAY_MS],
-])(
-    "tells the user to fix a clock that is %s",
-    async (description, deviceTime) => {
-        const phone = await renderSignedInApp();
-        const serverTime = new Date();
-        phone.server.setInterceptor("/sync", async (request, respond) =>
-            Response.json({
-                ...(await (await respond(request)).json()),
-                serverTime,
-            }),
-        );
-        jest.setSystemTime(deviceTime);
+    ["at 1970", () => 0],
+    ["3 days ahead", () => Date.now() + 3 * DAY_MS],
+])("tells the user to fix a clock that is %s", async (_, getDeviceTime) => {
+    const phone = await renderSignedInApp();
+    const serverTime = new Date();
+    phone.server.setInterceptor("/sync", async (request, respond) =>
+        Response.json({
+            ...(await (await respond(request)).json()),
+            serverTime,
+        }),
+    );
+    jest.setSystemTime(getDeviceTime());
 
-        await resumeApp(phone);
+    await resumeApp(phone);
 
-        expect(
-            screen.getByText(/This phone's clock is wrong/),
-        ).toBeOnTheScreen();
-    },
-);
+    expect(screen.getByText(/This phone's clock is wrong/)).toBeOnTheScreen();
+});
