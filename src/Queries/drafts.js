@@ -2,7 +2,11 @@ import { hasModule } from "../Domain/access";
 import { useCurrentUser, useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 
-const MODULES_BY_DRAFT_KIND = { audit: "audits", review: "qc" };
+const MODULES_BY_DRAFT_KIND = {
+    audit: "audits",
+    review: "qc",
+    template: "templates",
+};
 
 /** The drafts whose module the user has lost, except those that an outbox item submits. */
 export const useInaccessibleDrafts = () => {

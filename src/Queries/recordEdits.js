@@ -4,6 +4,8 @@ import { sortItems } from "../Domain/outboxOrder";
 import { useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 
+const getLocalDraftId = (entity, id) => `${entity}-${id}`;
+
 const readEditBase = async (
     view,
     database,
@@ -16,7 +18,10 @@ const readEditBase = async (
             item.entityId === id &&
             item.state === "failed",
     );
-    if (!isNew && !currentRecord && refusedItems.length === 0) {
+    const localDraft =
+        (await database.getRecord("drafts", getLocalDraftId(entity, id))) ??
+        null;
+    if (!isNew && !currentRecord && !localDraft && refusedItems.length === 0) {
         return null;
     }
     // The view still applies a refused update, so a form that sends only changed fields would drop it.
@@ -24,20 +29,32 @@ const readEditBase = async (
         currentRecord && refusedItems[0]?.op === "update"
             ? await database.getRecord(collection, currentRecord.id)
             : null;
+    const record = serverRecord ?? currentRecord;
     return {
-        record: serverRecord ?? currentRecord,
+        record,
+        // The form of a refused item shows the user `record`, which then becomes the base.
+        baseUpdatedAt:
+            localDraft && refusedItems.length === 0
+                ? localDraft.baseUpdatedAt
+                : (record?.updatedAt ?? null),
+        isRestored: localDraft !== null,
         values: Object.assign(
             {},
             currentRecord,
             ...refusedItems.map(item => item.payload),
+            localDraft?.values,
         ),
         refusedItems,
     };
 };
 
-const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
+const createEdit = (
+    { drafts, outbox },
+    { entity, id, record, baseUpdatedAt, isRestored, values, refusedItems },
+) => {
     const [refusedItem = null, ...laterItems] = refusedItems;
     const isNew = !record || refusedItem?.op === "create";
+    const localDraftId = getLocalDraftId(entity, id);
     const discardItems = items =>
         Promise.all(items.map(item => outbox.discardItem(item.id)));
 
@@ -46,9 +63,7 @@ const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
             entity,
             entityId: id,
             op: isNew ? "create" : "update",
-            payload: isNew
-                ? payload
-                : { ...payload, baseUpdatedAt: record.updatedAt ?? null },
+            payload: isNew ? payload : { ...payload, baseUpdatedAt },
             replacedItemId: refusedItem?.id,
             ...itemOptions,
         });
@@ -61,8 +76,18 @@ const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
         record,
         values,
         refusedItem,
+        isRestored,
         saveEdit,
         discardRefusedEdit: () => discardItems(refusedItems),
+        saveLocalDraft: draftValues =>
+            drafts.upsertDraft({
+                id: localDraftId,
+                kind: entity,
+                recordId: id,
+                baseUpdatedAt,
+                values: draftValues,
+            }),
+        deleteLocalDraft: () => drafts.deleteDraft(localDraftId),
     };
 };
 
@@ -74,9 +99,12 @@ const createEdit = (outbox, { entity, id, record, values, refusedItems }) => {
  * - `id`, and `isNew`: whether saving creates the record.
  * - `record`: the record when the form opened, without its refused updates, or null.
  * - `refusedItem`: the record's failed or conflicted item, or null.
- * - `values`: `record` overlaid with the input of its failed items.
+ * - `values`: `record` overlaid with the input of its failed items, then with its local draft.
+ * - `isRestored`: whether the record had a local draft when the form opened.
  * - `saveEdit(payload, itemOptions?)`: queues the change, which replaces the failed items.
  * - `discardRefusedEdit()`: removes the failed items.
+ * - `saveLocalDraft(values)` and `deleteLocalDraft()`: store and remove unsaved input. The draft
+ *   keeps `baseUpdatedAt`, so a change pulled before it is restored still conflicts.
  */
 export const useRecordEdit = ({
     entity,
@@ -84,7 +112,7 @@ export const useRecordEdit = ({
     recordId,
     findRecord = (view, id) => view.getRecord(collection, id),
 }) => {
-    const { database, outbox } = useSession();
+    const { database, drafts, outbox } = useSession();
     const [formId] = useState(createUuid);
     const id = recordId ?? formId;
     return useLocalQuery({
@@ -98,7 +126,8 @@ export const useRecordEdit = ({
                 isNew: !recordId,
                 findRecord,
             }),
-        select: base => base && createEdit(outbox, { entity, id, ...base }),
+        select: base =>
+            base && createEdit({ drafts, outbox }, { entity, id, ...base }),
         // Not read again: a pull that advanced `baseUpdatedAt` under the open form would hide a conflict.
         meta: { collections: [] },
     });

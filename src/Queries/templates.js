@@ -26,6 +26,15 @@ export const useTemplateFamilies = () =>
 export const useTemplateFamily = familyId =>
     useTemplateQuery(["family", familyId], view => findFamily(view, familyId));
 
+/** The editor's unsaved input; see `saveLocalDraft` of `useRecordEdit`. */
+export const useLocalTemplateDrafts = () =>
+    useLocalQuery({
+        queryKey: ["drafts", "templates"],
+        collections: ["drafts"],
+        read: view =>
+            view.getRecords("drafts").filter(({ kind }) => kind === "template"),
+    });
+
 /** Returns `setArchived(archived)` and `deleteDraft()`, which queue that change to `family`. */
 export const useFamilyChanges = family => {
     const { outbox } = useSession();

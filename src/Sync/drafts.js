@@ -1,6 +1,8 @@
 import { AppError } from "../Domain/AppError";
 import { resolveReferences } from "./references";
 
+const applyDefaults = draft => ({ photoIds: [], references: [], ...draft });
+
 /**
  * Work in progress, which stays on the phone until an outbox item submits it. Each draft has `id`,
  * `kind`, `photoIds`, and `references`: the `{ collection, id }` of the records that it needs.
@@ -22,14 +24,15 @@ export const createDrafts = database => {
             database.updateRecords(() =>
                 database.hasRecord("drafts", draft.id)
                     ? {}
-                    : {
-                          records: {
-                              drafts: [
-                                  { photoIds: [], references: [], ...draft },
-                              ],
-                          },
-                      },
+                    : { records: { drafts: [applyDefaults(draft)] } },
             ),
+
+        /** Stores `draft`, replacing one with its ID. */
+        upsertDraft: draft =>
+            database.updateRecords(async () => {
+                await assertEditable(draft.id);
+                return { records: { drafts: [applyDefaults(draft)] } };
+            }),
 
         /** Replaces the draft with `getUpdatedDraft(draft)`. */
         updateDraft: (draftId, getUpdatedDraft) =>

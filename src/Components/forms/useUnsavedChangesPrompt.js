@@ -27,9 +27,10 @@ export const useConfirmDiscard = () => {
 
 /**
  * Asks before the screen closes while `hasUnsavedChanges`. Returns `markSaved`, to call between a
- * successful save and the navigation that follows it.
+ * successful save and the navigation that follows it. `onClose` is called when the screen closes
+ * with those changes saved or discarded.
  */
-export const useUnsavedChangesPrompt = hasUnsavedChanges => {
+export const useUnsavedChangesPrompt = (hasUnsavedChanges, onClose) => {
     const navigation = useNavigation();
     const confirmDiscard = useConfirmDiscard();
     const isSavedRef = useRef(false);
@@ -39,6 +40,7 @@ export const useUnsavedChangesPrompt = hasUnsavedChanges => {
             data.action.payload?.isConfirmed ||
             (await confirmDiscard())
         ) {
+            onClose?.();
             navigation.dispatch(data.action);
         }
     });

@@ -3,10 +3,10 @@ import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChange
 import { useSnackbar } from "../../Components/overlays/SnackbarProvider";
 
 /** Guards a form's unsaved changes, and returns `closeSavedForm(message)` for after a save. */
-export const useCloseSavedForm = hasUnsavedChanges => {
+export const useCloseSavedForm = (hasUnsavedChanges, onClose) => {
     const navigation = useNavigation();
     const showSnackbar = useSnackbar();
-    const markSaved = useUnsavedChangesPrompt(hasUnsavedChanges);
+    const markSaved = useUnsavedChangesPrompt(hasUnsavedChanges, onClose);
     return message => {
         markSaved();
         showSnackbar(message);

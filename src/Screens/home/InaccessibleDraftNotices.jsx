@@ -3,6 +3,12 @@ import { useConfirm } from "../../Components/overlays/ConfirmProvider";
 import { joinDetails } from "../../Domain/text";
 import { useDeleteDraft, useInaccessibleDrafts } from "../../Queries/drafts";
 
+const KIND_LABELS = {
+    audit: "audit",
+    review: "review",
+    template: "questionnaire",
+};
+
 const InaccessibleDraftNotices = () => {
     const { data: drafts = [] } = useInaccessibleDrafts();
     const deleteDraft = useDeleteDraft();
@@ -10,7 +16,7 @@ const InaccessibleDraftNotices = () => {
 
     const confirmDeletion = async ({ id, kind }) => {
         const isConfirmed = await requestConfirmation({
-            title: `Delete this unfinished ${kind}?`,
+            title: `Delete this unfinished ${KIND_LABELS[kind]}?`,
             message: "What you entered will be deleted from this phone.",
             confirmLabel: "Delete",
             isDestructive: true,
@@ -24,7 +30,10 @@ const InaccessibleDraftNotices = () => {
         <Notice
             key={draft.id}
             tone="warning"
-            title={joinDetails(`Unfinished ${draft.kind}`, draft.store?.name)}
+            title={joinDetails(
+                `Unfinished ${KIND_LABELS[draft.kind]}`,
+                draft.store?.name,
+            )}
             message="You no longer have access to it. It stays on this phone in case your admin gives that back."
             action={{
                 label: "Delete draft",

@@ -11,6 +11,7 @@ import { useRequestSync } from "../../../Queries/sync";
 import { useTemplateFamily } from "../../../Queries/templates";
 import RefusedEditList from "../common/RefusedEditList";
 import FamilyCard from "./FamilyCard";
+import LocalDraftNotices from "./LocalDraftNotices";
 import { useFamilyActions } from "./useFamilyActions";
 import VersionHistoryCard from "./VersionHistoryCard";
 
@@ -28,6 +29,7 @@ const FamilyDetail = ({ family }) => {
         <Screen title={TITLE} footer={<ScreenFooter primary={primaryAction} />}>
             <ScreenScroll onRefresh={requestSync}>
                 <RefusedEditList entityId={family.id} />
+                <LocalDraftNotices familyId={family.id} />
                 <FamilyCard family={family} />
                 <Card>
                     <RowGroup>

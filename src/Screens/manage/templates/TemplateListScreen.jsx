@@ -10,6 +10,7 @@ import { useTemplateFamilies } from "../../../Queries/templates";
 import FirstSyncGate from "../../common/FirstSyncGate";
 import RefusedEditList from "../common/RefusedEditList";
 import FilteredFamilyList from "./FilteredFamilyList";
+import LocalDraftNotices from "./LocalDraftNotices";
 
 const ENTITIES = ["template", "templateArchive", "templateDeletion"];
 
@@ -22,7 +23,12 @@ const TemplateListScreen = ({ navigation }) => {
         label: "New questionnaire",
         onPress: () => navigation.navigate("TemplateEditor"),
     };
-    const refusedEdits = <RefusedEditList entities={ENTITIES} />;
+    const notices = (
+        <>
+            <RefusedEditList entities={ENTITIES} />
+            <LocalDraftNotices />
+        </>
+    );
 
     const renderFamilies = families =>
         families.length > 0 ? (
@@ -31,14 +37,14 @@ const TemplateListScreen = ({ navigation }) => {
                     families={families}
                     searchText={searchText}
                     onClearSearch={() => setSearchText("")}
-                    header={refusedEdits}
+                    header={notices}
                     onRefresh={requestSync}
                 />
                 <FloatingButton {...createAction} />
             </>
         ) : (
             <ScreenScroll onRefresh={requestSync}>
-                {refusedEdits}
+                {notices}
                 <EmptyState
                     icon="clipboard-list-outline"
                     title="No questionnaires yet"

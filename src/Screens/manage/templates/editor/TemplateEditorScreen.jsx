@@ -5,6 +5,7 @@ import Card from "../../../../Components/Card";
 import ControlledField from "../../../../Components/forms/ControlledField";
 import TextField from "../../../../Components/forms/TextField";
 import IconButton from "../../../../Components/IconButton";
+import Notice from "../../../../Components/Notice";
 import Screen from "../../../../Components/Screen";
 import ScreenFooter from "../../../../Components/ScreenFooter";
 import { createCategory } from "../../../../Domain/templates/categoryEdits";
@@ -18,22 +19,30 @@ import RecordEditor from "../../common/RecordEditor";
 import RefusedEditNotice from "../../common/RefusedEditNotice";
 import EditorList from "./EditorList";
 import { useCategoryEditor } from "./useCategoryEditor";
+import { useLocalDraft } from "./useLocalDraft";
 import { useSaveTemplate } from "./useSaveTemplate";
 
 const TemplateForm = ({ edit, initialValues }) => {
     const navigation = useNavigation();
     const listRef = useRef(null);
-    const { control, getValues, handleSubmit, formState } = useForm({
+    const { control, getValues, handleSubmit, formState, subscribe } = useForm({
         defaultValues: { name: initialValues.name ?? "" },
     });
     const editor = useCategoryEditor(
         initialValues.categories ?? [createCategory("General")],
     );
     const { categories } = editor;
-    const isDirty = formState.isDirty || editor.hasChanges;
+    const isDirty = edit.isRestored || formState.isDirty || editor.hasChanges;
+    const closeLocalDraft = useLocalDraft(edit, {
+        categories,
+        isDirty,
+        getValues,
+        subscribe,
+    });
     const { version, saveDraft, publishVersion } = useSaveTemplate(
         edit,
         isDirty,
+        closeLocalDraft,
     );
     const [showsProblems, setShowsProblems] = useState(false);
     const [isProblemSheetOpen, setIsProblemSheetOpen] = useState(false);
@@ -115,6 +124,16 @@ const TemplateForm = ({ edit, initialValues }) => {
                                 describeTemplateValues(values, edit.values)
                             }
                         />
+                        {edit.isRestored && !edit.refusedItem && (
+                            <Notice
+                                icon="history"
+                                message="Your unsaved changes were restored."
+                                action={{
+                                    label: "Discard my changes",
+                                    onPress: () => navigation.goBack(),
+                                }}
+                            />
+                        )}
                         <Card>
                             <ControlledField
                                 component={TextField}

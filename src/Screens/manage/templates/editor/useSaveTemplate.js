@@ -8,9 +8,9 @@ import { useCloseSavedForm } from "../../../common/useCloseSavedForm";
  * Returns the number of the `version` that the editor writes, and `saveDraft(values)` and
  * `publishVersion(values)`, which close it. `edit.record` is the family's latest version.
  */
-export const useSaveTemplate = (edit, hasUnsavedChanges) => {
+export const useSaveTemplate = (edit, hasUnsavedChanges, onClose) => {
     const requestConfirmation = useConfirm();
-    const closeSavedForm = useCloseSavedForm(hasUnsavedChanges);
+    const closeSavedForm = useCloseSavedForm(hasUnsavedChanges, onClose);
     const [newVersionId] = useState(createUuid);
     const latest = edit.isNew ? null : edit.record;
     const draft = latest?.published
