@@ -120,13 +120,8 @@ export const useReviewState = auditId => {
 };
 
 /** The first decision creates the draft, so that opening a review stores nothing. */
-const writeReviewDraft = async (
-    { database, drafts, outbox, recordView },
-    draft,
-) => {
-    await (database.hasRecord("drafts", draft.id)
-        ? drafts.updateDraft(draft.id, () => draft)
-        : drafts.createDraft(draft));
+const writeReviewDraft = async ({ drafts, outbox, recordView }, draft) => {
+    await drafts.upsertDraft(draft);
     const view = await recordView.openView(["audits"]);
     if (view.getRecord("audits", draft.auditId)?.status === "submitted") {
         await outbox.enqueueItem(createStartItem(draft));
