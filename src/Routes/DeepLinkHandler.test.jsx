@@ -69,6 +69,12 @@ const openUrl = async ({ services }, url) => {
     await settleApp();
 };
 
+const startAppWithUrl = async url => {
+    const phone = await renderSignedInApp(phoneOptions);
+    phone.services.links.setInitialUrl(url);
+    await restartApp(phone);
+};
+
 const signIn = async () => {
     await enterText("E-mail", user.email);
     await enterText("Password", user.password);
@@ -101,40 +107,48 @@ describe("a notification", () => {
 });
 
 describe("a link", () => {
-    it("opens its screen above Home on a cold start", async () => {
-        const phone = await renderSignedInApp(phoneOptions);
-        phone.services.links.setInitialUrl(ticketUrl);
+    it("opens its screen on a cold start", async () => {
+        await startAppWithUrl(ticketUrl);
 
-        await restartApp(phone);
         expect(queryHeading("Ticket #41")).toBeOnTheScreen();
+    });
+
+    it("has Home below its screen on a cold start", async () => {
+        await startAppWithUrl(ticketUrl);
+
         await pressButton("Go back");
 
         expect(queryHeading(/^Hello/)).toBeOnTheScreen();
     });
 
     it("opens a tab on a cold start", async () => {
-        const phone = await renderSignedInApp(phoneOptions);
-        phone.services.links.setInitialUrl("aislemark://audits");
-
-        await restartApp(phone);
+        await startAppWithUrl("aislemark://audits");
 
         expect(screen.getByRole("tab", { name: "Audits" })).toBeSelected();
     });
 
-    it("opens after sign-in, and not again after the next sign-in", async () => {
-        await openUrl(
-            await renderApp(createTestPhone(phoneOptions)),
-            ticketUrl,
-        );
+    describe("that arrives before sign-in", () => {
+        beforeEach(async () => {
+            await openUrl(
+                await renderApp(createTestPhone(phoneOptions)),
+                ticketUrl,
+            );
+            await signIn();
+        });
 
-        await signIn();
-        expect(queryHeading("Ticket #41")).toBeOnTheScreen();
-        await pressButton("Go back");
-        await pressButton("Account");
-        await pressButton("Sign out");
-        await signIn();
+        it("opens after sign-in", () => {
+            expect(queryHeading("Ticket #41")).toBeOnTheScreen();
+        });
 
-        expect(queryHeading(/^Hello/)).toBeOnTheScreen();
+        it("does not open again after the next sign-in", async () => {
+            await pressButton("Go back");
+            await pressButton("Account");
+            await pressButton("Sign out");
+
+            await signIn();
+
+            expect(queryHeading(/^Hello/)).toBeOnTheScreen();
+        });
     });
 
     it("does not open a second copy of the current screen", async () => {

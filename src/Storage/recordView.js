@@ -2,56 +2,9 @@ import { createEmitter } from "../Domain/createEmitter";
 import { getOutboxEntity } from "../Domain/outboxEntities";
 import { isConflicted, sortItems } from "../Domain/outboxOrder";
 import { createFieldIndexes } from "./fieldIndexes";
+import { addToOverlay, createView } from "./recordOverlay";
 
 const getItemCollections = item => getOutboxEntity(item).collections;
-
-/** `overlay` maps a collection to its changed records by ID; `undefined` marks a removal. */
-const createView = (storedCollections, fieldIndexes, overlay) => {
-    const getStoredRecords = collection => {
-        if (!storedCollections.has(collection)) {
-            throw new Error(
-                `The collection "${collection}" is not listed in \`collections\`.`,
-            );
-        }
-        return storedCollections.get(collection);
-    };
-    /** Returns `storedRecords` of `collection` with its overlay. */
-    const applyOverlay = (collection, storedRecords) => {
-        const changedRecords = overlay.get(collection);
-        const records = changedRecords
-            ? [
-                  ...storedRecords.filter(({ id }) => !changedRecords.has(id)),
-                  ...changedRecords.values(),
-              ]
-            : storedRecords;
-        return records.filter(record => record && !record.isRemoved);
-    };
-    return {
-        getRecord: (collection, id) =>
-            overlay.get(collection)?.has(id)
-                ? overlay.get(collection).get(id)
-                : getStoredRecords(collection).get(id),
-        getRecords: collection =>
-            applyOverlay(collection, [
-                ...getStoredRecords(collection).values(),
-            ]),
-        findRecords: (collection, fieldName, value) => {
-            const storedRecords = getStoredRecords(collection);
-            const ids = fieldIndexes.getCandidateIds({
-                collection,
-                fieldName,
-                value,
-                storedRecords,
-            });
-            const candidates = [...ids]
-                .map(id => storedRecords.get(id))
-                .filter(Boolean);
-            return applyOverlay(collection, candidates).filter(
-                record => record[fieldName] === value,
-            );
-        },
-    };
-};
 
 // A defect in one item's `applyItem` must not fail every screen. The item is still sent.
 const getItemChanges = (item, view) => {
@@ -60,22 +13,6 @@ const getItemChanges = (item, view) => {
     } catch (error) {
         console.error(`applyItem failed for ${item.entity}/${item.op}.`, error);
         return {};
-    }
-};
-
-const addToOverlay = (overlay, { records = {}, removedIds = {} }) => {
-    const setRecord = (collection, id, record) =>
-        overlay.set(
-            collection,
-            (overlay.get(collection) ?? new Map()).set(id, record),
-        );
-    for (const [collection, changedRecords] of Object.entries(records)) {
-        changedRecords.forEach(record =>
-            setRecord(collection, record.id, record),
-        );
-    }
-    for (const [collection, ids] of Object.entries(removedIds)) {
-        ids.forEach(id => setRecord(collection, id, undefined));
     }
 };
 

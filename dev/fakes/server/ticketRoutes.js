@@ -6,9 +6,8 @@ import { selectPage } from "./selectPage";
 
 const BOOLEAN_FILTER_NAMES = ["unassigned", "overdue", "archived"];
 
-const checkModule = user => {
+const checkModule = user =>
     assertAccepted(hasModule(user, "tickets"), 403, "forbidden");
-};
 
 const parseQuery = query =>
     Object.fromEntries(
