@@ -1,29 +1,11 @@
 import { useState } from "react";
-import { ActivityIndicator, Text } from "react-native";
+import { Text } from "react-native";
+import ActionRow from "../../Components/ActionRow";
 import IconButton from "../../Components/IconButton";
-import ListRow from "../../Components/ListRow";
 import BottomSheet from "../../Components/overlays/BottomSheet";
-import { useGuardedPress } from "../../Components/useGuardedPress";
-import { palette, textStyles } from "../../Config/theme";
+import { textStyles } from "../../Config/theme";
 import { useShareExport } from "../../Queries/insights";
 import { useHasModule } from "../../Queries/session";
-
-const ExportRow = ({ onPress, ...rowProps }) => {
-    const [handlePress, isPending] = useGuardedPress(onPress);
-
-    return (
-        <ListRow
-            {...rowProps}
-            aria-busy={isPending}
-            trailing={
-                isPending && (
-                    <ActivityIndicator color={palette.primary} aria-hidden />
-                )
-            }
-            onPress={handlePress}
-        />
-    );
-};
 
 /** A header action that shares CSV files. Tickets are offered only with `ticketFilters`. */
 const ExportButton = ({ auditFilters, ticketFilters }) => {
@@ -53,14 +35,14 @@ const ExportButton = ({ auditFilters, ticketFilters }) => {
                         Share a CSV file of everything that matches your
                         filters. It opens in Excel.
                     </Text>
-                    <ExportRow
+                    <ActionRow
                         icon="clipboard-check-outline"
                         tone="info"
                         title="Audits"
                         subtitle="Scores and QC status"
                         onPress={() => shareAndClose("audits", auditFilters)}
                     />
-                    <ExportRow
+                    <ActionRow
                         icon="alert-circle-outline"
                         tone="error"
                         title="Findings"
@@ -68,7 +50,7 @@ const ExportButton = ({ auditFilters, ticketFilters }) => {
                         onPress={() => shareAndClose("findings", auditFilters)}
                     />
                     {ticketFilters && canReadTickets && (
-                        <ExportRow
+                        <ActionRow
                             icon="wrench-outline"
                             tone="warning"
                             title="Tickets"

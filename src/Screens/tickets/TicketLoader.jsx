@@ -1,6 +1,5 @@
 import { useState } from "react";
-import Screen from "../../Components/Screen";
-import QueryView from "../../Components/states/QueryView";
+import QueryFallbackScreen from "../../Components/states/QueryFallbackScreen";
 import { useTicket } from "../../Queries/tickets";
 
 /** Renders the screen `children(ticket)`, or one with the ticket's loading or error state. */
@@ -15,9 +14,10 @@ const TicketLoader = ({ ticketId, children }) => {
         return children(lastTicket);
     }
     return (
-        <Screen title="Ticket">
-            <QueryView query={{ error: query.error, refetch: query.refetch }} />
-        </Screen>
+        <QueryFallbackScreen
+            title="Ticket"
+            query={{ error: query.error, refetch: query.refetch }}
+        />
     );
 };
 

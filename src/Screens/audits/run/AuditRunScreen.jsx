@@ -1,5 +1,6 @@
 import Screen from "../../../Components/Screen";
 import EmptyState from "../../../Components/states/EmptyState";
+import QueryFallbackScreen from "../../../Components/states/QueryFallbackScreen";
 import QueryView from "../../../Components/states/QueryView";
 import { useAuditEditor, useDraftRecords } from "../../../Queries/auditDrafts";
 import DraftEditor from "./DraftEditor";
@@ -10,9 +11,7 @@ const DraftEditorLoader = ({ auditId, ...editorProps }) => {
     return query.data ? (
         <DraftEditor editor={query.data} {...editorProps} />
     ) : (
-        <Screen title="Audit">
-            <QueryView query={query} />
-        </Screen>
+        <QueryFallbackScreen title="Audit" query={query} />
     );
 };
 

@@ -1,5 +1,4 @@
-import Screen from "../../../Components/Screen";
-import QueryView from "../../../Components/states/QueryView";
+import QueryFallbackScreen from "../../../Components/states/QueryFallbackScreen";
 import { useRecordEdit } from "../../../Queries/recordEdits";
 
 /** Renders the form screen `children(edit)` once its record has loaded; see `useRecordEdit`. */
@@ -8,9 +7,7 @@ const RecordEditor = ({ title, children, ...editOptions }) => {
     return query.data ? (
         children(query.data)
     ) : (
-        <Screen title={title}>
-            <QueryView query={query} />
-        </Screen>
+        <QueryFallbackScreen title={title} query={query} />
     );
 };
 

@@ -1,5 +1,4 @@
-import Screen from "../../../Components/Screen";
-import QueryView from "../../../Components/states/QueryView";
+import QueryFallbackScreen from "../../../Components/states/QueryFallbackScreen";
 import { useBeatPlan, usePlanningView } from "../../../Queries/plans";
 import RecordEditor from "../common/RecordEditor";
 import EditPlanForm from "./EditPlanForm";
@@ -15,11 +14,7 @@ const PlanFormScreen = ({ route }) => {
         query => query.data === undefined,
     );
     if (unresolvedQuery) {
-        return (
-            <Screen title={title}>
-                <QueryView query={unresolvedQuery} />
-            </Screen>
-        );
+        return <QueryFallbackScreen title={title} query={unresolvedQuery} />;
     }
     const renderForm = edit => {
         if (edit.isNew) {
@@ -39,9 +34,7 @@ const PlanFormScreen = ({ route }) => {
                 plan={planQuery.data}
             />
         ) : (
-            <Screen title={title}>
-                <QueryView query={planQuery} />
-            </Screen>
+            <QueryFallbackScreen title={title} query={planQuery} />
         );
     };
     return (

@@ -1,5 +1,4 @@
-import Screen from "../../../Components/Screen";
-import QueryView from "../../../Components/states/QueryView";
+import QueryFallbackScreen from "../../../Components/states/QueryFallbackScreen";
 import { usePlanningView } from "../../../Queries/plans";
 import RecordEditor from "../common/RecordEditor";
 import VisitSelectionForm from "./VisitSelectionForm";
@@ -24,9 +23,7 @@ const VisitSelectionScreen = ({ route }) => {
             )}
         </RecordEditor>
     ) : (
-        <Screen title="Select visits">
-            <QueryView query={viewQuery} />
-        </Screen>
+        <QueryFallbackScreen title="Select visits" query={viewQuery} />
     );
 };
 

@@ -1,12 +1,11 @@
+import ActionRow from "../../../Components/ActionRow";
 import Card from "../../../Components/Card";
-import ListRow from "../../../Components/ListRow";
 import RowGroup from "../../../Components/RowGroup";
 import Screen from "../../../Components/Screen";
 import ScreenFooter from "../../../Components/ScreenFooter";
 import ScreenScroll from "../../../Components/ScreenScroll";
 import NotFoundState from "../../../Components/states/NotFoundState";
 import QueryView from "../../../Components/states/QueryView";
-import { useGuardedPress } from "../../../Components/useGuardedPress";
 import { useRequestSync } from "../../../Queries/sync";
 import { useTemplateFamily } from "../../../Queries/templates";
 import RefusedEditList from "../common/RefusedEditList";
@@ -16,11 +15,6 @@ import { useFamilyActions } from "./useFamilyActions";
 import VersionHistoryCard from "./VersionHistoryCard";
 
 const TITLE = "Questionnaire";
-
-const ActionRow = ({ onPress, ...rowProps }) => {
-    const [handlePress] = useGuardedPress(onPress);
-    return <ListRow {...rowProps} onPress={handlePress} />;
-};
 
 const FamilyDetail = ({ family }) => {
     const requestSync = useRequestSync();

@@ -1,9 +1,9 @@
+import ActionRow from "../../../Components/ActionRow";
 import Card from "../../../Components/Card";
 import ListRow from "../../../Components/ListRow";
 import { useConfirm } from "../../../Components/overlays/ConfirmProvider";
 import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import RowGroup from "../../../Components/RowGroup";
-import { useGuardedPress } from "../../../Components/useGuardedPress";
 import { getErrorMessage } from "../../../Domain/errorMessages";
 import { useCurrentUser } from "../../../Queries/session";
 import { useRecordOutboxItems, useSyncStatus } from "../../../Queries/sync";
@@ -13,18 +13,16 @@ import {
 } from "../../../Queries/userAccounts";
 
 /** With `errorCode`, the row is disabled and says why. */
-const ActionRow = ({ errorCode, onPress, ...rowProps }) => {
-    const [handlePress] = useGuardedPress(onPress);
-    return errorCode ? (
+const AccountActionRow = ({ errorCode, onPress, ...rowProps }) =>
+    errorCode ? (
         <ListRow
             {...rowProps}
             tone="neutral"
             subtitle={getErrorMessage({ code: errorCode })}
         />
     ) : (
-        <ListRow {...rowProps} onPress={handlePress} />
+        <ActionRow {...rowProps} onPress={onPress} />
     );
-};
 
 const isQueuedInvitation = ({ entity, op, state }) =>
     state === "pending" && (op === "create" || entity === "userInvitation");
@@ -62,7 +60,7 @@ const AccountActionsCard = ({ account }) => {
         showSnackbar(`${account.name} is restored`);
     };
 
-    const queueInvitation = async () => {
+    const enqueueInvitation = async () => {
         await resendInvitation();
         showSnackbar(`A new code will go to ${account.email}`);
     };
@@ -75,11 +73,11 @@ const AccountActionsCard = ({ account }) => {
             subtitle="It goes out when this phone syncs"
         />
     ) : (
-        <ActionRow
+        <AccountActionRow
             icon="email-fast-outline"
             title="Resend invitation"
             subtitle="The earlier code stops working"
-            onPress={queueInvitation}
+            onPress={enqueueInvitation}
         />
     );
     const errorCode = findErrorCode(account, {
@@ -91,7 +89,7 @@ const AccountActionsCard = ({ account }) => {
             <RowGroup>
                 {account.active && account.isInvited && invitationRow}
                 {account.active ? (
-                    <ActionRow
+                    <AccountActionRow
                         icon="account-off-outline"
                         tone="error"
                         title="Deactivate user"
@@ -100,7 +98,7 @@ const AccountActionsCard = ({ account }) => {
                         onPress={confirmDeactivation}
                     />
                 ) : (
-                    <ActionRow
+                    <AccountActionRow
                         icon="account-check-outline"
                         tone="success"
                         title="Restore user"

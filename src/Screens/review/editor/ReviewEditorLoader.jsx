@@ -1,6 +1,5 @@
 import { memo } from "react";
-import Screen from "../../../Components/Screen";
-import QueryView from "../../../Components/states/QueryView";
+import QueryFallbackScreen from "../../../Components/states/QueryFallbackScreen";
 import { useReviewEditor } from "../../../Queries/reviews";
 import ReviewEditor from "./ReviewEditor";
 
@@ -14,9 +13,7 @@ const ReviewEditorLoader = ({ entry, onRequestReason }) => {
             onRequestReason={onRequestReason}
         />
     ) : (
-        <Screen title="QC review">
-            <QueryView query={query} />
-        </Screen>
+        <QueryFallbackScreen title="QC review" query={query} />
     );
 };
 
