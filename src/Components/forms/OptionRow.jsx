@@ -1,30 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { palette, space } from "../../Config/theme";
-import Icon from "../Icon";
+import { space } from "../../Config/theme";
 import ListRow from "../ListRow";
-import SwitchIndicator from "./SwitchIndicator";
-
-const INDICATORS = {
-    radio: { checkedIcon: "radiobox-marked", uncheckedIcon: "radiobox-blank" },
-    checkbox: {
-        checkedIcon: "checkbox-marked",
-        uncheckedIcon: "checkbox-blank-outline",
-    },
-};
-
-const OptionIndicator = ({ role, isChecked }) => {
-    if (role === "switch") {
-        return <SwitchIndicator isChecked={isChecked} />;
-    }
-    const { checkedIcon, uncheckedIcon } = INDICATORS[role];
-    return (
-        <Icon
-            name={isChecked ? checkedIcon : uncheckedIcon}
-            size={24}
-            color={isChecked ? palette.primary : palette.placeholderText}
-        />
-    );
-};
+import OptionIndicator from "./OptionIndicator";
 
 /** A whole-row control. `role` is "radio", "checkbox" or "switch". */
 const OptionRow = ({

@@ -2,14 +2,22 @@ import { useNavigation } from "@react-navigation/native";
 import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChangesPrompt";
 import { useSnackbar } from "../../Components/overlays/SnackbarProvider";
 
-/** Guards a form's unsaved changes, and returns `closeSavedForm(message)` for after a save. */
+/**
+ * Guards a form's unsaved changes, and returns `closeSavedForm(message, nextRoute?)` for after a save.
+ * `nextRoute`, a `{ name, params }`, replaces the form; without it the previous screen is shown.
+ * `onClose` is passed to `useUnsavedChangesPrompt`.
+ */
 export const useCloseSavedForm = (hasUnsavedChanges, onClose) => {
     const navigation = useNavigation();
     const showSnackbar = useSnackbar();
     const markSaved = useUnsavedChangesPrompt(hasUnsavedChanges, onClose);
-    return message => {
+    return (message, nextRoute) => {
         markSaved();
         showSnackbar(message);
-        navigation.goBack();
+        if (nextRoute) {
+            navigation.replace(nextRoute.name, nextRoute.params);
+        } else {
+            navigation.goBack();
+        }
     };
 };

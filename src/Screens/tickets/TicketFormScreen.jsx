@@ -4,14 +4,13 @@ import { v4 as createUuid } from "uuid";
 import Card from "../../Components/Card";
 import ControlledField from "../../Components/forms/ControlledField";
 import SelectField from "../../Components/forms/SelectField";
-import { useUnsavedChangesPrompt } from "../../Components/forms/useUnsavedChangesPrompt";
 import Notice from "../../Components/Notice";
-import { useSnackbar } from "../../Components/overlays/SnackbarProvider";
 import Screen from "../../Components/Screen";
 import ScreenFooter from "../../Components/ScreenFooter";
 import ScreenScroll from "../../Components/ScreenScroll";
 import { validateStoreId } from "../../Domain/tickets/validation";
 import { useRaiseTicket } from "../../Queries/tickets";
+import { useCloseSavedForm } from "../common/useCloseSavedForm";
 import { useStoreOptions } from "../common/useStoreOptions";
 import TicketFields from "./TicketFields";
 import { useTicketPhotosField } from "./useTicketPhotosField";
@@ -25,13 +24,13 @@ const EMPTY_VALUES = {
 };
 
 /** Raises a ticket. Route params other than `ticketId` and `replacedItemId` prefill its payload. */
-const TicketFormScreen = ({ navigation, route }) => {
+const TicketFormScreen = ({ route }) => {
     const {
-        ticketId: givenTicketId,
+        ticketId: routeTicketId,
         replacedItemId,
         ...initialValues
     } = route.params ?? {};
-    const [ticketId] = useState(() => givenTicketId ?? createUuid());
+    const [ticketId] = useState(() => routeTicketId ?? createUuid());
     const isFromFinding = Boolean(initialValues.auditId);
     const form = useForm({
         defaultValues: { ...EMPTY_VALUES, ...initialValues },
@@ -40,20 +39,17 @@ const TicketFormScreen = ({ navigation, route }) => {
     const storeOptions = useStoreOptions({
         includesInactive: Boolean(initialValues.storeId),
     });
-    const markSaved = useUnsavedChangesPrompt(form.formState.isDirty);
+    const closeSavedForm = useCloseSavedForm(form.formState.isDirty);
     const raiseTicket = useRaiseTicket();
-    const showSnackbar = useSnackbar();
 
     const submitTicket = form.handleSubmit(async values => {
         const payload = { ...values, description: values.description.trim() };
         await raiseTicket(ticketId, payload, replacedItemId);
-        markSaved();
-        showSnackbar("Ticket raised");
-        if (isFromFinding || replacedItemId) {
-            navigation.goBack();
-        } else {
-            navigation.replace("TicketDetail", { ticketId });
-        }
+        const opensDetail = !isFromFinding && !replacedItemId;
+        closeSavedForm(
+            "Ticket raised",
+            opensDetail && { name: "TicketDetail", params: { ticketId } },
+        );
     });
 
     return (

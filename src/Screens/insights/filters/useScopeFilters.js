@@ -1,7 +1,10 @@
 import { useMemo } from "react";
-import { listRegions } from "../../../Domain/stores/regions";
 import { useStores } from "../../../Queries/stores";
 import { usePublishedTemplates } from "../../../Queries/templates";
+import {
+    listRegionOptions,
+    listTemplateFamilyOptions,
+} from "../../common/filterOptions";
 
 /** Returns the region and questionnaire filters that have options: `{ name, label, allLabel, options }`. */
 export const useScopeFilters = () => {
@@ -15,19 +18,13 @@ export const useScopeFilters = () => {
                     name: "region",
                     label: "Region",
                     allLabel: "All regions",
-                    options: listRegions(stores ?? []).map(region => ({
-                        value: region,
-                        label: region,
-                    })),
+                    options: listRegionOptions(stores),
                 },
                 {
                     name: "templateFamilyId",
                     label: "Questionnaire",
                     allLabel: "All questionnaires",
-                    options: (templates ?? []).map(template => ({
-                        value: template.familyId,
-                        label: template.name,
-                    })),
+                    options: listTemplateFamilyOptions(templates),
                 },
             ].filter(({ options }) => options.length > 0),
         [stores, templates],

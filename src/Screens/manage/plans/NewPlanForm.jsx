@@ -1,12 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import Button from "../../../Components/Button";
 import Card from "../../../Components/Card";
 import ControlledField from "../../../Components/forms/ControlledField";
 import SelectField from "../../../Components/forms/SelectField";
-import { useUnsavedChangesPrompt } from "../../../Components/forms/useUnsavedChangesPrompt";
-import { useSnackbar } from "../../../Components/overlays/SnackbarProvider";
 import Screen from "../../../Components/Screen";
 import ScreenFooter from "../../../Components/ScreenFooter";
 import ScreenScroll from "../../../Components/ScreenScroll";
@@ -19,6 +16,7 @@ import {
 } from "../../../Domain/plans/planSchedule";
 import { formatCount } from "../../../Domain/text";
 import { listVisitDependencies, useAssignees } from "../../../Queries/plans";
+import { useCloseSavedForm } from "../../common/useCloseSavedForm";
 import { useCurrentTime } from "../../common/useCurrentTime";
 import RefusedEditNotice from "../common/RefusedEditNotice";
 import { createNameOptions } from "./planDisplay";
@@ -27,8 +25,6 @@ import ScheduleField from "./ScheduleField";
 import VisitListField from "./VisitListField";
 
 const NewPlanForm = ({ edit, view, defaults }) => {
-    const navigation = useNavigation();
-    const showSnackbar = useSnackbar();
     const today = getCalendarDate(useCurrentTime());
     const { data: assignees } = useAssignees();
     const {
@@ -41,33 +37,30 @@ const NewPlanForm = ({ edit, view, defaults }) => {
     const { control, formState } = useForm({
         defaultValues: { assigneeId, schedule, visits },
     });
-    const markSaved = useUnsavedChangesPrompt(formState.isDirty);
+    const closeSavedForm = useCloseSavedForm(formState.isDirty);
     const values = useWatch({ control });
     const preview = useMemo(
         () => previewNewPlan(view, buildCreatePayload(values), today),
         [view, values, today],
     );
 
-    const savePlan = async () => {
+    const savePlan = async nextRoute => {
         await edit.saveEdit(buildCreatePayload(values), {
             dependsOn: listVisitDependencies(values.visits, values.assigneeId),
         });
-        markSaved();
-        showSnackbar(`${formatCount(preview.addedCount, "visit")} planned`);
+        closeSavedForm(
+            `${formatCount(preview.addedCount, "visit")} planned`,
+            nextRoute,
+        );
     };
-
-    const saveAndClose = async () => {
-        await savePlan();
-        navigation.goBack();
-    };
-
-    const saveAndOpenNextDay = async () => {
-        await savePlan();
-        navigation.replace("PlanForm", {
-            assigneeId: values.assigneeId,
-            schedule: advanceSchedule(values.schedule),
+    const saveAndOpenNextDay = () =>
+        savePlan({
+            name: "PlanForm",
+            params: {
+                assigneeId: values.assigneeId,
+                schedule: advanceSchedule(values.schedule),
+            },
         });
-    };
 
     return (
         <Screen
@@ -78,7 +71,7 @@ const NewPlanForm = ({ edit, view, defaults }) => {
                     primary={{
                         label: "Assign plan",
                         disabled: !preview.isValid,
-                        onPress: saveAndClose,
+                        onPress: () => savePlan(),
                     }}
                 />
             }

@@ -1,7 +1,6 @@
 import Card from "../../../Components/Card";
-import Icon from "../../../Components/Icon";
+import OptionIndicator from "../../../Components/forms/OptionIndicator";
 import ListRow from "../../../Components/ListRow";
-import { palette } from "../../../Config/theme";
 import { joinDetails } from "../../../Domain/text";
 import { getVisitStatus } from "../../../Domain/visits/visitStatus";
 import VisitStatusBadge from "../../visits/VisitStatusBadge";
@@ -19,19 +18,7 @@ const SelectableVisitCard = ({ visit, view, now, isSelected, onPress }) => {
         <Card role="checkbox" aria-checked={isSelected} onPress={onPress}>
             <ListRow
                 leading={
-                    <Icon
-                        name={
-                            isSelected
-                                ? "checkbox-marked"
-                                : "checkbox-blank-outline"
-                        }
-                        size={24}
-                        color={
-                            isSelected
-                                ? palette.primary
-                                : palette.placeholderText
-                        }
-                    />
+                    <OptionIndicator role="checkbox" isChecked={isSelected} />
                 }
                 title={getName("stores", visit.storeId)}
                 subtitle={`${schedule}\n${getName("templates", visit.templateId)}`}

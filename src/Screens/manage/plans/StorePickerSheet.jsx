@@ -13,20 +13,12 @@ import NoResultsState from "../../../Components/states/NoResultsState";
 import { useSearchResults } from "../../../Components/useSearchResults";
 import { MAX_PLAN_VISIT_COUNT } from "../../../Config/limits";
 import { space } from "../../../Config/theme";
-import { listRegions } from "../../../Domain/stores/regions";
+import { getStoreSearchText } from "../../../Domain/stores/searchText";
 import { formatCount, formatNumber, joinDetails } from "../../../Domain/text";
 import { useStores } from "../../../Queries/stores";
+import { listRegionOptions } from "../../common/filterOptions";
 import SelectAllBar from "./SelectAllBar";
 import { useSelection } from "./useSelection";
-
-const getStoreText = store =>
-    joinDetails(store.name, store.code, store.region, store.addressText);
-
-const listRegionOptions = (stores = []) =>
-    listRegions(stores.filter(store => store.active)).map(region => ({
-        value: region,
-        label: region,
-    }));
 
 /** A multiple choice of up to `maxCount` active stores, passed to `onAdd` in the order chosen. */
 const StorePickerSheet = ({ addedStoreIds, maxCount, onAdd, onClose }) => {
@@ -37,7 +29,10 @@ const StorePickerSheet = ({ addedStoreIds, maxCount, onAdd, onClose }) => {
         defaultValues: { searchText: "" },
     });
     const searchText = useWatch({ control, name: "searchText" });
-    const regionOptions = useMemo(() => listRegionOptions(stores), [stores]);
+    const regionOptions = useMemo(
+        () => listRegionOptions(stores?.filter(store => store.active)),
+        [stores],
+    );
     const regionStores = useMemo(
         () =>
             (stores ?? []).filter(
@@ -47,7 +42,7 @@ const StorePickerSheet = ({ addedStoreIds, maxCount, onAdd, onClose }) => {
     );
     const matchingStores = useSearchResults(
         regionStores,
-        getStoreText,
+        getStoreSearchText,
         searchText,
     );
     const selection = useSelection(matchingStores, addedStoreIds);

@@ -5,9 +5,11 @@ import FilterChip from "../../../Components/FilterChip";
 import BottomSheet from "../../../Components/overlays/BottomSheet";
 import ScreenFooter from "../../../Components/ScreenFooter";
 import { formatShortDate } from "../../../Domain/dates";
+import { formatDateRange } from "../../../Domain/insights/filters";
 import { useVisitOwners } from "../../../Queries/plans";
 import { usePublishedTemplates } from "../../../Queries/templates";
 import DateField from "../../common/DateField";
+import { listTemplateFamilyOptions } from "../../common/filterOptions";
 import { useStoreOptions } from "../../common/useStoreOptions";
 import { createNameOptions } from "./planDisplay";
 
@@ -16,21 +18,19 @@ const STATUS_OPTIONS = [
     { value: "missed", label: "Missed" },
 ];
 
-const formatDateRange = (fromDate, toDate) => {
+const formatDateFilter = (fromDate, toDate) => {
     if (!toDate) {
         return fromDate && `From ${formatShortDate(fromDate)}`;
     }
     if (!fromDate) {
         return `Until ${formatShortDate(toDate)}`;
     }
-    return fromDate === toDate
-        ? formatShortDate(fromDate)
-        : `${formatShortDate(fromDate)} – ${formatShortDate(toDate)}`;
+    return formatDateRange({ dateFrom: fromDate, dateTo: toDate });
 };
 
 const DateRangeChip = ({ fromDate, toDate, onChange }) => {
     const [isOpen, setIsOpen] = useState(false);
-    const rangeText = formatDateRange(fromDate, toDate);
+    const rangeText = formatDateFilter(fromDate, toDate);
     const closeSheet = () => setIsOpen(false);
     const clearRange = () => {
         onChange({ fromDate: undefined, toDate: undefined });
@@ -109,10 +109,7 @@ const VisitFilterBar = ({ filters, leadingNames, onChange }) => {
             name: "templateFamilyId",
             label: "Questionnaire",
             allLabel: "All questionnaires",
-            options: templates.map(template => ({
-                value: template.familyId,
-                label: template.name,
-            })),
+            options: listTemplateFamilyOptions(templates),
         },
     ];
     const renderChip = ({ name, ...chipProps }) => (

@@ -4,9 +4,9 @@ import FilterChip from "../../../Components/FilterChip";
 import RecordList from "../../../Components/RecordList";
 import NoResultsState from "../../../Components/states/NoResultsState";
 import { useSearchResults } from "../../../Components/useSearchResults";
-import { listRegions } from "../../../Domain/stores/regions";
-import { joinDetails } from "../../../Domain/text";
+import { getStoreSearchText } from "../../../Domain/stores/searchText";
 import { useRequestSync } from "../../../Queries/sync";
+import { listRegionOptions } from "../../common/filterOptions";
 import RefusedEditList from "../common/RefusedEditList";
 import StoreCard from "./StoreCard";
 
@@ -15,8 +15,6 @@ const STATUS_OPTIONS = [
     { value: false, label: "Inactive" },
 ];
 
-export const getStoreText = store =>
-    joinDetails(store.name, store.code, store.region, store.addressText);
 const renderStore = store => <StoreCard store={store} />;
 
 const FilteredStoreList = ({ stores, searchText, onSearchChange }) => {
@@ -25,10 +23,7 @@ const FilteredStoreList = ({ stores, searchText, onSearchChange }) => {
     const [region, setRegion] = useState(null);
     const [active, setActive] = useState(true);
 
-    const regionOptions = useMemo(
-        () => listRegions(stores).map(name => ({ value: name, label: name })),
-        [stores],
-    );
+    const regionOptions = useMemo(() => listRegionOptions(stores), [stores]);
     const filteredStores = useMemo(
         () =>
             stores.filter(
@@ -40,7 +35,7 @@ const FilteredStoreList = ({ stores, searchText, onSearchChange }) => {
     );
     const matchingStores = useSearchResults(
         filteredStores,
-        getStoreText,
+        getStoreSearchText,
         searchText,
     );
 
