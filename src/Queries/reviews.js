@@ -116,6 +116,8 @@ export const useReviewState = auditId => {
                 ? { state: "open", entry: readEntry(view, audit, user) }
                 : { state: "closed" };
         },
+        // The first decision replaces the audit. Its equal answers and flags keep their identity, so no other card renders.
+        structuralSharing: true,
     });
 };
 
