@@ -1,4 +1,5 @@
 import { hasModule } from "../Domain/access";
+import { listUnsubmittedDrafts } from "../Domain/drafts";
 import { useCurrentUser, useSession } from "./session";
 import { useLocalQuery } from "./useLocalQuery";
 
@@ -17,22 +18,14 @@ export const useInaccessibleDrafts = () => {
     return useLocalQuery({
         queryKey: ["drafts", "inaccessible", kinds],
         collections: ["drafts", "outbox", "stores"],
-        read: view => {
-            const submittedIds = view
-                .getRecords("outbox")
-                .map(item => item.draftId);
-            return view
-                .getRecords("drafts")
-                .filter(
-                    ({ id, kind }) =>
-                        kinds.includes(kind) && !submittedIds.includes(id),
-                )
+        read: view =>
+            listUnsubmittedDrafts(view)
+                .filter(({ kind }) => kinds.includes(kind))
                 .map(({ id, kind, storeId }) => ({
                     id,
                     kind,
                     store: view.getRecord("stores", storeId),
-                }));
-        },
+                })),
     });
 };
 
