@@ -10,14 +10,9 @@ const SAFE_AREA_METRICS = {
 // One round renders the result of a read, and that render can start the next read.
 const SETTLE_ROUND_COUNT = 8;
 
-// Friday 8 January at local noon, which has the same date in UTC, the fake organisation's time zone.
-const START_TIME = new Date(2027, 0, 8, 12);
-
-const resetClock = () => installFakeTimers({ now: START_TIME });
-
-// The first call covers the fixtures that are built at import time.
-resetClock();
-beforeEach(resetClock);
+// The first call sets the time of the fixtures that are built at import time.
+installFakeTimers();
+beforeEach(installFakeTimers);
 
 /** Advances the fake clock by `durationMs`, then lets pending reads, writes and renders finish. */
 export const settleApp = async (durationMs = 0) => {

@@ -4,7 +4,9 @@ import { buildStore } from "./factories";
 import { installFakeTimers } from "./fakeTimers";
 import { createTestPhone, signInAndSync, startController } from "./testPhone";
 
-beforeEach(() => installFakeTimers());
+// The first call sets the time of the fixtures that are built at import time.
+installFakeTimers();
+beforeEach(installFakeTimers);
 
 /** Advances the fake clock, and lets the requests and writes that it starts finish. */
 export const advanceTime = async (durationMs = 0) => {

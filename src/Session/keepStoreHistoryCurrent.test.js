@@ -13,7 +13,7 @@ const template = buildTemplate();
 const buildVisitOn = date =>
     buildVisit({ assignee: user, store: buildStore(), template, date });
 
-beforeEach(() => installFakeTimers({ now: new Date(2027, 0, 8, 9) }));
+beforeEach(installFakeTimers);
 
 /** Signs in, and records the `storeIds` of each history request. */
 const startSession = async (visits, { status } = {}) => {
