@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { QcReviewPage } from "../../pages/QcReviewPage";
 import { submitAudit } from "../../support/submitAudit";
 import {
@@ -22,7 +23,14 @@ test("queue", async ({ openDemoApp }) => {
     await captureScene(app, "flagged-photo", { maxPageCount: 2 });
     await app.pressButton("Go back");
 
-    await app.getByRole("radio", "Newest first").click();
+    // Another user's review is the last row, which renders only once the list is scrolled to it.
+    await app.getButton(/Kalavasal.*flag/).hover();
+    await expect
+        .poll(async () => {
+            await app.page.mouse.wheel(0, 1000);
+            return app.getButton(/Being reviewed/).count();
+        })
+        .toBe(1);
     await captureScreen(app, /Being reviewed/, "already-in-review");
 });
 
