@@ -17,7 +17,13 @@ export const useConfirm = () => useContext(ConfirmContext);
 const ConfirmProvider = ({ children }) => {
     const [request, setRequest] = useState(null);
     const requestConfirmation = useCallback(
-        options => new Promise(resolve => setRequest({ ...options, resolve })),
+        options =>
+            new Promise(resolve =>
+                setRequest(replacedRequest => {
+                    replacedRequest?.resolve(false);
+                    return { ...options, resolve };
+                }),
+            ),
         [],
     );
     const resolveRequest = isConfirmed => {

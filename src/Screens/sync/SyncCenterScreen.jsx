@@ -45,7 +45,12 @@ const SyncCenterScreen = () => {
                     <RecordList
                         items={entries}
                         keyExtractor={entry => entry.item.id}
-                        renderItem={entry => <OutboxEntryCard entry={entry} />}
+                        renderItem={entry => (
+                            <OutboxEntryCard
+                                key={entry.item.id}
+                                entry={entry}
+                            />
+                        )}
                         header={<SyncStatusCard itemCount={entries.length} />}
                         emptyState={
                             <EmptyState
