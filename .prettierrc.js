@@ -3,4 +3,6 @@ module.exports = {
     singleQuote: false,
     tabWidth: 4,
     trailingComma: "all",
+    // With proseWrap "never", Prettier does not pad the cells of wide tables.
+    overrides: [{ files: "*.md", options: { proseWrap: "never" } }],
 };
