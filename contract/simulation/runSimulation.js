@@ -121,7 +121,10 @@ export const runSimulation = async steps => {
     }
     simulation.phones.forEach(phone => phone.setStorageFault(null));
     await openSessions(simulation);
-    // The first interval sends every outbox, and the second pulls what the other phones sent.
+    // Faults outlast the steps: an unanswered request times out, and a revoked token gets its 401.
+    await runPollInterval(simulation);
+    await openSessions(simulation);
+    // One interval sends every outbox, and the next pulls what the other phones sent.
     await runPollInterval(simulation);
     await runPollInterval(simulation);
     return simulation;
