@@ -76,13 +76,13 @@ test("the second of two editors is told, and saves the input that was kept", asy
     await secondPage.enterName("Second Name");
     await firstPage.openUser(users.auditor);
     await firstPage.enterName("First Name");
-    await firstPage.pressButton("Save");
+    await firstPage.pressButton("Save user");
     await expect.poll(getServerName).toBe("First Name");
 
-    await secondPage.pressButton("Save");
+    await secondPage.pressButton("Save user");
     await secondPage.pressButton("Review");
     await expect(secondPage.getText(/Name: First Name/)).toBeVisible();
-    await secondPage.pressButton("Save");
+    await secondPage.pressButton("Save user");
 
     await expect.poll(getServerName).toBe("Second Name");
 });

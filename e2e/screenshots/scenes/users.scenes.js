@@ -42,10 +42,10 @@ test("conflict", async ({ createOrganisation, openApp }) => {
     await otherApp.enterName("Priya Raman Iyer");
     await Promise.all([
         otherApp.page.waitForResponse("/outbox"),
-        otherApp.pressButton("Save"),
+        otherApp.pressButton("Save user"),
     ]);
 
-    await app.pressButton("Save");
+    await app.pressButton("Save user");
     await app.getButton("Review").waitFor();
     await captureScene(app, "detail-conflict");
     await app.pressButton("Review");

@@ -15,6 +15,7 @@ import { describeConflict } from "../../Domain/tickets/timeline";
 import { useCurrentUser } from "../../Queries/session";
 import { useDiscardItem } from "../../Queries/sync";
 import PhotoStrip from "../common/photos/PhotoStrip";
+import { hasInput } from "./refusedItems";
 import {
     getFormRoute,
     getItemText,
@@ -24,7 +25,14 @@ import {
 
 const CONFLICT_CODES = ["edit_conflict", "invalid_transition"];
 
-const hasInput = item => Boolean(getItemText(item)) || item.photoIds.length > 0;
+const describeRefusedActions = items => {
+    const labels = items.map(
+        item => `“${ACTION_BUTTONS[getItemAction(item)].label}”`,
+    );
+    return labels.length === 1
+        ? `${labels[0]} wasn't applied`
+        : `${labels.slice(0, -1).join(", ")} and ${labels.at(-1)} weren't applied`;
+};
 
 const getRetryRoute = (item, ticket, user) => {
     const action = getItemAction(item);
@@ -51,8 +59,8 @@ const listCorrections = (item, ticket, user) =>
         },
     ].filter(correction => correction.route);
 
-/** Explains why the server refused the outbox `item`, and shows what the user had entered. */
-const RefusedChangeCard = ({ item, ticket, getUserName }) => {
+/** Explains why the server refused `item` and `mergedItems`, and shows what the user had entered. */
+const RefusedChangeCard = ({ item, mergedItems, ticket, getUserName }) => {
     const navigation = useNavigation();
     const user = useCurrentUser();
     const requestConfirmation = useConfirm();
@@ -68,11 +76,19 @@ const RefusedChangeCard = ({ item, ticket, getUserName }) => {
             isDestructive: true,
         });
 
+    const discardItems = items =>
+        Promise.all(items.map(({ id }) => discardItem(id)));
+
+    const openCorrection = async route => {
+        await discardItems(mergedItems);
+        navigation.navigate(route.name, route.params);
+    };
+
     const discardChange = async () => {
         if ((isNewTicket || hasInput(item)) && !(await confirmDiscard())) {
             return;
         }
-        await discardItem(item.id);
+        await discardItems([...mergedItems, item]);
         if (isNewTicket) {
             navigation.goBack();
         }
@@ -85,7 +101,7 @@ const RefusedChangeCard = ({ item, ticket, getUserName }) => {
                 title={
                     isNewTicket
                         ? "This ticket wasn't sent"
-                        : `“${ACTION_BUTTONS[getItemAction(item)].label}” wasn't applied`
+                        : describeRefusedActions([...mergedItems, item])
                 }
                 message={
                     CONFLICT_CODES.includes(item.lastError.code)
@@ -107,9 +123,7 @@ const RefusedChangeCard = ({ item, ticket, getUserName }) => {
                         key={label}
                         variant="text"
                         label={label}
-                        onPress={() =>
-                            navigation.navigate(route.name, route.params)
-                        }
+                        onPress={() => openCorrection(route)}
                     />
                 ))}
                 <Button

@@ -12,6 +12,7 @@ import { useUsers } from "../../Queries/users";
 import SyncStateNotice from "../sync/SyncStateNotice";
 import AssigneeSheet from "./AssigneeSheet";
 import RefusedChangeCard from "./RefusedChangeCard";
+import { groupRefusedItems } from "./refusedItems";
 import TicketLoader from "./TicketLoader";
 import TicketDetailsCard from "./TicketDetailsCard";
 import TicketTimelineCard from "./TicketTimelineCard";
@@ -61,14 +62,17 @@ const TicketDetail = ({ ticket, getUserName }) => {
                 {syncState === "failed" && refusedItems?.length === 0 && (
                     <SyncStateNotice syncState={syncState} />
                 )}
-                {refusedItems?.map(item => (
-                    <RefusedChangeCard
-                        key={item.id}
-                        item={item}
-                        ticket={ticket}
-                        getUserName={getUserName}
-                    />
-                ))}
+                {groupRefusedItems(refusedItems ?? []).map(
+                    ({ item, mergedItems }) => (
+                        <RefusedChangeCard
+                            key={item.id}
+                            item={item}
+                            mergedItems={mergedItems}
+                            ticket={ticket}
+                            getUserName={getUserName}
+                        />
+                    ),
+                )}
                 <TicketDetailsCard
                     ticket={ticket}
                     store={store}

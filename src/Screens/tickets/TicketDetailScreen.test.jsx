@@ -141,7 +141,7 @@ it("sends only the edited fields", async () => {
     await pressMenuAction("Edit");
 
     await pressRadio("High");
-    await pressButton("Save changes");
+    await pressButton("Save ticket");
 
     expect(listServerTickets(phone)[0].events[0].changes).toEqual({
         priority: "high",
@@ -250,4 +250,21 @@ describe("when the ticket is reassigned while a resolve is queued", () => {
 
         expect(listServerTickets(phone)[0].events.at(-1).type).toBe("comment");
     });
+});
+
+it("explains one conflict once for all the updates that it fails", async () => {
+    const phone = await renderTicketDetail(resolver, {
+        assigneeId: resolver.id,
+    });
+    await setConnected(phone, false);
+    await pressButton("Start work");
+    await enterResolution();
+    await pressButton("Mark as resolved");
+    reassignOnServer(phone);
+
+    await setConnected(phone, true);
+
+    expect(screen.getByText(/n't applied$/)).toHaveTextContent(
+        "“Start work” and “Resolve” weren't applied",
+    );
 });

@@ -44,7 +44,7 @@ const EditForm = ({ ticket, initialValues, replacedItemId }) => {
             footer={
                 <ScreenFooter
                     primary={{
-                        label: "Save changes",
+                        label: "Save ticket",
                         isBusy: form.formState.isSubmitSuccessful,
                         onPress: saveChanges,
                     }}

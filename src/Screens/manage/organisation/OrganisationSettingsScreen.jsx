@@ -69,7 +69,7 @@ const SettingsForm = ({ edit }) => {
             title={TITLE}
             footer={
                 <ScreenFooter
-                    primary={{ label: "Save", onPress: saveSettings }}
+                    primary={{ label: "Save settings", onPress: saveSettings }}
                 />
             }
         >

@@ -27,7 +27,7 @@ it("saves changed categories and due times", async () => {
     await pressButton("Add category");
     await enterText("Category 3", " Lifts ");
 
-    await pressButton("Save");
+    await pressButton("Save settings");
 
     expect(getServerSettings(phone)).toMatchObject({
         ticketCategories: ["Plumbing", "Other", "Lifts"],
@@ -41,7 +41,7 @@ it("saves a time zone that was found by its country", async () => {
     await enterText("Search", "united kingdom");
     await pressRadio(/London/);
 
-    await pressButton("Save");
+    await pressButton("Save settings");
 
     expect(getServerSettings(phone).timeZone).toBe("Europe/London");
 });
@@ -55,7 +55,7 @@ it.each([
     await openSettings();
     await enterText(label, text);
 
-    await pressButton("Save");
+    await pressButton("Save settings");
 
     expect(screen.getAllByRole("alert")[0]).toHaveTextContent(expectedMessage);
 });

@@ -14,7 +14,7 @@ const FailedCheckInsNotice = ({ store, onReview }) => {
             <Notice
                 tone="warning"
                 icon="map-marker-alert-outline"
-                message={`${formatCount(failedCount, "check-in")} failed here in the past week.`}
+                message={`${formatCount(failedCount, "check-in")} failed here recently.`}
                 action={{ label: "Review the pin", onPress: onReview }}
             />
         )

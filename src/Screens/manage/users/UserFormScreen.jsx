@@ -115,7 +115,7 @@ const UserForm = ({ edit }) => {
         <ScreenFooter
             hint={errorCode && getErrorMessage({ code: errorCode })}
             primary={{
-                label: edit.isNew ? "Send invitation" : "Save",
+                label: edit.isNew ? "Send invitation" : "Save user",
                 disabled: Boolean(errorCode),
                 onPress: saveUser,
             }}

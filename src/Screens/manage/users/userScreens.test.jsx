@@ -147,7 +147,7 @@ describe("an edit", () => {
         await openAuditorForm();
         await selectOption("Role: Field auditor", /QC reviewer/);
 
-        await pressButton("Save");
+        await pressButton("Save user");
 
         expect(getServerAccount(phone, auditor.email)).toMatchObject({
             role: "qc",
@@ -184,7 +184,7 @@ describe("an edit", () => {
         phone.server.putUser({ ...auditor, name: "Karthik S. Iyer" });
         await resumeApp(phone);
 
-        await pressButton("Save");
+        await pressButton("Save user");
 
         expect(sentItems.at(-1).payload.baseUpdatedAt).toBe(updatedAt);
     });
