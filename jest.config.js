@@ -26,5 +26,7 @@ const createProject = platform => ({
 
 module.exports = {
     projects: ["android", "ios"].map(createProject),
+    // The default leaves one core unused, which is half of a small CI machine.
+    maxWorkers: "100%",
     testTimeout: 30_000,
 };
