@@ -1,8 +1,9 @@
 import { DAY_MS } from "../Config/durations";
+import { PLAN_RETENTION_DAY_COUNT } from "../Config/limits";
 
 const HISTORY_RETENTION_MS = 30 * DAY_MS;
-// The server sends calendar dates up to 8 days before the UTC date; they expire a day later.
-const PLAN_RETENTION_MS = 9 * DAY_MS;
+// The server sends one more day, for time zones behind UTC, until the end of that day.
+const PLAN_RETENTION_MS = (PLAN_RETENTION_DAY_COUNT + 2) * DAY_MS;
 
 const addRetention = (time, retentionMs) =>
     time ? Date.parse(time) + retentionMs : Infinity;

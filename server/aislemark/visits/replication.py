@@ -7,13 +7,14 @@ from sqlalchemy.orm import InstrumentedAttribute
 from aislemark.access.actor import Permissions
 from aislemark.access.roles import Module
 from aislemark.clock import get_current_time
+from aislemark.limits import PLAN_RETENTION_DAY_COUNT
 from aislemark.sync.collection import Collection
 from aislemark.sync.scopes import ACTOR_ID, Scope
 from aislemark.visits.models import BeatPlan, CheckIn, Visit
 from aislemark.visits.schemas import BeatPlanSchema, CheckInSchema, VisitSchema
 
-# Seven days, plus one because a store's calendar date can be behind the UTC date.
-PLAN_RETENTION = timedelta(days=8)
+# One more day, because a store's calendar date can be behind the UTC date.
+PLAN_RETENTION = timedelta(days=PLAN_RETENTION_DAY_COUNT + 1)
 FIRST_RETAINED_DATE = bindparam(
     None, callable_=lambda: (get_current_time() - PLAN_RETENTION).date(), type_=Date()
 )
