@@ -1,5 +1,6 @@
 """Runs side effects after a commit, so that they can neither fail nor delay the write."""
 
+import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from threading import BoundedSemaphore
@@ -15,21 +16,38 @@ Callback = Callable[[], None]
 
 
 class CallbackQueue:
-    """Runs callbacks on its own threads, so a backlog in one queue does not delay another."""
+    """Runs callbacks on its own threads, so a backlog in one queue does not delay another.
 
-    def __init__(self, name: str, max_pending_count: int) -> None:
+    A callback waits for `delay_seconds`, and equal ones submitted meanwhile are merged into it.
+    """
+
+    def __init__(self, name: str, max_pending_count: int, delay_seconds: float = 0) -> None:
         self.name = name
+        self.delay_seconds = delay_seconds
+        self.waiting_callbacks: set[Callback] = set()
         # Threads start on first use, so each forked server process gets its own.
         self.executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix=name)
         self.capacity = BoundedSemaphore(max_pending_count)
 
     def submit_callback(self, app_context: AppContext, callback: Callback) -> None:
         """Discard `callback` if `max_pending_count` callbacks are already queued or running."""
+        if callback in self.waiting_callbacks:
+            return
         if not self.capacity.acquire(blocking=False):
             current_app.logger.warning("The %s queue is full; a callback was discarded.", self.name)
             return
-        future = self.executor.submit(run_callback, app_context, callback)
+        self.waiting_callbacks.add(callback)
+        start_time = time.monotonic() + self.delay_seconds
+        future = self.executor.submit(self.run_waiting_callback, app_context, callback, start_time)
         future.add_done_callback(lambda _future: self.capacity.release())
+
+    def run_waiting_callback(
+        self, app_context: AppContext, callback: Callback, start_time: float
+    ) -> None:
+        time.sleep(max(start_time - time.monotonic(), 0))
+        # Removed before it runs, so a later commit is never merged into a started callback.
+        self.waiting_callbacks.discard(callback)
+        run_callback(app_context, callback)
 
 
 def run_after_commit(queue: CallbackQueue, callback: Callback) -> None:

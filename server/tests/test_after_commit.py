@@ -1,6 +1,6 @@
 from concurrent.futures import ThreadPoolExecutor
 from queue import SimpleQueue
-from threading import Event
+from threading import BoundedSemaphore, Event
 from unittest.mock import Mock
 
 import pytest
@@ -68,6 +68,30 @@ def test_finished_callback_releases_its_capacity(queue):
     wait_until_idle(queue)
 
     callback.assert_called_once()
+
+
+def test_equal_waiting_callbacks_run_once(queue, unblock_event):
+    callback = Mock()
+    queue.capacity = BoundedSemaphore(2)
+    queue.executor.submit(unblock_event.wait)
+
+    commit_callback(queue, callback)
+    commit_callback(queue, callback)
+    unblock_event.set()
+    wait_until_idle(queue)
+
+    callback.assert_called_once()
+
+
+def test_callback_runs_again_after_an_equal_one_has_started(queue):
+    callback = Mock()
+    commit_callback(queue, callback)
+    wait_until_idle(queue)
+
+    commit_callback(queue, callback)
+    wait_until_idle(queue)
+
+    assert callback.call_count == 2
 
 
 def test_blocked_signals_do_not_delay_an_email(monkeypatch, unblock_event):

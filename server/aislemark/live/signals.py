@@ -1,6 +1,7 @@
 """Tells connected phones to pull. An event carries no data, so it needs no authorisation."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
 from flask import current_app
@@ -15,7 +16,8 @@ from aislemark.users.models import User
 
 PULL_EVENT = "pull"
 # It fills while Redis is unresponsive. The next pull includes the change of a discarded signal.
-SIGNAL_QUEUE = CallbackQueue("signal", max_pending_count=1000)
+# The delay turns a burst of writes into one signal, and so into one pull per phone.
+SIGNAL_QUEUE = CallbackQueue("signal", max_pending_count=1000, delay_seconds=0.1)
 
 # A user has one room per session. Selecting the valid sessions for each event excludes the open
 # socket of a revoked session or a deactivated user, whichever process holds it.
@@ -33,10 +35,24 @@ SELECT_MODULE_SESSIONS = SELECT_ORGANISATION_SESSIONS.where(
 )
 
 
+@dataclass(frozen=True)
+class PullSignal:
+    """A callback that compares equal to another for the same recipients."""
+
+    statement: Select[UUID]
+    parameters: tuple[tuple[str, object], ...]
+
+    def __call__(self) -> None:
+        session_ids = db.session.connection().scalars(self.statement, dict(self.parameters)).all()
+        # A rollback would discard the connection's prepared statements.
+        db.session.commit()
+        emit_to_sessions(session_ids)
+
+
 def signal_users(user_ids: Iterable[UUID | None]) -> None:
     """After the commit, tell the phones of `user_ids` to pull. None entries are ignored."""
     if unique_ids := set(user_ids) - {None}:
-        signal_selected_sessions(SELECT_USER_SESSIONS, user_ids=list(unique_ids))
+        signal_selected_sessions(SELECT_USER_SESSIONS, user_ids=tuple(unique_ids))
 
 
 def signal_module(organisation_id: UUID, *modules: Module) -> None:
@@ -57,13 +73,7 @@ def signal_sessions(session_ids: Sequence[UUID]) -> None:
 
 
 def signal_selected_sessions(statement: Select[UUID], **parameters: object) -> None:
-    def emit_pull_event() -> None:
-        session_ids = db.session.connection().scalars(statement, parameters).all()
-        # A rollback would discard the connection's prepared statements.
-        db.session.commit()
-        emit_to_sessions(session_ids)
-
-    run_after_commit(SIGNAL_QUEUE, emit_pull_event)
+    run_after_commit(SIGNAL_QUEUE, PullSignal(statement, tuple(parameters.items())))
 
 
 def emit_to_sessions(session_ids: Iterable[UUID]) -> None:
