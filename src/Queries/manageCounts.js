@@ -1,5 +1,8 @@
+import { addCalendarDays } from "../Domain/dates";
 import { getActiveTemplates } from "../Domain/templates/versions";
 import { useLocalQuery } from "./useLocalQuery";
+
+const UPCOMING_DAY_COUNT = 7;
 
 // Each hook returns its count, or undefined while it loads.
 
@@ -21,12 +24,21 @@ export const useActiveUserCount = () =>
 export const usePublishedTemplateCount = () =>
     useRecordCount("templates", "published", getActiveTemplates);
 
-/** Counts the plans that have a visit on or after `calendarDate`. */
+/** Counts the plans that have a visit in the `UPCOMING_DAY_COUNT` days from `calendarDate`. */
 export const useUpcomingPlanCount = calendarDate =>
-    useRecordCount("visits", `plans from ${calendarDate}`, visits => [
-        ...new Set(
-            visits
-                .filter(visit => visit.date >= calendarDate)
-                .map(visit => visit.beatPlanId),
-        ),
-    ]);
+    useLocalQuery({
+        queryKey: ["visits", "upcomingPlanCount", calendarDate],
+        collections: ["visits"],
+        read: view => {
+            const visits = Array.from(
+                { length: UPCOMING_DAY_COUNT },
+                (_, index) =>
+                    view.findRecords(
+                        "visits",
+                        "date",
+                        addCalendarDays(calendarDate, index),
+                    ),
+            ).flat();
+            return new Set(visits.map(visit => visit.beatPlanId)).size;
+        },
+    }).data;

@@ -126,14 +126,8 @@ export const useDeletePlan = () => {
 /** Which of the records that field work needs exist. */
 export const useSetUpProgress = () =>
     useLocalQuery({
-        queryKey: ["beatPlans", "setUpProgress"],
-        collections: [
-            "stores",
-            "templates",
-            "users",
-            "userAccounts",
-            "beatPlans",
-        ],
+        queryKey: ["visits", "setUpProgress"],
+        collections: ["stores", "templates", "users", "userAccounts", "visits"],
         read: view => ({
             hasStores: view.getRecords("stores").some(store => store.active),
             hasTemplates:
@@ -141,7 +135,7 @@ export const useSetUpProgress = () =>
             hasAssignees: view
                 .getRecords("users")
                 .some(user => canTakeVisits(view, user)),
-            hasPlans: view.getRecords("beatPlans").length > 0,
+            hasPlans: view.hasRecords("visits"),
         }),
     });
 

@@ -4,6 +4,8 @@ import { isRefusal } from "../Domain/AppError";
 import { listPhotoIdsToCache } from "../Domain/photoCache";
 import { createScheduler } from "../Sync/scheduler";
 
+const SOURCE_COLLECTIONS = ["audits", "tickets", "users", "photos"];
+
 /**
  * After each pull, makes the `cachedPhotos` collection and its files in `directory` match
  * `listPhotoIdsToCache`. The sync never waits for it. Returns a function that stops it.
@@ -17,6 +19,7 @@ export const startPhotoCache = ({
     userId,
 }) => {
     const refusedPhotoIds = new Set();
+    let isOutdated = true;
     let isStopped = false;
 
     const readExpectedPhotoIds = async () =>
@@ -80,8 +83,18 @@ export const startPhotoCache = ({
     };
 
     // After a failure the next pull tries again, so no retry timer is needed.
-    const scheduler = createScheduler(() => updateCache().catch(() => false));
-    syncEngine.subscribeToPulls(scheduler.requestRun);
+    const scheduler = createScheduler(() => {
+        isOutdated = false;
+        return updateCache().catch(() => {
+            isOutdated = true;
+        });
+    });
+    database.subscribe(entries => {
+        isOutdated ||= entries.some(({ collection }) =>
+            SOURCE_COLLECTIONS.includes(collection),
+        );
+    });
+    syncEngine.subscribeToPulls(() => isOutdated && scheduler.requestRun());
 
     return () => {
         isStopped = true;
