@@ -126,8 +126,14 @@ export const useDeletePlan = () => {
 /** Which of the records that field work needs exist. */
 export const useSetUpProgress = () =>
     useLocalQuery({
-        queryKey: ["visits", "setUpProgress"],
-        collections: ["stores", "templates", "users", "userAccounts", "visits"],
+        queryKey: ["beatPlans", "setUpProgress"],
+        collections: [
+            "stores",
+            "templates",
+            "users",
+            "userAccounts",
+            "beatPlans",
+        ],
         read: view => ({
             hasStores: view.getRecords("stores").some(store => store.active),
             hasTemplates:
@@ -135,7 +141,7 @@ export const useSetUpProgress = () =>
             hasAssignees: view
                 .getRecords("users")
                 .some(user => canTakeVisits(view, user)),
-            hasPlans: view.hasRecords("visits"),
+            hasPlans: view.getRecords("beatPlans").length > 0,
         }),
     });
 

@@ -28,8 +28,6 @@ export const createView = (storedCollections, fieldIndexes, overlay) => {
             applyOverlay(collection, [
                 ...getStoredRecords(collection).values(),
             ]),
-        hasRecords: collection =>
-            getStoredRecords(collection).size > 0 || overlay.has(collection),
         findRecords: (collection, fieldName, value) => {
             const storedRecords = getStoredRecords(collection);
             const ids = fieldIndexes.getCandidateIds({

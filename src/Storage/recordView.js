@@ -119,8 +119,7 @@ export const createRecordView = database => {
     return {
         /**
          * Resolves a view of `collections` with the synchronous `getRecord(collection, id)`,
-         * `getRecords(collection)`, `hasRecords(collection)` and, through an index,
-         * `findRecords(collection, fieldName, value)`.
+         * `getRecords(collection)` and, through an index, `findRecords(collection, fieldName, value)`.
          * Only `getRecord` returns a record that is marked `isRemoved`.
          * `serverRecords`, by collection, are fetched records to read as if they were stored.
          */
