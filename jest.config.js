@@ -29,4 +29,6 @@ module.exports = {
     // The default leaves one core unused, which is half of a small CI machine.
     maxWorkers: "100%",
     testTimeout: 30_000,
+    // A worker retains each test file's modules, and a large one exits too slowly for Jest.
+    workerIdleMemoryLimit: "1GB",
 };
