@@ -21,7 +21,11 @@ export const startServers = async viteOverrides => {
         ...viteOverrides,
     };
     await vite.build(viteConfig);
-    const previewServer = await vite.preview(viteConfig);
+    // The proxy would log ECONNRESET whenever a test closes a phone with an open socket.
+    const previewServer = await vite.preview({
+        ...viteConfig,
+        logLevel: "silent",
+    });
     process.env.E2E_BASE_URL = `http://127.0.0.1:${previewServer.httpServer.address().port}`;
 
     return async () => {
